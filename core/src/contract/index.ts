@@ -1,0 +1,3 @@
+export * from './common.schema';
+export * from './photo.schema';
+export * from './report.schema';

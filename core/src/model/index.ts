@@ -1,0 +1,5 @@
+export * from './day';
+export * from './meal';
+export * from './report';
+export * from './samples';
+export * from './settings';

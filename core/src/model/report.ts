@@ -1,0 +1,36 @@
+import type { Instant } from '../time';
+
+export type Tier = 'free' | 'pro';
+
+export const WINDOWS = [7, 30, 90] as const;
+export type WindowDays = (typeof WINDOWS)[number];
+
+export const REPORT_SECTION_TITLES = [
+  'Summary',
+  'Activity',
+  'Heart',
+  'Sleep',
+  'Nutrition',
+  'Suggestions for reflection',
+] as const;
+
+export interface ReportSection {
+  title: string;
+  body: string;
+  /** Whether a language model worded it, or it states the facts in fixed sentences. */
+  writtenBy: 'model' | 'facts';
+}
+
+export interface Report {
+  id: string;
+  createdAt: Instant;
+  windowDays: WindowDays;
+  tier: Tier;
+  sections: ReportSection[];
+  inputsDigest: string;
+  status: 'pending' | 'done' | 'failed';
+  error: string | null;
+}
+
+export const DISCLAIMER =
+  'This app is for personal wellness and reflection: it is not a medical device and gives no diagnosis, treatment or emergency advice.';

@@ -1,0 +1,19 @@
+// Live tests need a real model, Redis or the shared data, so they run only on request.
+const isLive = process.env.LIVE_TESTS === '1';
+
+const nodeProject = (name) => ({
+  displayName: name,
+  roots: [`<rootDir>/${name}`],
+  testRegex: isLive ? '\\.live\\.test\\.ts$' : '(?<!\\.live)\\.test\\.ts$',
+  transform: {
+    '\\.ts$': [
+      'babel-jest',
+      { presets: [['@babel/preset-env', { targets: { node: 'current' } }], '@babel/preset-typescript'] },
+    ],
+  },
+});
+
+module.exports = {
+  projects: [...['core', 'server', 'cli'].map(nodeProject), ...(isLive ? [] : ['<rootDir>/app'])],
+  testTimeout: 60_000,
+};
