@@ -1,0 +1,31 @@
+import type { ExpoConfig } from 'expo/config';
+
+const config: ExpoConfig = {
+  name: 'Health Trends',
+  slug: 'health-trends',
+  version: '1.0.0',
+  platforms: ['ios', 'web'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: process.env.IOS_BUNDLE_ID ?? 'app.healthtrends.iphone',
+    supportsTablet: false,
+    config: { usesNonExemptEncryption: false },
+  },
+  web: { favicon: './assets/icon.png', output: 'single' },
+  plugins: [
+    [
+      '@kingstinct/react-native-healthkit',
+      {
+        NSHealthShareUsageDescription:
+          'Health Trends reads your activity, heart, sleep and nutrition data to work out your trends and scores on this iPhone.',
+        NSHealthUpdateUsageDescription:
+          'Health Trends saves the calories, protein, carbs and fat of meals that you choose to send to Health.',
+        background: false,
+      },
+    ],
+  ],
+};
+
+export default config;

@@ -1,0 +1,17 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { withUniwindConfig } = require('uniwind/metro');
+
+const config = getDefaultConfig(__dirname);
+
+// SQLite runs as WebAssembly in the browser preview.
+config.resolver.assetExts.push('wasm');
+
+// Modules load on first use, so a screen that is not open costs nothing at launch.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
+module.exports = withUniwindConfig(config, {
+  cssEntryFile: './src/theme/global.css',
+  dtsFile: './src/theme/uniwind-env.d.ts',
+});

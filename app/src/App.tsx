@@ -1,0 +1,64 @@
+import './theme/global.css';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { HeroUINativeProviderRaw } from 'heroui-native/provider-raw';
+import Database from 'lucide-react-native/icons/database';
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { PromptHost } from '@/components/prompt/ask';
+import { ToastHost } from '@/components/toast';
+import type { Devices } from '@/device/devices.types';
+import { Navigation } from '@/navigation/Navigation';
+import { followDevice, launch, useLaunch } from '@/stores/lifecycle.store';
+import { FONTS } from '@/theme/fonts';
+
+const HERO_UI = { devInfo: { stylingPrinciples: false } };
+
+function Launched() {
+  useEffect(followDevice, []);
+  return <Navigation />;
+}
+
+function Content({ devices }: { devices: Devices }) {
+  const [hasFonts, fontError] = useFonts(FONTS);
+  const state = useLaunch();
+  useEffect(() => void launch(devices), [devices]);
+
+  if (state.phase === 'opening' || !(hasFonts || fontError)) return null;
+  if (state.phase === 'ready') return <Launched />;
+  return (
+    <View className="flex-1 justify-center p-4">
+      <EmptyState
+        icon={Database}
+        title="Your data could not be opened"
+        message={`Nothing has been deleted. ${state.cause}`}
+      >
+        <Button label="Try again" onPress={() => void launch(devices)} />
+      </EmptyState>
+    </View>
+  );
+}
+
+export function App({ devices }: { devices: Devices }) {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <HeroUINativeProviderRaw config={HERO_UI}>
+            <View className="flex-1 bg-background">
+              <Content devices={devices} />
+              <ToastHost />
+              <PromptHost />
+            </View>
+            <StatusBar style="auto" />
+          </HeroUINativeProviderRaw>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

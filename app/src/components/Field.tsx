@@ -1,0 +1,47 @@
+import { cn } from 'heroui-native/utils';
+import type { Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { useColor } from '@/theme/colors';
+import { Text } from './Text';
+
+interface FieldProps extends TextInputProps {
+  label: string;
+  /** Shown after the value, such as "kcal". */
+  unit?: string;
+  error?: string;
+  ref?: Ref<TextInput>;
+}
+
+export function Field({ label, unit, error, className, ...input }: FieldProps) {
+  return (
+    <View className={cn('gap-1', className)}>
+      <Text variant="secondary" aria-hidden>
+        {label}
+      </Text>
+      <View
+        className={cn(
+          'flex-row items-center rounded-xl border bg-fill',
+          error ? 'border-danger' : 'border-transparent',
+        )}
+      >
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={useColor('muted')}
+          maxFontSizeMultiplier={2}
+          className="min-h-11 w-0 flex-1 rounded-xl px-3 py-2 font-normal text-base text-foreground"
+          {...input}
+        />
+        {unit && (
+          <Text variant="secondary" className="pr-3">
+            {unit}
+          </Text>
+        )}
+      </View>
+      {error && (
+        <Text variant="secondary" tone="danger" role="alert">
+          {error}
+        </Text>
+      )}
+    </View>
+  );
+}

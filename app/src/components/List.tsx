@@ -1,0 +1,115 @@
+import { cn } from 'heroui-native/utils';
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { Children, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { TONES, type Tone } from '@/theme/colors';
+import { Card, Divider } from './Card';
+import { Icon } from './Icon';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+interface ListSectionProps {
+  heading?: string;
+  footnote?: string;
+  children: ReactNode;
+}
+
+export function ListSection({ heading, footnote, children }: ListSectionProps) {
+  return (
+    <View className="gap-2">
+      {heading && (
+        <Text variant="secondary" role="heading" className="px-2 font-medium">
+          {heading}
+        </Text>
+      )}
+      <Card className="gap-0 p-0">
+        {Children.toArray(children).flatMap((row, index) =>
+          index > 0 ? [<Divider key={index} />, row] : [row],
+        )}
+      </Card>
+      {footnote && (
+        <Text variant="caption" className="px-2">
+          {footnote}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+interface RowContent {
+  title: string;
+  description?: string;
+  icon?: LucideIcon;
+  tone?: Tone;
+}
+
+const ROW = 'flex-row items-center gap-3 p-4';
+
+function RowLabel({ title, description, icon, tone }: RowContent) {
+  return (
+    <>
+      {icon && <Icon icon={icon} color={tone ? TONES[tone].ink : 'foreground'} />}
+      <View className="flex-1">
+        <Text variant="strong" tone={tone}>
+          {title}
+        </Text>
+        {description && <Text variant="secondary">{description}</Text>}
+      </View>
+    </>
+  );
+}
+
+interface ListRowProps extends RowContent {
+  onPress?: () => void;
+  /** Shown at the right, before the chevron of a row that can be tapped. */
+  children?: ReactNode;
+}
+
+export function ListRow({ onPress, children, ...content }: ListRowProps) {
+  const body = (
+    <>
+      <RowLabel {...content} />
+      {children}
+    </>
+  );
+  if (!onPress) return <View className={ROW}>{body}</View>;
+  return (
+    <Tappable onPress={() => onPress()} className={ROW}>
+      {body}
+      <Icon icon={ChevronRight} color="muted" />
+    </Tappable>
+  );
+}
+
+interface SwitchRowProps extends RowContent {
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+  isDisabled?: boolean;
+}
+
+/** The whole row is the control, since the switch alone is too small for a thumb. */
+export function SwitchRow({ isOn, onChange, isDisabled, ...content }: SwitchRowProps) {
+  return (
+    <Tappable
+      role="switch"
+      aria-label={content.title}
+      accessibilityHint={content.description}
+      aria-checked={isOn}
+      disabled={isDisabled}
+      onPress={() => onChange(!isOn)}
+      className={ROW}
+    >
+      <RowLabel {...content} />
+      <View
+        className={cn(
+          'h-7 w-12 rounded-full p-0.5',
+          isOn ? 'items-end bg-accent' : 'bg-separator',
+          isDisabled && 'opacity-50',
+        )}
+      >
+        <View className="size-6 rounded-full bg-white" />
+      </View>
+    </Tappable>
+  );
+}

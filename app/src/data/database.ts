@@ -1,0 +1,57 @@
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { MIGRATIONS } from './migrations';
+
+export type Sql = Pick<SQLiteDatabase, 'execAsync' | 'runAsync' | 'getAllAsync' | 'getFirstAsync'>;
+
+/**
+ * All work takes its turn in one queue, since a transaction does not keep other queries out.
+ * Work must not call `read` or `write` itself: it would wait for its own turn to end.
+ */
+export interface Database {
+  read<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result>;
+  /** One transaction: all of it is stored, or none. */
+  write<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result>;
+}
+
+const FILE_NAME = 'health-trends.db';
+
+function queued(connection: SQLiteDatabase): Database {
+  let last: Promise<unknown> = Promise.resolve();
+  function read<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result> {
+    const turn = last.then(() => work(connection));
+    last = turn.catch(() => undefined);
+    return turn;
+  }
+  return { read, write: (work) => read((sql) => inTransaction(sql, work)) };
+}
+
+async function inTransaction<Result>(sql: Sql, work: (sql: Sql) => Promise<Result>): Promise<Result> {
+  await sql.execAsync('BEGIN IMMEDIATE');
+  try {
+    const result = await work(sql);
+    await sql.execAsync('COMMIT');
+    return result;
+  } catch (error) {
+    // On a full disk SQLite has already rolled back, and this second error would hide the cause.
+    await sql.execAsync('ROLLBACK').catch(() => undefined);
+    throw error;
+  }
+}
+
+async function migrate(sql: Sql, migrations: readonly string[]): Promise<void> {
+  const version =
+    (await sql.getFirstAsync<{ user_version: number }>('PRAGMA user_version'))?.user_version ?? 0;
+  if (version > migrations.length) throw new Error('Your data was saved by a newer version of the app.');
+  if (version === migrations.length) return;
+  await inTransaction(sql, () =>
+    sql.execAsync(`${migrations.slice(version).join('\n')}\nPRAGMA user_version = ${migrations.length};`),
+  );
+}
+
+export async function openDatabase(migrations = MIGRATIONS): Promise<Database> {
+  const connection = await openDatabaseAsync(FILE_NAME);
+  // Deleted rows are overwritten, so erased health data does not linger in the file.
+  await connection.execAsync('PRAGMA secure_delete = ON');
+  await migrate(connection, migrations);
+  return queued(connection);
+}

@@ -1,0 +1,1 @@
+export const mealsTablesV1 = ``;

@@ -1,0 +1,3 @@
+import type { HealthDevice } from './health.types';
+
+export declare function createIphoneHealth(): HealthDevice;

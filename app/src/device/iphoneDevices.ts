@@ -1,0 +1,21 @@
+import { openSettings } from 'expo-linking';
+import { createLocalBilling } from './billing/localBilling';
+import { iphoneClock } from './clock/iphoneClock';
+import type { Devices } from './devices.types';
+import { createIphoneFiles } from './files/iphoneFiles';
+import { createIphoneHealth } from './health/iphoneHealth';
+import { createIphoneLibrary } from './library/iphoneLibrary';
+import { iphoneNetwork } from './network/iphoneNetwork';
+import { createIphonePhotos } from './photos/iphonePhotos';
+
+export const iphoneDevices: Devices = {
+  // No store is connected, so purchases are simulated on the iPhone too.
+  billing: createLocalBilling(iphoneClock),
+  clock: iphoneClock,
+  files: createIphoneFiles(),
+  health: createIphoneHealth(),
+  library: createIphoneLibrary(),
+  network: iphoneNetwork,
+  photos: createIphonePhotos(),
+  openSettings,
+};

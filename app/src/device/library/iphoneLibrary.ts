@@ -1,0 +1,3 @@
+import type { Library } from './library.types';
+
+export const createIphoneLibrary = (): Library => ({});

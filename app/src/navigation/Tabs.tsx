@@ -1,0 +1,34 @@
+import { createBottomTabNavigator, type BottomTabHeaderProps } from '@react-navigation/bottom-tabs';
+import Settings from 'lucide-react-native/icons/settings';
+import { IconButton } from '@/components/Button';
+import { Header } from '@/layouts/Header.layout';
+import type { TabRoutes } from '@/routes';
+import { LogScreen } from '@/screens/meals/Log.screen';
+import { ReportsScreen } from '@/screens/reports/Reports.screen';
+import { TodayScreen } from '@/screens/today/Today.screen';
+import { TrendsScreen } from '@/screens/trends/Trends.screen';
+import { guardScreen } from './guardScreen';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const header = ({ route, navigation }: BottomTabHeaderProps) => (
+  <Header title={route.name}>
+    <IconButton icon={Settings} label="Settings" onPress={() => navigation.navigate('Settings')} />
+  </Header>
+);
+
+export function Tabs() {
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenLayout={guardScreen}
+      screenOptions={{ header }}
+    >
+      <Tab.Screen name="Today" component={TodayScreen} />
+      <Tab.Screen name="Trends" getComponent={() => TrendsScreen} />
+      <Tab.Screen name="Log" getComponent={() => LogScreen} />
+      <Tab.Screen name="Reports" getComponent={() => ReportsScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,1 @@
+export type HealthRoutes = { MetricDetail: { metric: string } };

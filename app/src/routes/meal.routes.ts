@@ -1,0 +1,1 @@
+export type MealRoutes = { Capture: undefined };

@@ -1,0 +1,1 @@
+export type PlanRoutes = { Settings: undefined; Paywall: undefined };

@@ -1,0 +1,1 @@
+export type ReportRoutes = { Report: { id: string }; Inbox: undefined };

@@ -1,0 +1,2 @@
+export async function loadMeals(): Promise<void> {}
+export async function resumeMeals(): Promise<void> {}

@@ -1,0 +1,2 @@
+export async function loadPlan(): Promise<void> {}
+export async function verifyPlan(): Promise<void> {}

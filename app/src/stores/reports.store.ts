@@ -1,0 +1,1 @@
+export async function loadReports(): Promise<void> {}

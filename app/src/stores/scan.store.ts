@@ -1,0 +1,2 @@
+export async function loadScan(): Promise<void> {}
+export async function runAutoScan(): Promise<void> {}

@@ -1,0 +1,35 @@
+import { useCSSVariable } from 'uniwind';
+
+export type ColorName =
+  | 'background'
+  | 'surface'
+  | 'surface-secondary'
+  | 'foreground'
+  | 'muted'
+  | 'border'
+  | 'accent'
+  | 'accent-foreground'
+  | 'accent-ink'
+  | 'success'
+  | 'success-ink'
+  | 'warning'
+  | 'warning-ink'
+  | 'danger'
+  | 'danger-ink'
+  | 'protein'
+  | 'carbs'
+  | 'fat';
+
+/** A theme colour for what takes no class name: icons and SVG. */
+export const useColor = (name: ColorName): string => String(useCSSVariable(`--color-${name}`));
+
+export type Tone = 'neutral' | 'accent' | 'success' | 'warning' | 'danger';
+
+/** A tone's text colour, and the faint ground that it reads well on. */
+export const TONES = {
+  neutral: { ink: 'muted', text: 'text-muted', ground: 'bg-fill' },
+  accent: { ink: 'accent-ink', text: 'text-accent-ink', ground: 'bg-accent/10' },
+  success: { ink: 'success-ink', text: 'text-success-ink', ground: 'bg-success/15' },
+  warning: { ink: 'warning-ink', text: 'text-warning-ink', ground: 'bg-warning/15' },
+  danger: { ink: 'danger-ink', text: 'text-danger-ink', ground: 'bg-danger/10' },
+} as const satisfies Record<Tone, { ink: ColorName; text: string; ground: string }>;
