@@ -1,0 +1,1 @@
+export { MAX_DECIMALS, numberField, parseNumber, type NumberRule } from './numberField';
