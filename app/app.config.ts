@@ -25,6 +25,16 @@ const config: ExpoConfig = {
         background: false,
       },
     ],
+    [
+      'expo-media-library',
+      {
+        photosPermission:
+          'Health Trends reads the meal photos that you pick and, if you switch auto-scan on, looks for meals among your new photos.',
+        savePhotosPermission: false,
+        // The Inbox offers the choice of photos itself, so iOS need not ask at each launch.
+        preventAutomaticLimitedAccessAlert: true,
+      },
+    ],
   ],
 };
 
