@@ -1,5 +1,6 @@
 export { buildDays, readingSpan } from './buildDays';
+export { dayGrid, type GridDay } from './dayGrid';
 export { hasData } from './hasData';
 export { withLoggedMeals } from './loggedMeals';
 export { distinctSources } from './sources';
-export type { Span } from './spans';
+export { uncoveredLength, uncoveredShare, union, type Span } from './spans';

@@ -1,0 +1,23 @@
+import { ExportError } from '@health-trends/core/localHealth';
+import { SCORES_USAGE, scores } from './scores';
+import { UsageError } from './usageError';
+
+const COMMANDS = new Map([['scores', { run: scores, usage: SCORES_USAGE }]]);
+
+async function main([name = '', ...args]: string[]): Promise<void> {
+  const command = COMMANDS.get(name);
+  if (command) return command.run(args);
+  const usage = [...COMMANDS.values()].map((known) => known.usage).join('\n\n');
+  if (name !== '--help' && name !== '-h') throw new UsageError(usage);
+  console.log(usage);
+}
+
+// A reader such as `head` may close the pipe early, which is no failure.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') throw error;
+});
+
+main(process.argv.slice(2)).catch((error: unknown) => {
+  console.error(error instanceof UsageError || error instanceof ExportError ? error.message : error);
+  process.exitCode = 1;
+});

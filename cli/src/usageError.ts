@@ -1,0 +1,2 @@
+/** Something that the user can put right. Only its message is printed. */
+export class UsageError extends Error {}

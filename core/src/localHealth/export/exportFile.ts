@@ -1,0 +1,24 @@
+/** The part of `Blob` that the reader uses, so a browser's `File` fits as it is. */
+export interface ExportFile {
+  readonly size: number;
+  slice(start: number, end: number): { arrayBuffer(): Promise<ArrayBuffer> };
+}
+
+/** An XML document that can be streamed. */
+export interface XmlSource {
+  size: number;
+  stream(onBytes: (bytes: Uint8Array) => void): Promise<void>;
+}
+
+const READ_SIZE = 1 << 20;
+
+export const readBytes = async (file: ExportFile, start: number, length: number) =>
+  new Uint8Array(await file.slice(start, Math.min(start + length, file.size)).arrayBuffer());
+
+export const plainXml = (file: ExportFile): XmlSource => ({
+  size: file.size,
+  async stream(onBytes) {
+    for (let start = 0; start < file.size; start += READ_SIZE)
+      onBytes(await readBytes(file, start, READ_SIZE));
+  },
+});

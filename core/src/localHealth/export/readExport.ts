@@ -1,0 +1,74 @@
+import { SampleSetBuilder, type SampleSet } from '../sampleSet';
+import { elementParser } from './element';
+import { ExportError, MAX_XML_BYTES } from './errors';
+import { plainXml, type ExportFile, type XmlSource } from './exportFile';
+import { sampleOf } from './sample';
+import { Sieve } from './sieve';
+import { parseStamp } from './stamp';
+import { WholeTags } from './wholeTags';
+import { isZip, xmlInZip } from './zip';
+
+export interface HealthExport {
+  samples: SampleSet;
+  /** Records of the types that we read whose XML, dates, value or unit were unreadable. */
+  skippedRecords: number;
+}
+
+interface ReadOptions {
+  /** Called with the share that has been read, at most once for each per cent. */
+  onProgress?: (share: number) => void;
+}
+
+async function readXml(xml: XmlSource, { onProgress }: ReadOptions): Promise<HealthExport> {
+  if (xml.size > MAX_XML_BYTES) throw new ExportError('tooLarge');
+  const builder = new SampleSetBuilder();
+  const parseElement = elementParser();
+  let keptRecords = 0;
+  let skippedRecords = 0;
+
+  const sieve = new Sieve({
+    onElement(text) {
+      const element = parseElement(text);
+      const sample = element && sampleOf(element);
+      if (sample === null) return void skippedRecords++;
+      builder.add(sample);
+      keptRecords++;
+    },
+    onHeartRate(endStamp) {
+      const end = parseStamp(endStamp);
+      if (end !== null) builder.noteHeartRate(end);
+    },
+  });
+  const tags = new WholeTags((text) => sieve.write(text));
+
+  let bytesRead = 0;
+  let percent = 0;
+  await xml.stream((bytes) => {
+    bytesRead += bytes.length;
+    if (bytesRead > xml.size) throw new ExportError('damagedZip');
+    if (!tags.write(bytes)) throw new ExportError(sieve.hasSeenRoot ? 'damaged' : 'foreign');
+    const reached = Math.floor((100 * bytesRead) / xml.size);
+    if (reached > percent) onProgress?.((percent = reached) / 100);
+  });
+  tags.flush();
+  sieve.end();
+
+  if (keptRecords === 0) throw new ExportError('noData');
+  return { samples: builder.finish(), skippedRecords };
+}
+
+/** Streams an Apple Health export, zipped or not. It gives the whole export, or throws an `ExportError`. */
+export async function readExport(file: ExportFile, options: ReadOptions = {}): Promise<HealthExport> {
+  if (file.size === 0) throw new ExportError('empty');
+  if (!(await isZip(file))) return readXml(plainXml(file), options);
+
+  for (const xml of await xmlInZip(file)) {
+    try {
+      return await readXml(xml, options);
+    } catch (error) {
+      const isOtherXml = error instanceof ExportError && ['foreign', 'clinical'].includes(error.reason);
+      if (!isOtherXml) throw error;
+    }
+  }
+  throw new ExportError('foreign');
+}
