@@ -15,6 +15,7 @@ const body = groups.map(
 writeFileSync(
   OUTPUT,
   `// Written by \`npm run foods:build\` from scripts/foods/catalogue and USDA FNDDS 2021-2023. Do not edit.
+/* eslint-disable max-lines -- generated data, one food a line */
 import type { FoodGroup, FoodRow } from './food.types';
 
 // prettier-ignore

@@ -23,10 +23,12 @@ const line = z.tuple([
   list.pipe(z.tuple([portion], portion)),
 ]);
 
-const SPOONED = /^1 (serving|bowl|plate|glass|handful|pot)$/;
+const SPOONED = /^1 (serving|bowl|glass|handful|pot)$/;
 
 /** FNDDS's own household measure, for foods that can be spooned or poured. */
 function measures(group: FoodGroup, code: number, portions: PortionRow[], fndds: Fndds): PortionRow[] {
+  // Leaves pack too loosely for a cup of one salad to stand for another's.
+  if (group === 'salad') return [];
   const isCondiment = group === 'condiment';
   if (!isCondiment && !portions.some(([label]) => SPOONED.test(label))) return [];
   const label = isCondiment ? '1 tbsp' : '1 cup';

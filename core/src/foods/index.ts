@@ -1,4 +1,6 @@
 export { FOODS } from './catalogue';
 export type { Food, FoodGroup, Portion } from './food.types';
 export { itemOf } from './itemOf';
-export { matchFood, searchFoods } from './search';
+export { matchFood } from './matchFood';
+export { searchFoods } from './search';
+export { stemsOf } from './words';

@@ -1,7 +1,7 @@
 /** How many slips a typed word of this length may hold. */
 export const allowedSlips = (word: string): number => (word.length < 4 ? 0 : word.length < 7 ? 1 : 2);
 
-export interface Slips {
+interface Slips {
   /** Between the typed word and the whole of the other. */
   whole: number;
   /** Between the typed word and the closest beginning of the other. */
@@ -36,4 +36,18 @@ export function countSlips(typed: string, word: string, max: number): Slips | nu
     above = row;
   }
   return { whole: above[word.length] ?? beyond, start: best };
+}
+
+/** One bit for each letter in the word. */
+export function lettersOf(word: string): number {
+  let letters = 0;
+  for (let i = 0; i < word.length; i++) letters |= 1 << (word.charCodeAt(i) & 31);
+  return letters;
+}
+
+/** Each typed letter that a word lacks is a slip, which rules out most words before any counting. */
+export function lacksOver(typedLetters: number, wordLetters: number, max: number): boolean {
+  let lacking = typedLetters & ~wordLetters;
+  for (let i = 0; i < max; i++) lacking &= lacking - 1;
+  return lacking !== 0;
 }
