@@ -1,4 +1,4 @@
-import type { HealthReading, Nutrient } from '@health-trends/core/model';
+import type { HealthReading, Nutrient, QuantitySample } from '@health-trends/core/model';
 import type { Calendar, DateRange, Instant } from '@health-trends/core/time';
 
 export interface NutrientSample {
@@ -11,13 +11,25 @@ export interface NutrientSample {
   version: number;
 }
 
+/** Health data is encrypted while the phone is locked. */
+export class HealthLockedError extends Error {
+  constructor() {
+    super('Health cannot be read while the phone is locked.');
+  }
+}
+
+/** Until the user has been asked, reads come back empty. On a locked phone they reject with `HealthLockedError`. */
 export interface HealthDevice {
+  /** Whether the permission sheet has been answered, whatever the answer was. */
+  hasAsked(): Promise<boolean>;
   /** Shows the permission sheet where the user has not been asked. Refusal cannot be detected for reading. */
   requestAccess(): Promise<void>;
   /** Everything needed to build the range's days, in a number of queries that does not grow with the range. */
   read(range: DateRange, calendar: Calendar): Promise<HealthReading>;
   /** When the newest heart-rate sample was taken. */
   lastHeartRateAt(): Promise<Instant | null>;
+  /** The newest VO2max sample that starts before the instant, however old. */
+  lastVo2maxBefore(instant: Instant): Promise<QuantitySample | null>;
   writableNutrients(): Nutrient[];
   /** Resolves to the new sample's ID. */
   saveNutrient(sample: NutrientSample): Promise<string>;
