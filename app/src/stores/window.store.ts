@@ -1,0 +1,18 @@
+import { WINDOWS, type WindowDays } from '@health-trends/core/model';
+import { allowedWindow } from '@health-trends/core/plan';
+import { createStore } from './createStore';
+import { whenAllowed, type PaywallOpener } from './paywall.store';
+import { useTier } from './plan.store';
+
+const useChoice = createStore<{ chosen: WindowDays }>({ chosen: WINDOWS[0] });
+
+/** The window of every trend. Whatever was chosen while Pro, it is one that the tier allows. */
+export const useWindow = (): WindowDays =>
+  allowedWindow(
+    useChoice((state) => state.chosen),
+    useTier(),
+  );
+
+/** A locked window opens the Paywall, and is chosen after a purchase. */
+export const chooseWindow = (navigation: PaywallOpener, chosen: WindowDays): void =>
+  whenAllowed(navigation, chosen, () => useChoice.setState({ chosen }));

@@ -1,0 +1,4 @@
+export * from './entitlement';
+export * from './limits';
+export * from './permission';
+export * from './usage';
