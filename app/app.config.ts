@@ -26,6 +26,15 @@ const config: ExpoConfig = {
       },
     ],
     [
+      'expo-camera',
+      {
+        cameraPermission: 'Health Trends uses the camera to photograph meals that you want to log.',
+        microphonePermission: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    ['expo-image-picker', { microphonePermission: false }],
+    [
       'expo-media-library',
       {
         photosPermission:
