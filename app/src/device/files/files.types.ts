@@ -4,7 +4,6 @@ export interface Files {
   read(name: string): Promise<Uint8Array<ArrayBuffer>>;
   /** What an image view can show. */
   uriOf(name: string): Promise<string>;
-  list(): Promise<string[]>;
   /** A name that is not there is no error. */
   remove(name: string): Promise<void>;
   removeAll(): Promise<void>;

@@ -1,3 +1,29 @@
+import { Directory, File, Paths } from 'expo-file-system';
 import type { Files } from './files.types';
 
-export const createIphoneFiles = (): Files => ({});
+/** Where the camera, the picker and the resizer work. A kill can leave a copy of a photo there. */
+const WORKING_COPIES = /^(Camera|ImagePicker|ImageManipulator)$|\.(heic|jpe?g|png)$/i;
+
+export function createIphoneFiles(): Files {
+  const folder = () => new Directory(Paths.document, 'meal-photos');
+  const file = (name: string) => new File(folder(), name);
+  const remove = (entry: File | Directory) => {
+    if (entry.exists) entry.delete();
+  };
+  return {
+    async write(name, jpeg) {
+      folder().create({ idempotent: true });
+      file(name).write(jpeg);
+    },
+    read: async (name) => file(name).bytes(),
+    uriOf: async (name) => file(name).uri,
+    remove: async (name) => remove(file(name)),
+    async removeAll() {
+      remove(folder());
+      Paths.cache
+        .list()
+        .filter(({ name }) => WORKING_COPIES.test(name))
+        .forEach(remove);
+    },
+  };
+}

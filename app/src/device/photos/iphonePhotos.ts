@@ -1,3 +1,15 @@
+import { File } from 'expo-file-system';
+import { createExpoPhotos } from './expoPhotos';
 import type { Photos } from './photos.types';
 
-export const createIphonePhotos = (): Photos => ({});
+export const createIphonePhotos = (): Photos =>
+  createExpoPhotos({
+    read: (uri) => new File(uri).bytes(),
+    release(uri) {
+      try {
+        new File(uri).delete();
+      } catch {
+        // The system empties the cache by itself in time.
+      }
+    },
+  });

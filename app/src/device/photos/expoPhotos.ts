@@ -1,0 +1,56 @@
+import { UPLOAD_LONG_EDGE_PX } from '@health-trends/core/contract';
+import { PermissionStatus, type PermissionResponse } from 'expo';
+import { Camera } from 'expo-camera';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { getMediaLibraryPermissionsAsync, launchImageLibraryAsync } from 'expo-image-picker';
+import type { PhotoAccess, Photos } from './photos.types';
+
+const JPEG_QUALITY = 0.8;
+
+const ACCESS: Record<PermissionStatus, PhotoAccess> = {
+  [PermissionStatus.GRANTED]: 'granted',
+  [PermissionStatus.UNDETERMINED]: 'notAsked',
+  [PermissionStatus.DENIED]: 'denied',
+};
+
+const accessOf = ({ status }: PermissionResponse) => ACCESS[status];
+
+/** Draws the pixels into a new file, which leaves the original's metadata behind. */
+async function resizedCopy(uri: string): Promise<string> {
+  const editor = ImageManipulator.manipulate(uri);
+  // Only the rendered image knows its upright size. An asset's own can be the sensor's.
+  const upright = await editor.renderAsync();
+  const { width, height } = upright;
+  upright.release();
+  const scale = Math.min(1, UPLOAD_LONG_EDGE_PX / Math.max(width, height));
+  const edge = (pixels: number) => Math.max(1, Math.round(pixels * scale));
+  const resized = await editor.resize({ width: edge(width), height: edge(height) }).renderAsync();
+  const copy = await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  resized.release();
+  editor.release();
+  return copy.uri;
+}
+
+interface TemporaryFiles extends Pick<Photos, 'release'> {
+  read(uri: string): Promise<Uint8Array<ArrayBuffer>>;
+}
+
+/** The camera, the picker and the resizer, which run on the iPhone and in the browser alike. */
+export const createExpoPhotos = ({ read, release }: TemporaryFiles): Photos => ({
+  access: async (source) =>
+    accessOf(
+      await (source === 'camera' ? Camera.getCameraPermissionsAsync() : getMediaLibraryPermissionsAsync()),
+    ),
+  requestCamera: async () => accessOf(await Camera.requestCameraPermissionsAsync()),
+  // The system's picker runs outside the app, so there is no permission to ask for.
+  pick: async () => (await launchImageLibraryAsync({ mediaTypes: 'images', exif: true })).assets?.[0] ?? null,
+  async toUpload(uri) {
+    const copy = await resizedCopy(uri);
+    try {
+      return await read(copy);
+    } finally {
+      release(copy);
+    }
+  },
+  release,
+});

@@ -1,0 +1,93 @@
+import { nutritionOf, type Meal } from '@health-trends/core/meals';
+import { NUTRIENTS, type Nutrient } from '@health-trends/core/model';
+import type { Database } from '@/data/database';
+import { mealById } from '@/data/meals.repo';
+import {
+  beginAttempt,
+  endAttempt,
+  heldNutrients,
+  pendingMealIds,
+  withdrawAllFromHealth,
+  type AttemptOutcome,
+} from '@/data/mealsHealth.repo';
+import type { HealthDevice } from '@/device/health/health.types';
+import type { Context } from './context';
+
+interface Attempt {
+  id: string;
+  version: number;
+  /** What Health should hold: null for a meal that is deleted, or not meant for Health. */
+  meal: Meal | null;
+  held: Nutrient[];
+  wanted: Nutrient[];
+}
+
+const lastTurns = new WeakMap<Database, Promise<unknown>>();
+
+/** Two replays of one meal must not interleave, or one's write could follow the other's delete. */
+function inTurn<Result>(db: Database, work: () => Promise<Result>): Promise<Result> {
+  const turn = (lastTurns.get(db) ?? Promise.resolve()).then(work);
+  lastTurns.set(
+    db,
+    turn.catch(() => undefined),
+  );
+  return turn;
+}
+
+const prepare = ({ db, devices }: Context, id: string): Promise<Attempt> =>
+  db.write(async (sql) => {
+    const entry = await mealById(sql, id);
+    const meal = entry?.isForHealth ? entry : null;
+    const held = await heldNutrients(sql, id);
+    const wanted = meal ? devices.health.writableNutrients() : [];
+    const version = await beginAttempt(sql, id, [...new Set([...held, ...wanted])]);
+    return { id, version, meal, held, wanted };
+  });
+
+/** Each nutrient has its own permission, so one that fails does not hold up the others. */
+async function replay(
+  health: HealthDevice,
+  { id, version, meal, held, wanted }: Attempt,
+): Promise<AttemptOutcome> {
+  const healthSampleIds: string[] = [];
+  const failed: Nutrient[] = [];
+  for (const nutrient of NUTRIENTS) {
+    try {
+      if (held.includes(nutrient)) await health.deleteNutrient(id, nutrient);
+      if (!meal || !wanted.includes(nutrient)) continue;
+      const value = nutritionOf(meal)[nutrient];
+      const { name: mealName, takenAt } = meal;
+      healthSampleIds.push(
+        await health.saveNutrient({ entryId: id, mealName, nutrient, value, takenAt, version }),
+      );
+    } catch {
+      failed.push(nutrient);
+    }
+  }
+  const hasFailed = failed.length > 0 || (meal !== null && wanted.length === 0);
+  return {
+    healthSync: hasFailed ? 'failed' : meal ? 'saved' : 'local',
+    healthSampleIds,
+    held: [...new Set([...wanted, ...failed])],
+  };
+}
+
+/** Makes Health match every meal with a stored intent, and tells whether it now does. Safe to stop at any step. */
+export const writeBack = (context: Context): Promise<boolean> =>
+  inTurn(context.db, async () => {
+    let isInStep = true;
+    for (const id of await context.db.read(pendingMealIds)) {
+      const attempt = await prepare(context, id);
+      const outcome = await replay(context.devices.health, attempt);
+      await context.db.write((sql) => endAttempt(sql, id, attempt.version, outcome));
+      isInStep &&= outcome.healthSync !== 'failed';
+    }
+    return isInStep;
+  });
+
+/** Removes all of the app's samples at once. The intent is stored first, so a retry never brings one back. */
+export const withdrawFromHealth = ({ db, devices }: Context): Promise<void> =>
+  inTurn(db, async () => {
+    await db.write(withdrawAllFromHealth);
+    await devices.health.deleteOwnSamples();
+  });

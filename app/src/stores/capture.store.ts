@@ -1,0 +1,120 @@
+import type { MealAnalysis } from '@health-trends/core/contract';
+import { mealTimeAt, photoTime, type MealDraft } from '@health-trends/core/meals';
+import type { Instant } from '@health-trends/core/time';
+import type { PhotoAccess, PhotoSource, PickedPhoto } from '@/device/photos/photos.types';
+import {
+  analyseDraft,
+  createDraft,
+  explainFailure,
+  noteDraft,
+  readDrafts,
+  removeDraft,
+} from '@/services/capture.service';
+import type { Context } from '@/services/context';
+import { createStore } from './createStore';
+import { context } from './runtime';
+
+interface CaptureState {
+  drafts: MealDraft[];
+  access: Record<PhotoSource, PhotoAccess>;
+  /** It goes on when its sheet is closed, and its answer waits in the Log. */
+  running: { draftId: string; stop: AbortController } | null;
+  failure: { draftId: string; message: string } | null;
+}
+
+export const useCapture = createStore<CaptureState>({
+  drafts: [],
+  access: { camera: 'notAsked', library: 'notAsked' },
+  running: null,
+  failure: null,
+});
+
+export const draftById = (id: string | undefined) =>
+  useCapture.getState().drafts.find((draft) => draft.id === id);
+
+const changeDrafts = (change: (drafts: MealDraft[]) => MealDraft[]) =>
+  useCapture.setState(({ drafts }) => ({ drafts: change(drafts) }));
+
+const changeDraft = (id: string, changes: Partial<MealDraft>) =>
+  changeDrafts((drafts) => drafts.map((draft) => (draft.id === id ? { ...draft, ...changes } : draft)));
+
+export async function loadDrafts(app: Context): Promise<void> {
+  useCapture.setState({ drafts: await readDrafts(app) });
+}
+
+export async function checkPhotoAccess(): Promise<void> {
+  const { photos } = context().devices;
+  const [camera, library] = await Promise.all([photos.access('camera'), photos.access('library')]);
+  useCapture.setState({ access: { camera, library } });
+}
+
+/** Asks where the user has not been asked, and tells whether the camera may be used. */
+export async function requestCamera(): Promise<boolean> {
+  const camera = await context().devices.photos.requestCamera();
+  useCapture.setState(({ access }) => ({ access: { ...access, camera } }));
+  return camera === 'granted';
+}
+
+function shown(draft: MealDraft): string {
+  changeDrafts((drafts) => [draft, ...drafts]);
+  return draft.id;
+}
+
+/** For the camera's or the picker's file. Resolves to the new draft's ID. */
+export async function addPhoto({ uri, exif }: PickedPhoto): Promise<string> {
+  const app = context();
+  const { clock, photos } = app.devices;
+  try {
+    return shown(await createDraft(app, uri, photoTime(exif, clock.now(), clock.calendar()), 'photo'));
+  } finally {
+    photos.release(uri);
+  }
+}
+
+/** Null when the user cancels. */
+export async function pickPhoto(): Promise<string | null> {
+  const photo = await context().devices.photos.pick();
+  return photo && addPhoto(photo);
+}
+
+export async function addScannedPhoto({ uri, takenAt }: { uri: string; takenAt: Instant }): Promise<string> {
+  const app = context();
+  const { clock } = app.devices;
+  const time = mealTimeAt(Math.min(takenAt, clock.now()), clock.calendar());
+  return shown(await createDraft(app, uri, time, 'autoscan'));
+}
+
+export function setNote(id: string, note: string): void {
+  changeDraft(id, { note });
+  // The note is still on screen, and goes with the analysis and the meal, if this write fails.
+  noteDraft(context(), id, note).catch(() => undefined);
+}
+
+export function cancelAnalysis(id: string): void {
+  const { running } = useCapture.getState();
+  if (running?.draftId === id) running.stop.abort();
+}
+
+export async function discardDraft(draft: MealDraft): Promise<void> {
+  cancelAnalysis(draft.id);
+  await removeDraft(context(), draft);
+  changeDrafts((drafts) => drafts.filter(({ id }) => id !== draft.id));
+}
+
+/** Null where there is no answer. The store's `failure` then says why, unless the user cancelled. */
+export async function analyse(draftId: string): Promise<MealAnalysis | null> {
+  const draft = draftById(draftId);
+  if (!draft || draft.analysis || useCapture.getState().running) return null;
+  const stop = new AbortController();
+  useCapture.setState({ running: { draftId, stop }, failure: null });
+  try {
+    const analysis = await analyseDraft(context(), draft, stop.signal);
+    changeDraft(draftId, { analysis });
+    return analysis;
+  } catch (error) {
+    if (!stop.signal.aborted) useCapture.setState({ failure: { draftId, message: explainFailure(error) } });
+    return null;
+  } finally {
+    useCapture.setState({ running: null });
+  }
+}

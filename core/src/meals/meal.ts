@@ -1,0 +1,63 @@
+import type { MealAnalysis } from '../contract';
+import type { MealEntry } from '../model';
+import type { Instant } from '../time';
+import type { MealFormValues } from './mealForm';
+import { mealNameOf } from './mealName';
+import { mealTypeAt, type MealTime } from './mealTime';
+import { totalsOf } from './totals';
+
+/** A meal as the user decides it. The rest of an entry is Health's side. */
+export type Meal = Omit<MealEntry, 'healthSync' | 'healthSampleIds'> & { isForHealth: boolean };
+
+export interface LoggedMeal extends MealEntry, Meal {
+  /** Health does not match this entry yet. */
+  isHealthPending: boolean;
+}
+
+/** A photo that is not a meal yet. It becomes one under the same ID. */
+export interface MealDraft extends MealTime {
+  id: string;
+  note: string;
+  photoUri: string;
+  origin: 'photo' | 'autoscan';
+  analysis: MealAnalysis | null;
+}
+
+/** What the form does not change. */
+export type MealIdentity = Pick<Meal, 'id' | 'photoUri' | 'origin' | 'aiConfidence'>;
+
+export function mealOf(identity: MealIdentity, { time, ...values }: MealFormValues, now: Instant): Meal {
+  const { kcal, ...macros } = totalsOf(values.items);
+  const name = values.name || mealNameOf(values.items);
+  return { ...identity, ...values, ...time, ...macros, name, totalKcal: kcal, updatedAt: now };
+}
+
+/** The same food, eaten again. The note was about the first time. */
+export const repeatOf = (meal: Meal, id: string, time: MealTime, canWriteHealth: boolean): Meal =>
+  mealOf(
+    { id, photoUri: meal.photoUri, origin: 'manual', aiConfidence: null },
+    {
+      name: meal.name,
+      note: '',
+      mealType: meal.mealType === 'snack' ? 'snack' : mealTypeAt(time.minute),
+      time,
+      items: meal.items,
+      isForHealth: meal.isForHealth && canWriteHealth,
+    },
+    time.takenAt,
+  );
+
+/** The latest of each name, from a log that is newest first. Those eaten at this time of day lead. */
+export function recentMeals<Entry extends Meal>(log: readonly Entry[], minute: number): Entry[] {
+  const latest = new Map<string, Entry>();
+  for (const meal of log) {
+    const name = meal.name.toLowerCase();
+    if (!latest.has(name)) latest.set(name, meal);
+  }
+  const isTimely = (meal: Meal) => meal.mealType === mealTypeAt(minute);
+  const meals = [...latest.values()];
+  return [...meals.filter(isTimely), ...meals.filter((meal) => !isTimely(meal))];
+}
+
+export const confidenceLevel = (confidence: number) =>
+  confidence >= 0.75 ? 'high' : confidence >= 0.45 ? 'medium' : 'low';
