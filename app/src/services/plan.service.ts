@@ -87,7 +87,10 @@ export const restore = async (context: Context): Promise<PurchaseResult> =>
 export async function currentStanding(context: Context): Promise<Standing> {
   const { clock } = context.devices;
   let plan = await readPlan(context);
-  if (isCheckDue(plan.entitlement, clock.now()) && (await verifyEntitlement(context)))
+  if (isCheckDue(plan.entitlement, clock.now())) {
+    await verifyEntitlement(context);
+    // Also after a failed check: uses may have been charged while it ran.
     plan = await readPlan(context);
+  }
   return { tier: tierOf(plan.entitlement, clock.now()), usage: plan.usage, today: todayOf(context) };
 }

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@health-trends/core/time';
 import { AppState } from 'react-native';
 import type { Devices } from '@/device/devices.types';
+import { finishErase } from '@/services/erase.service';
 import { tick, useClock } from './clock.store';
 import { checkConnection } from './connection.store';
 import { createStore } from './createStore';
@@ -10,7 +11,7 @@ import { loadPlan, verifyPlan } from './plan.store';
 import { loadReports } from './reports.store';
 import { context, openRuntime } from './runtime';
 import { loadScan, runAutoScan } from './scan.store';
-import { loadSettings } from './settings.store';
+import { forgetSettings, loadSettings } from './settings.store';
 
 type Launch = { phase: 'opening' } | { phase: 'ready' } | { phase: 'failed'; cause: string };
 
@@ -33,6 +34,7 @@ export async function launch(devices: Devices): Promise<void> {
   useLaunch.setState({ phase: 'opening' }, true);
   try {
     await Promise.all([loadSettings(), openRuntime(devices)]);
+    await finishErase(context(), forgetSettings);
     await loadStores();
   } catch (error) {
     useLaunch.setState(

@@ -53,3 +53,9 @@ export const resetSettings = (): void => updateSettings(settingsFrom({}));
 export async function loadSettings(): Promise<void> {
   await useSettings.persist.rehydrate();
 }
+
+/** Resets the settings, and resolves once that is stored: storage answers a read after earlier writes. */
+export async function forgetSettings(): Promise<void> {
+  resetSettings();
+  await loadSettings();
+}

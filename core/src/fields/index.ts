@@ -1,1 +1,2 @@
 export { MAX_DECIMALS, numberField, parseNumber, type NumberRule } from './numberField';
+export { targetsFormSchema } from './targetsForm';

@@ -1,0 +1,70 @@
+import type { Tier } from '@health-trends/core/model';
+import { LIMITS, type Action } from '@health-trends/core/plan';
+import { cn } from 'heroui-native/utils';
+import Check from 'lucide-react-native/icons/check';
+import Minus from 'lucide-react-native/icons/minus';
+import { View, useWindowDimensions } from 'react-native';
+import { Icon } from '@/components/Icon';
+import { ListSection } from '@/components/List';
+import { Text } from '@/components/Text';
+import { FEATURES, featureOf } from '../wording';
+
+/** With less width than this, at the user's text size, a row's name goes above its values. */
+const SIDE_BY_SIDE_WIDTH = 300;
+
+const spoken = (value: string | boolean) =>
+  typeof value === 'string' ? value : value ? 'included' : 'not included';
+
+function Cell({ value, tier }: { value: string | boolean; tier: Tier }) {
+  const isPro = tier === 'pro';
+  return (
+    <View className="flex-1 items-center">
+      {typeof value === 'string' ? (
+        <Text variant="secondary" className={cn('text-center', isPro && 'font-semibold text-foreground')}>
+          {value}
+        </Text>
+      ) : (
+        <Icon icon={value ? Check : Minus} color={value ? 'accent-ink' : 'muted'} strokeWidth={2.5} />
+      )}
+    </View>
+  );
+}
+
+/** The two plans side by side, with the row of the lock that was met picked out. */
+export function Comparison({ reason }: { reason?: Action }) {
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < SIDE_BY_SIDE_WIDTH;
+  const row = cn('gap-2 px-4 py-2.5', !isStacked && 'flex-row items-center');
+  const values = cn('flex-row items-center gap-2', !isStacked && 'w-3/5');
+  return (
+    <ListSection>
+      <View aria-hidden className={cn(row, 'justify-end')}>
+        <View className={values}>
+          <Text variant="label" className="flex-1 text-center">
+            Free
+          </Text>
+          <Text variant="label" tone="accent" className="flex-1 text-center">
+            Pro
+          </Text>
+        </View>
+      </View>
+      {Object.entries(FEATURES).map(([id, { name, of }]) => (
+        <View
+          key={id}
+          accessible
+          role="group"
+          aria-label={`${name}. Free: ${spoken(of(LIMITS.free))}. Pro: ${spoken(of(LIMITS.pro))}.`}
+          className={cn(row, 'min-h-11', reason && id === featureOf(reason) && 'bg-accent/10')}
+        >
+          <Text variant="secondary" className={cn('font-medium text-foreground', !isStacked && 'flex-1')}>
+            {name}
+          </Text>
+          <View className={values}>
+            <Cell value={of(LIMITS.free)} tier="free" />
+            <Cell value={of(LIMITS.pro)} tier="pro" />
+          </View>
+        </View>
+      ))}
+    </ListSection>
+  );
+}

@@ -1,0 +1,75 @@
+import { targetsFormSchema } from '@health-trends/core/fields';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Field } from '@/components/Field';
+import { ask } from '@/components/prompt/ask';
+import { Text } from '@/components/Text';
+import { Sheet } from '@/layouts/Sheet.layout';
+import type { ScreenProps } from '@/routes';
+import { updateSettings, useSettings } from '@/stores/settings.store';
+
+const FIELDS = [
+  { name: 'kcalTarget', label: 'Calories', unit: 'kcal' },
+  { name: 'proteinTarget', label: 'Protein', unit: 'g' },
+] as const;
+
+export function TargetsSheet({ navigation }: ScreenProps<'Targets'>) {
+  const { kcalTarget, proteinTarget } = useSettings();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(targetsFormSchema),
+    defaultValues: { kcalTarget: String(kcalTarget), proteinTarget: String(proteinTarget) },
+    mode: 'onTouched',
+  });
+  const { isDirty, isSubmitSuccessful } = formState;
+
+  useEffect(() => {
+    if (isSubmitSuccessful) navigation.goBack();
+  }, [isSubmitSuccessful, navigation]);
+
+  usePreventRemove(isDirty && !isSubmitSuccessful, async ({ data }) => {
+    const choice = await ask({
+      title: 'Discard your changes?',
+      choices: [{ label: 'Discard', isDestructive: true }],
+      cancelLabel: 'Keep editing',
+    });
+    if (choice) navigation.dispatch(data.action);
+  });
+
+  const save = handleSubmit((targets) => updateSettings(targets));
+  return (
+    <Sheet
+      title="Daily targets"
+      onClose={navigation.goBack}
+      footer={<Button label="Save" onPress={() => void save()} />}
+    >
+      <Card>
+        {FIELDS.map(({ name, ...labels }) => (
+          <Controller
+            key={name}
+            control={control}
+            name={name}
+            render={({ field, fieldState }) => (
+              <Field
+                {...labels}
+                ref={field.ref}
+                value={field.value}
+                onChangeText={field.onChange}
+                onBlur={field.onBlur}
+                error={fieldState.error?.message}
+                keyboardType="number-pad"
+                selectTextOnFocus
+              />
+            )}
+          />
+        ))}
+      </Card>
+      <Text variant="secondary" className="px-2">
+        The Log and the Nutrition score compare what you eat with these. A change applies to past days too.
+      </Text>
+    </Sheet>
+  );
+}
