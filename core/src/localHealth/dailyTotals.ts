@@ -1,5 +1,6 @@
 import { distinctSources, uncoveredLength, uncoveredShare, union, type GridDay, type Span } from '../days';
 import type { DailyTotal, SourceKind } from '../model';
+import type { Instant } from '../time';
 import type { Source } from './sampleSet';
 import { forEachRow } from './table';
 
@@ -49,13 +50,14 @@ export function dailyTotals(
   table: Float64Array,
   sources: readonly Source[],
   grid: readonly GridDay[],
+  until: Instant,
 ): DailyTotal[] {
   const totals: DailyTotal[] = [];
   let touching: Amount[] = [];
   let index = 0;
   let day = grid[index];
 
-  function closeDaysUpTo(instant: number) {
+  function closeDaysUpTo(instant: Instant) {
     while (day && day.end <= instant) {
       const { end } = day;
       totals.push(...totalOf(day, touching));
@@ -68,7 +70,7 @@ export function dailyTotals(
   forEachRow(table, (start, end, value, sourceIndex) => {
     closeDaysUpTo(start);
     const source = sources[sourceIndex];
-    if (!day || !source || end < day.start) return;
+    if (!day || !source || end < day.start || end > until) return;
     const last = touching[touching.length - 1];
     const isRepeat =
       last?.start === start && last.end === end && last.value === value && last.source === source;

@@ -5,11 +5,15 @@ import { dailyTotals } from './dailyTotals';
 import { SLEEP_STAGES, datesOf, type SampleSet, type SampleType } from './sampleSet';
 import { forEachRow } from './table';
 
-/** What Health would answer for the range: merged totals for its dates, and the samples of its `readingSpan`. */
+/**
+ * What Health would answer for the range: merged totals for its dates, and the samples of its `readingSpan`.
+ * Samples that end after `until` do not exist yet.
+ */
 export function readingOf(
   { tables, sources }: SampleSet,
   range: DateRange,
   calendar: Calendar,
+  until: Instant = Infinity,
 ): HealthReading {
   const grid = dayGrid(range, calendar);
   const span = readingSpan(range, calendar);
@@ -17,7 +21,7 @@ export function readingOf(
   function samplesOf(type: SampleType): QuantitySample[] {
     const found: QuantitySample[] = [];
     forEachRow(tables[type], (start, end, value, source) => {
-      if (end >= span.start && start < span.end) {
+      if (end >= span.start && start < span.end && end <= until) {
         found.push({ start, end, value, source: sources[source]?.kind ?? 'other' });
       }
     });
@@ -25,8 +29,8 @@ export function readingOf(
   }
 
   return {
-    steps: dailyTotals(tables.steps, sources, grid),
-    activeKcal: dailyTotals(tables.activeKcal, sources, grid),
+    steps: dailyTotals(tables.steps, sources, grid, until),
+    activeKcal: dailyTotals(tables.activeKcal, sources, grid, until),
     restingHr: samplesOf('restingHr'),
     hrv: samplesOf('hrv'),
     vo2max: samplesOf('vo2max'),
@@ -42,6 +46,15 @@ export function readingOf(
       fat: samplesOf('fat'),
     },
   };
+}
+
+/** The newest VO2max sample that starts before an instant. */
+export function latestVo2max({ tables, sources }: SampleSet, before: Instant): QuantitySample | null {
+  let latest: QuantitySample | null = null;
+  forEachRow(tables.vo2max, (start, end, value, source) => {
+    if (start < before) latest = { start, end, value, source: sources[source]?.kind ?? 'other' };
+  });
+  return latest;
 }
 
 /** Every date from the first that has data to the last. */

@@ -11,18 +11,34 @@ interface Baseline {
   ceiling: number;
 }
 
+// These two shift by hand, since `splice` is slow in Hermes.
+function insertSorted(sorted: number[], value: number): void {
+  let at = sorted.length;
+  for (; at > 0; at--) {
+    const below = sorted[at - 1];
+    if (below === undefined || below <= value) break;
+    sorted[at] = below;
+  }
+  sorted[at] = value;
+}
+
+function removeSorted(sorted: number[], value: number): void {
+  let carried = sorted.pop();
+  for (let at = sorted.length - 1; carried !== undefined && carried !== value; at--) {
+    const below = sorted[at];
+    sorted[at] = carried;
+    carried = below;
+  }
+}
+
 /** Calls `visit` for each date with the ascending values of the 28 days before it. */
 function slideSorted<T>(column: Column, visit: (sorted: readonly number[]) => T): T[] {
   const sorted: number[] = [];
   return column.map((value, index) => {
     const result = visit(sorted);
     const leaving = index >= BASELINE.windowDays ? column[index - BASELINE.windowDays] : null;
-    if (typeof leaving === 'number') sorted.splice(sorted.indexOf(leaving), 1);
-    if (value !== null) {
-      let position = sorted.length;
-      while (position > 0 && (sorted[position - 1] ?? 0) > value) position--;
-      sorted.splice(position, 0, value);
-    }
+    if (typeof leaving === 'number') removeSorted(sorted, leaving);
+    if (value !== null) insertSorted(sorted, value);
     return result;
   });
 }

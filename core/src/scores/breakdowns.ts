@@ -1,5 +1,5 @@
 import type { DailyMetrics, Targets } from '../model';
-import { clamp } from '../numbers';
+import { clamp, roundTo, sum } from '../numbers';
 import { ACTIVITY, HEART, MAX_SCORE, NUTRITION, RECOVERY, SLEEP } from './formulas';
 import type { Breakdown, Comparison, ScoredDay } from './types';
 
@@ -69,15 +69,17 @@ export function nutritionOf(
 }
 
 /** An input's points as a whole number, rounded so that the shown points add up to the shown score. */
-export function wholePoints<Input extends string>({ points }: Breakdown<Input>, input: Input): number | null {
+export function wholePoints<Input extends string>(
+  { score, base, points, isCapped }: Breakdown<Input>,
+  input: Input,
+): number | null {
   const own = points[input];
-  if (own === null) return null;
-  const parts = Object.entries<number | null>(points).map(([name, value]) => ({
-    name,
-    remainder: (value ?? 0) - Math.floor(value ?? 0),
-  }));
-  const roundedUp = Math.round(parts.reduce((total, part) => total + part.remainder, 0));
-  const rank = parts.sort((a, b) => b.remainder - a.remainder).findIndex((part) => part.name === input);
+  if (own === null || score === null || isCapped) return own === null ? null : roundTo(own, 0);
+  const parts = Object.entries<number | null>(points).map(([name, value]) => ({ name, value: value ?? 0 }));
+  const remainderOf = ({ value }: { value: number }) => value - Math.floor(value);
+  // The largest remainders round up, as many of them as the score needs.
+  const roundedUp = Math.round(score) - base - sum(parts.map(({ value }) => Math.floor(value)));
+  const rank = parts.sort((a, b) => remainderOf(b) - remainderOf(a)).findIndex(({ name }) => name === input);
   return Math.floor(own) + (rank < roundedUp ? 1 : 0);
 }
 

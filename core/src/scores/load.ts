@@ -55,7 +55,10 @@ export function loadsFor(days: readonly DailyMetrics[]) {
  */
 export function loadCardDay(today: ScoredDay, yesterday: ScoredDay | undefined): ScoredDay {
   if (yesterday === undefined || yesterday.derived.acuteLoad === null) return today;
-  return today.load.day !== null && today.load.day.total >= yesterday.derived.acuteLoad ? today : yesterday;
+  // Rounded, since a mean of equal loads can come out a hair above each of them.
+  const hasCaughtUp =
+    today.load.day !== null && roundTo(today.load.day.total - yesterday.derived.acuteLoad, 6) >= 0;
+  return hasCaughtUp ? today : yesterday;
 }
 
 /** The ratio that the day would end on with `extraLoad` more: workout minutes plus a tenth of their kcal. */

@@ -34,7 +34,7 @@ const isClinical = (entry: FileEntry) => Number(/_cda\.xml$/i.test(entry.filenam
 
 /** The zip's XML files, likeliest first. The main file's name is localised, so only its content can tell. */
 export async function xmlInZip(file: ExportFile): Promise<XmlSource[]> {
-  const reader = new ZipReader(new FileSlices(file), { useWebWorkers: false, checkSignature: true });
+  const reader = new ZipReader(new FileSlices(file), { useWebWorkers: false, checkCrc32: true });
   const entries = await reader.getEntries().catch(() => {
     throw new ExportError('damagedZip');
   });

@@ -23,9 +23,11 @@ const NIGHT_WITHOUT_WATCH = { every: 23, on: 9 };
 export function routineOf(date: LocalDate, today: LocalDate, seed: number): Routine {
   const dice = diceFor(seed, dayNumber(date));
   const age = daysBetween(date, today);
+  const ageWithin = (cycle: number) => ((age % cycle) + cycle) % cycle;
   const weekday = weekdayOf(date);
   const isWeekend = weekday === 0 || weekday === 6;
-  const isHardWeek = age % HARD_WEEK.every >= HARD_WEEK.from && age % HARD_WEEK.every <= HARD_WEEK.to;
+  const isHardWeek =
+    ageWithin(HARD_WEEK.every) >= HARD_WEEK.from && ageWithin(HARD_WEEK.every) <= HARD_WEEK.to;
   const planned = (TRAINING_WEEK[weekday] ?? 0) + (isHardWeek ? 45 : 0);
   const trains = planned > 0 && (isHardWeek || dice.chance(0.85));
   const isLateNight = dice.chance(isWeekend ? 0.3 : 0.07);
@@ -42,7 +44,7 @@ export function routineOf(date: LocalDate, today: LocalDate, seed: number): Rout
       : null,
     steps: isWeekend ? dice.around(7200, 1700) : dice.around(6300, 1200),
     dinnerMinute: dice.chance(0.25) ? dice.around(1295, 12) : dice.around(1170, 15),
-    logsFood: age <= 1 || dice.chance(0.85),
-    woreWatchAtNight: age % NIGHT_WITHOUT_WATCH.every !== NIGHT_WITHOUT_WATCH.on,
+    logsFood: age === 0 || age === 1 || dice.chance(0.85),
+    woreWatchAtNight: ageWithin(NIGHT_WITHOUT_WATCH.every) !== NIGHT_WITHOUT_WATCH.on,
   };
 }

@@ -1,12 +1,4 @@
-import {
-  addDays,
-  datesIn,
-  dayNumber,
-  rangeEnding,
-  type Calendar,
-  type Instant,
-  type LocalDate,
-} from '../../time';
+import { addDays, datesIn, dayNumber, type Calendar, type Instant, type LocalDate } from '../../time';
 import { sampleSetOf, type LocalSample, type SampleSet } from '../sampleSet';
 import { food, movement, type Scene } from './day';
 import { diceFor } from './dice';
@@ -48,7 +40,7 @@ function* samplesOn(date: LocalDate, kind: HistoryKind, today: LocalDate, calend
   yield* heart(scene, strain, fitness);
 }
 
-/** An invented but lifelike history that ends at `now`. The same arguments give the same samples. */
+/** An invented but lifelike history up to `now`. A later `now` adds samples, and leaves the earlier ones as they are. */
 export function sampleHistory(
   kind: HistoryKind,
   today: LocalDate,
@@ -57,7 +49,7 @@ export function sampleHistory(
   { days = DEFAULT_DAYS[kind], seed = 1 }: HistoryOptions = {},
 ): SampleSet {
   function* untilNow(): Generator<LocalSample> {
-    for (const date of datesIn(rangeEnding(today, days))) {
+    for (const date of datesIn({ first: addDays(today, 1 - days), last: calendar.dateOf(now) })) {
       for (const sample of samplesOn(date, kind, today, calendar, seed)) if (sample.end <= now) yield sample;
     }
   }

@@ -1,0 +1,32 @@
+import { existsSync, readFileSync, readdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { DEFAULT_TARGETS } from '../model';
+import { scoreDays } from '../scores';
+import { zoneCalendar } from '../time';
+import { daysOf, readExport } from '.';
+
+const FIXTURES = join(__dirname, '../../fixtures');
+const SUFFIX = '.expected.json';
+
+const names = readdirSync(FIXTURES, { recursive: true, encoding: 'utf8' })
+  .filter((file) => file.endsWith(SUFFIX))
+  .map((file) => file.slice(0, -SUFFIX.length));
+
+test.each(names)('%s gives its expected days', async (name) => {
+  const stem = join(FIXTURES, name);
+  const expected = JSON.parse(readFileSync(stem + SUFFIX, 'utf8'));
+  const file = new Blob([readFileSync(existsSync(`${stem}.xml`) ? `${stem}.xml` : `${stem}.zip`)]);
+
+  const { samples, skippedRecords } = await readExport(file);
+  const days = scoreDays(daysOf(samples, zoneCalendar(expected.zone), 0), DEFAULT_TARGETS);
+
+  expect(skippedRecords).toBe(0);
+  for (const want of expected.days) {
+    const day = days.find(({ date }) => date === want.date);
+    const roughly = Object.entries(want).map(([field, value]) => [
+      field,
+      typeof value === 'number' ? expect.closeTo(value, 3) : value,
+    ]);
+    expect({ ...day?.metrics, ...day?.derived }).toMatchObject(Object.fromEntries(roughly));
+  }
+});
