@@ -16,7 +16,7 @@ const againstDirection = (regex) => ({
 
 /** What each folder of app/src may import, besides itself and core. */
 const APP_LAYERS = {
-  navigation: ['screens', 'stores', 'layouts', 'components', 'theme', 'routes'],
+  navigation: ['format', 'screens', 'stores', 'layouts', 'components', 'theme', 'routes'],
   screens: ['stores', 'layouts', 'components', 'theme', 'format', 'routes'],
   layouts: ['components', 'theme'],
   components: ['theme', 'format'],

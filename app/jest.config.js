@@ -7,6 +7,7 @@ const untranspiled = [
   'standard-navigation',
   'heroui-native',
   'uniwind',
+  'saxen',
   '@lodev09',
   '@shopify/flash-list',
 ];

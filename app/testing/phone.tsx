@@ -8,6 +8,7 @@ import { createLocalDevices } from '@/device/localDevices';
 import { resetStores } from '@/stores/createStore';
 import { context, openRuntime } from '@/stores/runtime';
 import { resetSettings, updateSettings } from '@/stores/settings.store';
+import { sendAsIphone } from './iphoneFetch';
 import { replaceDatabaseFile } from './sqlite';
 
 interface PhoneOptions {
@@ -47,10 +48,7 @@ export function createPhone({
 
   const server = createFakeServer();
   const openSettings = jest.fn(async () => undefined);
-  const devices = createLocalDevices(
-    (path, request) => server.fetch(`http://backend.test${path}`, request),
-    openSettings,
-  );
+  const devices = createLocalDevices(sendAsIphone(server), openSettings);
   const alerts = jest.spyOn(Alert, 'alert').mockReset();
   const appState = jest.spyOn(AppState, 'addEventListener').mockClear();
 

@@ -32,4 +32,3 @@ jest.mock('expo-crypto', () => {
       createHash(algorithm).update(text).digest('hex'),
   };
 });
-jest.mock('saxen', () => jest.requireActual<object>('../../node_modules/saxen/dist/index.cjs'));

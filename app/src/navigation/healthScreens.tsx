@@ -1,1 +1,15 @@
-export const healthScreens = null;
+import { METRIC_WORDING } from '@/format/metrics';
+import { MethodSheet } from '@/screens/method/Method.sheet';
+import { MetricDetailScreen } from '@/screens/trends/MetricDetail.screen';
+import { AS_SHEET, Stack } from './stack';
+
+export const healthScreens = (
+  <Stack.Group>
+    <Stack.Screen
+      name="MetricDetail"
+      getComponent={() => MetricDetailScreen}
+      options={({ route }) => ({ title: METRIC_WORDING[route.params.metric].name })}
+    />
+    <Stack.Screen name="Method" getComponent={() => MethodSheet} options={AS_SHEET} />
+  </Stack.Group>
+);

@@ -39,7 +39,7 @@ export function Ring({ share, color = 'accent', summary, children, footer }: Rin
   const fillColor = useColor(color);
 
   return (
-    <View accessible role="img" aria-label={summary} className="items-center">
+    <View accessible role="img" aria-label={summary} className="items-center py-2">
       <View style={{ width: SIZE, height: HEIGHT }}>
         <Svg width={SIZE} height={HEIGHT}>
           <Path {...stroke} stroke={useColor('muted')} strokeOpacity={0.2} />

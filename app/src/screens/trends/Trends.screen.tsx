@@ -1,1 +1,36 @@
-export const TrendsScreen = () => null;
+import { View } from 'react-native';
+import { Page } from '@/layouts/Page.layout';
+import { useWindow } from '@/stores/window.store';
+import { CardioCapacityCard } from './components/CardioCapacityCard';
+import { MetricList } from './components/MetricList';
+import { ScoreTile } from './components/ScoreTile';
+import { WindowChoice } from './components/WindowChoice';
+
+const SCORES = ['activityScore', 'heartScore', 'sleepScore', 'nutritionScore'] as const;
+
+function ScoreTiles() {
+  const windowDays = useWindow();
+  return (
+    <View className="flex-row flex-wrap gap-3">
+      {SCORES.map((score) => (
+        <ScoreTile key={score} score={score} windowDays={windowDays} />
+      ))}
+    </View>
+  );
+}
+
+export function TrendsScreen() {
+  return (
+    <Page>
+      <WindowChoice />
+      <ScoreTiles />
+      <CardioCapacityCard />
+      <MetricList
+        heading="Heart and sleep"
+        metrics={['hrv', 'restingHr', 'vo2max', 'sleepMinutes', 'sleepEfficiency']}
+      />
+      <MetricList heading="Activity" metrics={['steps', 'activeKcal', 'workoutMinutes']} />
+      <MetricList heading="Food" metrics={['dietKcal', 'protein', 'carbs', 'fat']} />
+    </Page>
+  );
+}

@@ -1,0 +1,149 @@
+import { sampleHistory, sampleSetOf } from '@health-trends/core/localHealth';
+import { addDays, zoneCalendar } from '@health-trends/core/time';
+import { act, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+import { createPhone, settle, tap } from '../testing/phone';
+
+const TODAY = '2026-05-12';
+const calendar = zoneCalendar('Europe/Prague');
+const at = (daysAgo, hour) => calendar.instantAt(addDays(TODAY, -daysAgo), hour * 60);
+const span = (first, last) => Array.from({ length: last - first + 1 }, (_, index) => first + index);
+
+const sample = (type, daysAgo, value, { source = 'watch', hour = 8 } = {}) => ({
+  type,
+  value,
+  source,
+  start: at(daysAgo, hour),
+  end: at(daysAgo, hour) + 60_000,
+});
+
+/** In bed from 23:00 to 07:00 and asleep for the last `hours` of it. */
+const night = (daysAgo, hrv, restingHr, { hours = 7.2, from = -1 } = {}) => [
+  { type: 'sleep', stage: 'inBed', source: 'watch', start: at(daysAgo, from), end: at(daysAgo, 7) },
+  { type: 'sleep', stage: 'core', source: 'watch', start: at(daysAgo, 7 - hours), end: at(daysAgo, 7) },
+  sample('hrv', daysAgo, hrv, { hour: 5 }),
+  sample('restingHr', daysAgo, restingHr),
+];
+
+async function launchWith(samples) {
+  const phone = createPhone();
+  phone.devices.health.set({ samples: sampleSetOf(samples) });
+  await phone.launch();
+  return phone;
+}
+
+const control = (name) => screen.findByRole('button', { name });
+
+test('check 1: declining the disclaimer stays on onboarding, and Today cannot be reached', async () => {
+  const phone = createPhone({ settings: { disclaimerAccepted: false, onboarded: false } });
+  await phone.launch();
+
+  await tap('Decline');
+  expect(screen.getByText('The app can be used only once you accept this.')).toBeOnTheScreen();
+  expect(screen.queryByText('Today')).toBeNull();
+
+  await phone.restart();
+  expect(await control('Accept and continue')).toBeOnTheScreen();
+  expect(screen.queryByText('Today')).toBeNull();
+
+  phone.devices.health.set({ deniedReads: ['hrv'], deniedWrites: ['fat'] });
+  await tap('Accept and continue');
+  await tap('Continue');
+  await tap('Connect Health');
+  expect(await screen.findByRole('heading', { name: 'Today' })).toBeOnTheScreen();
+});
+
+test('check 2: with steps alone, Recovery needs more data and Training Load has a ratio', async () => {
+  await launchWith(
+    span(1, 10).map((daysAgo) => sample('steps', daysAgo, daysAgo <= 7 ? 10_000 : 5000, { source: 'phone' })),
+  );
+
+  expect(await control(/^Recovery: Needs more data/)).toBeOnTheScreen();
+  // Loads of 40 and 20 at 0.04 kcal a step: 40 over (7 × 40 + 3 × 20) / 10.
+  expect(await control('Training Load: 1.18, optimal')).toBeOnTheScreen();
+  expect(screen.getByText(/estimated from your steps/)).toBeOnTheScreen();
+});
+
+test('check 3: a 7-day load of 60 over a 28-day load of 40 is 1.5, labelled high', async () => {
+  await launchWith(span(0, 27).map((daysAgo) => sample('activeKcal', daysAgo, daysAgo < 7 ? 600 : 1000 / 3)));
+
+  expect(await control('Training Load: 1.50, high')).toBeOnTheScreen();
+  ['1.50', 'high', '60', '40'].forEach((text) => expect(screen.getAllByText(text)[0]).toBeOnTheScreen());
+});
+
+test('check 12: the Cardio Capacity chart shows the VO2max readings', async () => {
+  await launchWith([sample('vo2max', 60, 41.2), sample('vo2max', 30, 42.6), sample('vo2max', 9, 43.1)]);
+  await tap('Trends');
+
+  expect(screen.getByText('Cardio Capacity')).toBeOnTheScreen();
+  const readings = /13 March: 41.2 .* 12 April: 42.6 .* 3 May: 43.1/;
+  expect(screen.getByRole('img', { name: readings })).toBeOnTheScreen();
+  expect(screen.getByText(/^43\.1/)).toBeOnTheScreen();
+});
+
+const usualNights = span(1, 28).flatMap((daysAgo) => night(daysAgo, daysAgo % 2 ? 45 : 55, 60));
+
+test('Recovery shows each input against the usual, with points that add up to the score', async () => {
+  await launchWith([...usualNights, ...night(0, 54, 61)]);
+
+  // HRV: 25 × 4 / 5.09. Resting HR: −15 × 1 / the floor of 1. Efficiency: 10 × 0.05 / 0.05.
+  expect(await control('Recovery: 65 of 100, Moderate')).toBeOnTheScreen();
+  expect(await control('HRV 54 ms, usual 50: +20')).toBeOnTheScreen();
+  expect(await control('Resting HR 61 bpm, usual 60: −15')).toBeOnTheScreen();
+  expect(await control('Sleep efficiency 90%, neutral 85%: +10')).toBeOnTheScreen();
+  expect(screen.getAllByText('Synced 09:00')).toHaveLength(3);
+
+  await tap('How this is calculated: Recovery');
+  expect(screen.getByText(/^Adds 25 for each step above your usual/)).toBeOnTheScreen();
+  await tap('Close');
+  await tap(/^Recovery: /);
+  await tap(/^HRV 54 ms, usual 50: \+20/);
+  expect(screen.getByRole('img', { name: /^HRV over 7 days, 7 with data/ })).toBeOnTheScreen();
+  expect(screen.getByText(/Source: Watch/)).toBeOnTheScreen();
+});
+
+test('a baseline that is still building says how far it is', async () => {
+  await launchWith(span(0, 4).flatMap((daysAgo) => night(daysAgo, 50, 60)));
+  expect(await control(/^Recovery: Needs more data.*4 of 7 nights/)).toBeOnTheScreen();
+});
+
+test('a short night is pointed out although it scores well', async () => {
+  await launchWith([...usualNights, ...night(0, 55, 60, { hours: 4, from: 3 })]);
+  expect(await control('Recovery: 100 of 100, High')).toBeOnTheScreen();
+  expect(screen.getByText('A short night: 4h 00m asleep')).toBeOnTheScreen();
+});
+
+test('an older night is never shown as today’s, and a pull-down finds the late one', async () => {
+  const phone = await launchWith(usualNights);
+  expect(await control(/^Recovery: Needs more data/)).toBeOnTheScreen();
+  expect(screen.getByText('Wear your watch overnight for Recovery')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Dismiss/ })).toBeNull();
+
+  phone.devices.health.set({ samples: sampleSetOf([...usualNights, ...night(0, 50, 60)]) });
+  await act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+  await settle();
+  expect(await control('Recovery: 60 of 100, Moderate')).toBeOnTheScreen();
+  expect(screen.queryByText('Wear your watch overnight for Recovery')).toBeNull();
+});
+
+test('without a watch, Today leads with steps and the banner stays dismissed', async () => {
+  const phone = createPhone();
+  phone.devices.health.set({ samples: sampleHistory('phone', TODAY, at(0, 9), calendar) });
+  await phone.launch();
+  expect(screen.getAllByRole('heading').map((heading) => heading.props.children)).toEqual(
+    expect.arrayContaining(['Activity', 'Training Load', 'Recovery', 'Stress Trend']),
+  );
+
+  await tap(/^Dismiss: Wear your watch/);
+  await phone.restart();
+  expect(await control(/^Activity: [\d,]+ steps so far/)).toBeOnTheScreen();
+  expect(screen.queryByText('Wear your watch overnight for Recovery')).toBeNull();
+});
+
+test('with nothing to read, a chart says so and offers Settings', async () => {
+  const phone = await launchWith([]);
+  await tap(/^Recovery: Needs more data/);
+  expect(screen.getAllByText('No data in this window')[0]).toBeOnTheScreen();
+  await tap('Allow access in Settings');
+  expect(phone.openSettings).toHaveBeenCalledTimes(1);
+});

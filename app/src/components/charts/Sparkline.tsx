@@ -1,0 +1,64 @@
+import type { MetricId, Series } from '@health-trends/core/scores';
+import { View } from 'react-native';
+import Svg, { Circle, Line, Path } from 'react-native-svg';
+import { chartSummary } from '@/format/chartSummary';
+import { useColor } from '@/theme/colors';
+import { curveThrough, dotsAt, scaleOf, spanOf } from './geometry';
+import { useWidth } from './useWidth';
+
+const HEIGHT = 52;
+const MARGIN = 5;
+const CROWDED_DAYS = 30;
+
+interface SparklineProps {
+  metric: MetricId;
+  series: Series;
+  /** The least range of values that fills the height, so that a small wobble does not look like a cliff. */
+  minSpread: number;
+}
+
+/** A line of the days around their dashed average. Today's unfinished value is a hollow dot. */
+export function Sparkline({ metric, series, minSpread }: SparklineProps) {
+  const { width, onLayout } = useWidth(140);
+  const [ink, muted, accent] = [useColor('foreground'), useColor('muted'), useColor('accent')];
+  const { points, summary } = series;
+  const { low, high } = spanOf(points.map((point) => point.value));
+  const slack = Math.max(0, minSpread - (high - low)) / 2;
+  const xOf = scaleOf({ low: 0, high: points.length - 1 }, MARGIN, width - MARGIN);
+  const yOf = scaleOf({ low: low - slack, high: high + slack }, HEIGHT - MARGIN, MARGIN);
+  const placed = points.map(({ value, isSoFar }, index) =>
+    value === null ? null : { x: xOf(index), y: yOf(value), isSoFar },
+  );
+  const finished = placed.map((point) => (point?.isSoFar ? null : point));
+  const soFar = placed.find((point) => point?.isSoFar);
+  const averageY = summary ? yOf(summary.average) : HEIGHT / 2;
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={chartSummary(metric, series)}
+      onLayout={onLayout}
+      className="overflow-hidden"
+    >
+      <Svg width={width} height={HEIGHT} fill="none" strokeLinecap="round">
+        <Line
+          x1={0}
+          x2={width}
+          y1={averageY}
+          y2={averageY}
+          stroke={muted}
+          strokeOpacity={0.5}
+          strokeDasharray="2 5"
+        />
+        <Path
+          d={curveThrough(finished)}
+          stroke={ink}
+          strokeWidth={points.length > CROWDED_DAYS ? 1.5 : 2.5}
+        />
+        <Path d={dotsAt(finished.filter(Boolean).slice(-1))} stroke={accent} strokeWidth={8} />
+        {soFar && <Circle cx={soFar.x} cy={soFar.y} r={3} stroke={muted} strokeWidth={1.5} />}
+      </Svg>
+    </View>
+  );
+}

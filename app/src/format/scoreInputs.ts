@@ -1,0 +1,114 @@
+import type { Targets } from '@health-trends/core/model';
+import {
+  ACTIVITY,
+  BASELINE,
+  METRICS,
+  RECOVERY,
+  SLEEP,
+  wholePoints,
+  type Breakdown,
+  type ScoreId,
+  type ScoredDay,
+  type SourceMetricId,
+} from '@health-trends/core/scores';
+import { METRIC_WORDING, formatMetric } from './metrics';
+import { formatSigned } from './numbers';
+
+/** One input of a score, in words. */
+export interface ScoreInput {
+  metric: SourceMetricId;
+  value: number | null;
+  /** What the value is held against ("usual 51"), or why it counts for nothing. */
+  note: string;
+  points: number | null;
+}
+
+function againstUsual(day: ScoredDay, metric: 'hrv' | 'restingHr'): string {
+  const comparison = day[metric];
+  const isNightly = metric === 'hrv' && day.metrics.hrvTiming !== 'daytime';
+  switch (comparison.status) {
+    case 'compared':
+      return `usual ${METRIC_WORDING[metric].figure(comparison.usual.mean)}`;
+    case 'building':
+      return `${comparison.baselineDays} of ${BASELINE.minDays} ${isNightly ? 'nights' : 'days'}`;
+    case 'artefact':
+      return 'left out';
+    case 'noReading':
+      return 'no reading';
+  }
+}
+
+/** Each input of a score on a day, with what it is held against and the points that it added or took. */
+export function scoreInputs(id: ScoreId, day: ScoredDay, targets: Targets): ScoreInput[] {
+  function input(metric: SourceMetricId, note: string, points: number | null = null): ScoreInput {
+    const value = METRICS[metric].read(day);
+    return { metric, value, points, note: value === null ? 'no reading' : note };
+  }
+  const scored = <Input extends SourceMetricId>(breakdown: Breakdown<Input>, metric: Input, note: string) =>
+    input(metric, note, breakdown.score === null ? null : wholePoints(breakdown, metric));
+  const aim = (metric: SourceMetricId, word: string, value: number) =>
+    `${word} ${METRIC_WORDING[metric].figure(value)}`;
+  const hrvNote = againstUsual(day, 'hrv');
+  const restingNote = againstUsual(day, 'restingHr');
+
+  switch (id) {
+    case 'recovery':
+      return [
+        scored(day.recovery, 'hrv', hrvNote),
+        scored(day.recovery, 'restingHr', restingNote),
+        scored(
+          day.recovery,
+          'sleepEfficiency',
+          aim('sleepEfficiency', 'neutral', RECOVERY.neutralEfficiency),
+        ),
+      ];
+    case 'heartScore':
+      return [scored(day.heart, 'hrv', hrvNote), scored(day.heart, 'restingHr', restingNote)];
+    case 'stressIndex':
+      return [input('restingHr', restingNote), input('hrv', hrvNote)];
+    case 'activityScore':
+      return [
+        scored(day.activity, 'steps', aim('steps', 'of', ACTIVITY.steps)),
+        scored(day.activity, 'workoutMinutes', aim('workoutMinutes', 'of', ACTIVITY.workoutMinutes)),
+      ];
+    case 'sleepScore':
+      return [
+        scored(day.sleep, 'sleepMinutes', aim('sleepMinutes', 'of', SLEEP.minutes)),
+        scored(day.sleep, 'sleepEfficiency', 'of time in bed'),
+      ];
+    case 'nutritionScore':
+      return [
+        scored(day.nutrition, 'dietKcal', aim('dietKcal', 'target', targets.kcalTarget)),
+        scored(day.nutrition, 'protein', aim('protein', 'target', targets.proteinTarget)),
+      ];
+    case 'loadRatio':
+      return loadInputs(day, input);
+  }
+}
+
+function loadInputs(
+  { load }: ScoredDay,
+  input: (metric: SourceMetricId, note: string) => ScoreInput,
+): ScoreInput[] {
+  const adds = (amount: number) => `adds ${Math.round(amount)}`;
+  const energyPoints = load.day?.energyPoints ?? 0;
+  return [
+    input('workoutMinutes', adds((load.day?.total ?? 0) - energyPoints)),
+    input(load.day?.isEstimated ? 'steps' : 'activeKcal', adds(energyPoints)),
+  ];
+}
+
+/** "HRV 62 ms, usual 51: +19". */
+export function describeInput({ metric, value, note, points }: ScoreInput): string {
+  const reading = value === null ? '' : ` ${formatMetric(metric, value)}`;
+  return `${METRIC_WORDING[metric].name}${reading}, ${note}${points === null ? '' : `: ${formatSigned(points)}`}`;
+}
+
+/** How the points add up to the score, for the scores that are made of points. */
+export function describeSum({ base, score, isCapped }: Breakdown<string>): string | null {
+  if (score === null) return null;
+  const start = base === 0 ? 'These points' : `The score starts at ${base}, and these points`;
+  return isCapped
+    ? `${start} go past ${score}, where it stops.`
+    : `${start} bring ${base === 0 ? 'the score' : 'it'} to ${Math.round(score)}.`;
+}

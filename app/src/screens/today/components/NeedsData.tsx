@@ -1,0 +1,24 @@
+import { View } from 'react-native';
+import { LinkButton } from '@/components/Button';
+import { Text } from '@/components/Text';
+import { allowHealthAccess } from '@/stores/health.store';
+
+export const NEEDS_DATA = 'Needs more data';
+
+export function NeedsData({ reason }: { reason: string }) {
+  return (
+    <View className="gap-0.5">
+      <Text variant="figure">{NEEDS_DATA}</Text>
+      <Text variant="secondary">{reason}</Text>
+    </View>
+  );
+}
+
+/** Health does not say whether reading was refused, so any card without readings offers this. */
+export function AllowAccess() {
+  return (
+    <View className="-my-3">
+      <LinkButton label="Allow access in Settings" onPress={() => void allowHealthAccess()} />
+    </View>
+  );
+}
