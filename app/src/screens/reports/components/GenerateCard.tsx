@@ -1,0 +1,76 @@
+import type { WindowDays } from '@health-trends/core/model';
+import { hasEnoughDays } from '@health-trends/core/reports';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { AllowanceNote } from '@/components/AllowanceNote';
+import { Button } from '@/components/Button';
+import { Card, CardHeading } from '@/components/Card';
+import { Notice } from '@/components/Notice';
+import { WindowPills } from '@/components/WindowPills';
+import { countOf } from '@/format/numbers';
+import { useRootNavigation } from '@/routes';
+import { useToday } from '@/stores/clock.store';
+import { NEEDS_CONNECTION } from '@/stores/connection.store';
+import { allowHealthAccess } from '@/stores/health.store';
+import { whenAllowed } from '@/stores/paywall.store';
+import { usePermission } from '@/stores/plan.store';
+import { TOO_FEW_DAYS, useReportDays, useReports } from '@/stores/reports.store';
+import { chooseWindow, useWindow } from '@/stores/window.store';
+
+interface GenerateCardProps {
+  isReachable: boolean;
+  onGenerate: (windowDays: WindowDays) => void;
+}
+
+export function GenerateCard({ isReachable, onGenerate }: GenerateCardProps) {
+  const navigation = useRootNavigation();
+  const windowDays = useWindow();
+  const days = useReportDays(windowDays);
+  const permission = usePermission('report');
+  const isWriting = useReports((state) => state.isWriting);
+  const today = useToday();
+  const hasEnough = hasEnoughDays(days);
+  const generate = () => onGenerate(windowDays);
+
+  return (
+    <Card>
+      <CardHeading
+        title="New report"
+        caption={`From the last ${windowDays} days · ${countOf(days.length, 'day')} with data`}
+      />
+      <WindowPills
+        selected={windowDays}
+        tier={permission.tier}
+        onSelect={(chosen) => chooseWindow(navigation, chosen)}
+      />
+      <Button
+        label="Generate"
+        icon={Sparkles}
+        onPress={generate}
+        isDisabled={isWriting || !(isReachable && hasEnough && permission.isAllowed)}
+      />
+      {!isReachable && (
+        <Notice
+          title={NEEDS_CONNECTION}
+          message="You can still read your past reports."
+          tone="warning"
+          icon={WifiOff}
+        />
+      )}
+      {!hasEnough && (
+        <Notice
+          title={TOO_FEW_DAYS}
+          message="Carry your iPhone, wear your watch or log your meals. If Health has your data already, the app may lack access."
+          icon={CalendarDays}
+          action={{ label: 'Allow access in Settings', onPress: () => void allowHealthAccess() }}
+        />
+      )}
+      <AllowanceNote
+        permission={permission}
+        today={today}
+        onUpgrade={() => whenAllowed(navigation, 'report', generate)}
+      />
+    </Card>
+  );
+}
