@@ -1,6 +1,7 @@
-import { mealTimeAt, repeatOf, type Meal, type MealTime } from '@health-trends/core/meals';
+import { mealTimeAt, repeatOf, type LoggedMeal, type Meal, type MealTime } from '@health-trends/core/meals';
 import type { Nutrient } from '@health-trends/core/model';
 import { randomUUID } from 'expo-crypto';
+import { useMemo } from 'react';
 import type { Context } from '@/services/context';
 import {
   purgeDeletedMeals,
@@ -33,6 +34,12 @@ export const useMeals = createStore<MealsState>({
   didReadFail: false,
   writable: [],
 });
+
+/** The meals of the days that are loaded, newest first. */
+export function useLoadedMeals(): LoggedMeal[] {
+  const days = useMeals((state) => state.days);
+  return useMemo(() => days.flatMap((day) => day.meals), [days]);
+}
 
 async function showLog(app: Context): Promise<void> {
   try {

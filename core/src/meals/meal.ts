@@ -1,5 +1,5 @@
 import type { MealAnalysis } from '../contract';
-import type { MealEntry } from '../model';
+import type { FoodItem, MealEntry } from '../model';
 import type { Instant } from '../time';
 import type { MealFormValues } from './mealForm';
 import { mealNameOf } from './mealName';
@@ -47,17 +47,22 @@ export const repeatOf = (meal: Meal, id: string, time: MealTime, canWriteHealth:
     time.takenAt,
   );
 
+function firstOfEachName<Named extends { name: string }>(all: readonly Named[]): Named[] {
+  const first = new Map<string, Named>();
+  for (const one of all) if (!first.has(one.name.toLowerCase())) first.set(one.name.toLowerCase(), one);
+  return [...first.values()];
+}
+
 /** The latest of each name, from a log that is newest first. Those eaten at this time of day lead. */
-export function recentMeals<Entry extends Meal>(log: readonly Entry[], minute: number): Entry[] {
-  const latest = new Map<string, Entry>();
-  for (const meal of log) {
-    const name = meal.name.toLowerCase();
-    if (!latest.has(name)) latest.set(name, meal);
-  }
+export function recentMeals(log: readonly Meal[], minute: number): Meal[] {
   const isTimely = (meal: Meal) => meal.mealType === mealTypeAt(minute);
-  const meals = [...latest.values()];
+  const meals = firstOfEachName(log);
   return [...meals.filter(isTimely), ...meals.filter((meal) => !isTimely(meal))];
 }
+
+/** Each food as it was last eaten, with the user's own corrections. */
+export const recentFoods = (log: readonly Meal[]): FoodItem[] =>
+  firstOfEachName(log.flatMap((meal) => meal.items));
 
 export const confidenceLevel = (confidence: number) =>
   confidence >= 0.75 ? 'high' : confidence >= 0.45 ? 'medium' : 'low';

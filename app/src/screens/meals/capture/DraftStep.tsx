@@ -1,0 +1,122 @@
+import type { MealDraft } from '@health-trends/core/meals';
+import { MAX_NOTE_LENGTH } from '@health-trends/core/model';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Trash from 'lucide-react-native/icons/trash-2';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { View } from 'react-native';
+import { AllowanceNote } from '@/components/AllowanceNote';
+import { Button, IconButton } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Field } from '@/components/Field';
+import { Notice } from '@/components/Notice';
+import { Sheet } from '@/layouts/Sheet.layout';
+import { useRootNavigation } from '@/routes';
+import { cancelAnalysis, setNote, useCapture } from '@/stores/capture.store';
+import { useToday } from '@/stores/clock.store';
+import { NEEDS_CONNECTION, useIsReachable } from '@/stores/connection.store';
+import { usePermission } from '@/stores/plan.store';
+import { MealPhoto } from '../components/MealPhoto';
+import { askToDiscard, dropDraft } from '../mealActions';
+import { useAnalysis } from './useAnalysis';
+
+export function DraftStep({ draft, shouldAnalyse }: { draft: MealDraft; shouldAnalyse: boolean }) {
+  const navigation = useRootNavigation();
+  const today = useToday();
+  const permission = usePermission('photo');
+  const isReachable = useIsReachable(permission.isAllowed);
+  const runningId = useCapture((state) => state.running?.draftId);
+  const failure = useCapture((state) => (state.failure?.draftId === draft.id ? state.failure.message : null));
+  const start = useAnalysis(draft, shouldAnalyse);
+
+  const isRunning = runningId === draft.id;
+  const isBehindAnother = runningId !== undefined && !isRunning;
+  const isNotFood = draft.analysis?.isFood === false;
+  const isUsedUp = !permission.isAllowed && permission.tier === 'pro';
+
+  const mainAction = isNotFood ? (
+    <Button label="Try another photo" onPress={() => void dropDraft(draft)} />
+  ) : (
+    <Button
+      label={isRunning ? 'Analysing…' : failure ? 'Try again' : 'Analyse'}
+      icon={Sparkles}
+      isBusy={isRunning}
+      isDisabled={!isReachable || isUsedUp || isBehindAnother}
+      onPress={start}
+    />
+  );
+  const otherActions = isRunning ? (
+    <Button label="Cancel" variant="tertiary" onPress={() => cancelAnalysis(draft.id)} />
+  ) : (
+    <View className="flex-row flex-wrap gap-2">
+      <Button
+        label="Log by hand"
+        variant="tertiary"
+        className="grow"
+        onPress={() => navigation.replace('Review', { draftId: draft.id })}
+      />
+      {!isNotFood && (
+        <Button
+          label="Later"
+          spokenLabel="Keep for later"
+          variant="tertiary"
+          className="grow"
+          onPress={navigation.goBack}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <Sheet
+      title="Your photo"
+      onClose={navigation.goBack}
+      footer={
+        <>
+          {mainAction}
+          {otherActions}
+        </>
+      }
+    >
+      {isNotFood && (
+        <Notice
+          tone="warning"
+          title="No food found in this photo"
+          message="Nothing was logged, and closing this discards the photo. If it is a meal, log it by hand."
+        />
+      )}
+      {!isReachable && !isNotFood && (
+        <Notice
+          tone="warning"
+          icon={WifiOff}
+          title={NEEDS_CONNECTION}
+          message="Keep the photo for later, or log the meal by hand."
+        />
+      )}
+      {failure && isReachable && <Notice tone="danger" title="The analysis failed" message={failure} />}
+      {isBehindAnother && <Notice title="Another photo is being analysed" message="This one can go next." />}
+      {!permission.isAllowed && !draft.analysis && (
+        <AllowanceNote permission={permission} today={today} onUpgrade={start} />
+      )}
+      <View>
+        <MealPhoto name={draft.photoUri} className="aspect-[4/3] h-auto w-full rounded-3xl" />
+        <View className="absolute right-3 top-3">
+          <IconButton icon={Trash} label="Discard photo" onPress={() => void askToDiscard(draft)} />
+        </View>
+      </View>
+      {!isNotFood && (
+        <Card>
+          <Field
+            label="Note (optional)"
+            placeholder="Such as: two eggs, no dressing"
+            value={draft.note}
+            onChangeText={(note) => setNote(draft.id, note)}
+            maxLength={MAX_NOTE_LENGTH}
+            readOnly={isRunning}
+            returnKeyType="done"
+          />
+        </Card>
+      )}
+      {permission.isAllowed && <AllowanceNote permission={permission} today={today} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,56 @@
+import type { MealDraft } from '@health-trends/core/meals';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { LinkButton } from '@/components/Button';
+import { Icon } from '@/components/Icon';
+import { ListSection } from '@/components/List';
+import { Tappable } from '@/components/Tappable';
+import { Text } from '@/components/Text';
+import { formatDay, formatTime } from '@/format/dates';
+import { useRootNavigation } from '@/routes';
+import { useCapture } from '@/stores/capture.store';
+import { useToday } from '@/stores/clock.store';
+import { MealPhoto } from '../components/MealPhoto';
+
+const AT_A_TIME = 5;
+
+function DraftRow({ draft }: { draft: MealDraft }) {
+  const navigation = useRootNavigation();
+  const isRunning = useCapture((state) => state.running?.draftId === draft.id);
+  const { id: draftId, analysis } = draft;
+  const answer = analysis && (analysis.isFood ? 'Ready to review' : 'No food found');
+  return (
+    <Tappable
+      onPress={() => navigation.navigate(analysis?.isFood ? 'Review' : 'Capture', { draftId })}
+      className="flex-row items-center gap-3 p-3"
+    >
+      <MealPhoto name={draft.photoUri} />
+      <View className="flex-1">
+        <Text variant="strong">{answer ?? (isRunning ? 'Analysing…' : 'Not analysed yet')}</Text>
+        <Text variant="secondary">
+          {formatDay(draft.date, useToday())}, {formatTime(draft.minute)}
+        </Text>
+      </View>
+      <Icon icon={ChevronRight} color="muted" />
+    </Tappable>
+  );
+}
+
+export function Drafts() {
+  const drafts = useCapture((state) => state.drafts);
+  const [count, setCount] = useState(AT_A_TIME);
+  if (drafts.length === 0) return null;
+  return (
+    <ListSection heading="Photos to finish" footnote="These count once you save them.">
+      {drafts.slice(0, count).map((draft) => (
+        <DraftRow key={draft.id} draft={draft} />
+      ))}
+      {drafts.length > count && (
+        <View className="px-4">
+          <LinkButton label="Show more" onPress={() => setCount(count + AT_A_TIME)} />
+        </View>
+      )}
+    </ListSection>
+  );
+}

@@ -1,0 +1,43 @@
+import { totalsOf } from '@health-trends/core/meals';
+import { Card } from '@/components/Card';
+import { Ring } from '@/components/charts/Ring';
+import { Text } from '@/components/Text';
+import { formatKcal } from '@/format/meals';
+import { formatNumber } from '@/format/numbers';
+import { useToday } from '@/stores/clock.store';
+import { useMeals } from '@/stores/meals.store';
+import { useSettings } from '@/stores/settings.store';
+import { MacroBars } from '../components/MacroBars';
+
+const NOTHING = totalsOf([]);
+
+export function TodayCard() {
+  const today = useToday();
+  const totals = useMeals((state) => state.days.find(({ date }) => date === today)?.totals ?? NOTHING);
+  const kcalTarget = useSettings((settings) => settings.kcalTarget);
+  const proteinTarget = useSettings((settings) => settings.proteinTarget);
+  const eaten = Math.round(totals.kcal);
+  const rest = `${formatNumber(Math.abs(kcalTarget - eaten))} ${eaten > kcalTarget ? 'over' : 'left'}`;
+  return (
+    <Card className="gap-4 pt-5">
+      <Ring
+        share={eaten / kcalTarget}
+        summary={`Today: ${formatNumber(eaten)} of ${formatKcal(kcalTarget)}, ${rest}`}
+        footer={
+          <>
+            <Text variant="strong" maxFontSizeMultiplier={1.2} className="font-bold">
+              {rest}
+            </Text>
+            <Text variant="caption">of {formatKcal(kcalTarget)}</Text>
+          </>
+        }
+      >
+        <Text variant="hero">{formatNumber(eaten)}</Text>
+        <Text variant="secondary" maxFontSizeMultiplier={1.4}>
+          kcal today
+        </Text>
+      </Ring>
+      <MacroBars nutrition={totals} proteinTarget={proteinTarget} />
+    </Card>
+  );
+}

@@ -1,0 +1,71 @@
+import { confidenceLevel } from '@health-trends/core/meals';
+import type { Nutrition } from '@health-trends/core/model';
+import { View } from 'react-native';
+import { Badge } from '@/components/Badge';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Text } from '@/components/Text';
+import { formatFigure } from '@/format/meals';
+import { formatNumber } from '@/format/numbers';
+import { MacroBars } from '../components/MacroBars';
+import { MealPhoto } from '../components/MealPhoto';
+import type { ReviewStart } from './reviewStart';
+
+const CONFIDENCE = {
+  high: { label: 'High confidence', tone: 'success', advice: 'Check the portions.' },
+  medium: { label: 'Medium confidence', tone: 'warning', advice: 'Check the foods and portions.' },
+  low: { label: 'Low confidence', tone: 'danger', advice: 'This is a guess, so check every food.' },
+} as const;
+
+interface MealSummaryProps {
+  start: ReviewStart;
+  totals: Nutrition;
+  onScale: (factor: number) => void;
+}
+
+export function MealSummary({ start: { identity, estimate }, totals, onScale }: MealSummaryProps) {
+  const { photoUri, aiConfidence } = identity;
+  const confidence = aiConfidence === null ? null : CONFIDENCE[confidenceLevel(aiConfidence)];
+  const range = estimate?.kcalRange;
+  return (
+    <Card>
+      <View className="flex-row flex-wrap items-center gap-x-4 gap-y-2">
+        {photoUri && <MealPhoto name={photoUri} className="size-20" />}
+        <View className="shrink grow basis-36 items-start gap-1">
+          <Text variant="header">
+            {formatFigure(totals.kcal)}
+            <Text variant="secondary" className="tracking-normal">
+              {' '}
+              kcal
+            </Text>
+          </Text>
+          {confidence && <Badge label={confidence.label} tone={confidence.tone} />}
+        </View>
+      </View>
+      {estimate && (
+        <Text variant="secondary">
+          {range &&
+            `From the photo, likely ${formatNumber(range.low)} to ${formatNumber(range.high)}\u00a0kcal. `}
+          {confidence?.advice}
+        </Text>
+      )}
+      <MacroBars nutrition={totals} />
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          label="Halve"
+          spokenLabel="Halve the meal"
+          variant="tertiary"
+          className="min-h-11 grow"
+          onPress={() => onScale(0.5)}
+        />
+        <Button
+          label="Double"
+          spokenLabel="Double the meal"
+          variant="tertiary"
+          className="min-h-11 grow"
+          onPress={() => onScale(2)}
+        />
+      </View>
+    </Card>
+  );
+}
