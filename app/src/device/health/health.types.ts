@@ -11,6 +11,17 @@ export interface NutrientSample {
   version: number;
 }
 
+export const emptyReading = (): HealthReading => ({
+  steps: [],
+  activeKcal: [],
+  restingHr: [],
+  hrv: [],
+  vo2max: [],
+  sleep: [],
+  workouts: [],
+  diet: { kcal: [], protein: [], carbs: [], fat: [] },
+});
+
 /** Health data is encrypted while the phone is locked. */
 export class HealthLockedError extends Error {
   constructor() {
@@ -35,6 +46,6 @@ export interface HealthDevice {
   saveNutrient(sample: NutrientSample): Promise<string>;
   /** Removes the app's own samples of one nutrient that carry the entry's ID. None is not an error. */
   deleteNutrient(entryId: string, nutrient: Nutrient): Promise<void>;
-  /** Removes every sample that the app has written. */
+  /** Removes every sample that the app has written. Rejects if a withdrawn permission leaves some. */
   deleteOwnSamples(): Promise<void>;
 }

@@ -1,3 +1,5 @@
+import * as library from '@kingstinct/react-native-healthkit';
 import type { HealthDevice } from './health.types';
+import { createHealthKitDevice } from './healthKit/device';
 
-export declare function createIphoneHealth(): HealthDevice;
+export const createIphoneHealth = (): HealthDevice => createHealthKitDevice(library);

@@ -1,9 +1,10 @@
-import { EMPTY_SAMPLES, datesOf, readingOf, type SampleSet } from '@health-trends/core/localHealth';
+import { EMPTY_SAMPLES, latestVo2max, readingOf, type SampleSet } from '@health-trends/core/localHealth';
 import { NUTRIENTS, type HealthReading, type Nutrient } from '@health-trends/core/model';
+import type { Instant } from '@health-trends/core/time';
 import { randomUUID } from 'expo-crypto';
 import type { Clock } from '../clock/clock.types';
-import { HealthLockedError, type HealthDevice, type NutrientSample } from './health.types';
-import { assertEntryId, assertSavable } from './nutrientSample';
+import { HealthLockedError, emptyReading, type HealthDevice, type NutrientSample } from './health.types';
+import { assertEntryId, assertNoneLeft, assertSavable, assertWritable } from './writeRules';
 
 export const READ_TYPES = [
   'steps',
@@ -25,6 +26,8 @@ export interface OwnSample extends NutrientSample {
 
 export interface LocalHealthSetup {
   samples: SampleSet;
+  /** Samples that end later have not happened yet. */
+  visibleUntil(): Instant;
   /** What the app has written. */
   ownSamples: readonly OwnSample[];
   /** Kinds that the user has refused. As on an iPhone, they read as empty. */
@@ -45,6 +48,7 @@ export interface LocalHealth extends HealthDevice {
 export function createLocalHealth(clock: Clock): LocalHealth {
   const setup: LocalHealthSetup = {
     samples: EMPTY_SAMPLES,
+    visibleUntil: () => Infinity,
     ownSamples: [],
     deniedReads: [],
     deniedWrites: [],
@@ -62,7 +66,7 @@ export function createLocalHealth(clock: Clock): LocalHealth {
   }
 
   function write(nutrient: Nutrient, ownSamples: readonly OwnSample[]) {
-    if (!writableNutrients().includes(nutrient)) throw new Error('Writing to Health is not allowed.');
+    assertWritable(nutrient, writableNutrients());
     if (setup.failingWrites > 0) {
       setup.failingWrites--;
       throw new Error('Health could not store the change.');
@@ -89,7 +93,7 @@ export function createLocalHealth(clock: Clock): LocalHealth {
       vo2max: only('vo2max', reading.vo2max),
       sleep: only('sleep', reading.sleep),
       workouts: only('workouts', reading.workouts),
-      diet: canRead('diet') ? reading.diet : { kcal: [], protein: [], carbs: [], fat: [] },
+      diet: canRead('diet') ? reading.diet : emptyReading().diet,
     };
   }
 
@@ -100,7 +104,7 @@ export function createLocalHealth(clock: Clock): LocalHealth {
     },
     async read(range, calendar) {
       assertUnlocked();
-      return permitted(readingOf(setup.samples, range, calendar));
+      return permitted(readingOf(setup.samples, range, calendar, setup.visibleUntil()));
     },
     async lastHeartRateAt() {
       assertUnlocked();
@@ -110,9 +114,7 @@ export function createLocalHealth(clock: Clock): LocalHealth {
     },
     async lastVo2maxBefore(instant) {
       assertUnlocked();
-      const dates = canRead('vo2max') && datesOf(setup.samples, clock.calendar());
-      const all = dates ? readingOf(setup.samples, dates, clock.calendar()).vo2max : [];
-      return all.filter((sample) => sample.start < instant).pop() ?? null;
+      return canRead('vo2max') ? latestVo2max(setup.samples, instant) : null;
     },
     writableNutrients,
     async saveNutrient(sample) {
@@ -134,6 +136,7 @@ export function createLocalHealth(clock: Clock): LocalHealth {
     },
     async deleteOwnSamples() {
       writableNutrients().forEach((nutrient) => remove(nutrient, () => true));
+      assertNoneLeft(setup.ownSamples);
     },
     set: (changes) => void Object.assign(setup, changes),
     ownSamples: () => setup.ownSamples,

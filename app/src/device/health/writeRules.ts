@@ -1,3 +1,4 @@
+import type { Nutrient } from '@health-trends/core/model';
 import type { NutrientSample } from './health.types';
 
 /** A filter with no ID would match every sample that the app has written. */
@@ -12,4 +13,14 @@ export function assertSavable({ entryId, value, takenAt, version }: NutrientSamp
   if (!(Number.isFinite(value) && value >= 0 && isDate && Number.isSafeInteger(version))) {
     throw new Error('This meal has an amount or a time that Health cannot store.');
   }
+}
+
+export function assertWritable(nutrient: Nutrient, writable: readonly Nutrient[]): void {
+  if (!writable.includes(nutrient)) throw new Error('Writing to Health is not allowed.');
+}
+
+/** Deleting needs the permission to write, which the user may have withdrawn since. */
+export function assertNoneLeft(ownSamples: readonly unknown[]): void {
+  if (ownSamples.length > 0)
+    throw new Error('Some samples stay in Health, since writing to it is not allowed.');
 }
