@@ -1,9 +1,12 @@
-import { createLocalDevices } from '@/device/localDevices';
+import { devices } from '@/preview/devices';
+import { Preview } from '@/preview/Preview';
+import { startPreview } from '@/preview/start';
 import { App } from './App';
 
-const devices = createLocalDevices(
-  (path, request) => fetch(`http://127.0.0.1:8787${path}`, request),
-  async () => {},
-);
+startPreview();
 
-export const Root = () => <App devices={devices} />;
+export const Root = () => (
+  <Preview>
+    <App devices={devices} />
+  </Preview>
+);
