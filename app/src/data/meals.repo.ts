@@ -27,7 +27,7 @@ const DECIDED = [
 const SELECT_MEALS = `SELECT ${DECIDED.join()}, isHealthPending, healthSync, healthSampleIds FROM meals`;
 
 /** Part of every change to a row, so that no change is ever stored without its intent. */
-export const WITH_INTENT = `isHealthPending = 1, healthVersion = healthVersion + 1, healthSync = 'local'`;
+const WITH_INTENT = `isHealthPending = 1, healthVersion = healthVersion + 1, healthSync = 'local'`;
 
 type MealRow = Omit<LoggedMeal, 'items' | 'healthSampleIds' | 'isForHealth' | 'isHealthPending'> &
   Record<'items' | 'healthSampleIds', string> &

@@ -1,7 +1,6 @@
 import { NUTRIENTS, type MealEntry, type Nutrient } from '@health-trends/core/model';
 import * as z from 'zod';
 import type { Sql } from './database';
-import { WITH_INTENT } from './meals.repo';
 
 const nutrientsSchema = z.array(z.enum(NUTRIENTS));
 
@@ -45,10 +44,6 @@ export async function endAttempt(
      WHERE id = ? AND healthVersion = ?`,
     [healthSync === 'failed', healthSync, JSON.stringify(healthSampleIds), JSON.stringify(held), id, version],
   );
-}
-
-export async function withdrawAllFromHealth(sql: Sql): Promise<void> {
-  await sql.runAsync(`UPDATE meals SET isForHealth = 0, ${WITH_INTENT} WHERE isForHealth`);
 }
 
 /** Deleted meals whose samples Health would not give up. */

@@ -7,7 +7,6 @@ import {
   endAttempt,
   heldNutrients,
   pendingMealIds,
-  withdrawAllFromHealth,
   type AttemptOutcome,
 } from '@/data/mealsHealth.repo';
 import type { HealthDevice } from '@/device/health/health.types';
@@ -83,11 +82,4 @@ export const writeBack = (context: Context): Promise<boolean> =>
       isInStep &&= outcome.healthSync !== 'failed';
     }
     return isInStep;
-  });
-
-/** Removes all of the app's samples at once. The intent is stored first, so a retry never brings one back. */
-export const withdrawFromHealth = ({ db, devices }: Context): Promise<void> =>
-  inTurn(db, async () => {
-    await db.write(withdrawAllFromHealth);
-    await devices.health.deleteOwnSamples();
   });

@@ -11,7 +11,7 @@ import {
   storeMeal,
   type MealLog,
 } from '@/services/meals.service';
-import { withdrawFromHealth, writeBack } from '@/services/writeBack.service';
+import { writeBack } from '@/services/writeBack.service';
 import { checkPhotoAccess, loadDrafts } from './capture.store';
 import { createStore } from './createStore';
 import { reloadLoggedMeals, useHealth } from './health.store';
@@ -105,12 +105,6 @@ export async function logAgain(meal: Meal): Promise<string> {
   const repeat = repeatOf(meal, newMealId(), mealTimeNow(), checkWritable().length > 0);
   await saveMeal(repeat);
   return repeat.id;
-}
-
-/** Takes every sample that the app wrote out of Health. Rejects where Health refuses. */
-export async function removeMealsFromHealth(): Promise<void> {
-  const app = context();
-  await withdrawFromHealth(app).finally(() => showLog(app));
 }
 
 // Other apps' food arrives with a refresh.

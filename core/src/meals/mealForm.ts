@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { numberField } from '../fields';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MEAL_TYPES, type FoodItem, type Units } from '../model';
 import type { Instant } from '../time';
-import { FIGURE_RULES } from './itemForm';
+import { FIGURE_RULES, type ItemForm } from './itemForm';
 import { perNutrient } from './totals';
 import { WEIGHT_RULES } from './weight';
 
@@ -14,9 +14,18 @@ const itemSchema = (units: Units) =>
       name: textUpTo(MAX_NAME_LENGTH).min(1, 'Name this food'),
       amount: numberField(WEIGHT_RULES[units]),
       grams: z.number(),
+      perGram: z.custom<ItemForm['perGram']>(),
+      alternatives: z.custom<ItemForm['alternatives']>(),
       ...perNutrient((nutrient) => numberField(FIGURE_RULES[nutrient])),
     })
-    .transform(({ amount: _amount, ...item }): FoodItem => item);
+    .transform(({ name, grams, kcal, protein, carbs, fat }): FoodItem => ({
+      name,
+      grams,
+      kcal,
+      protein,
+      carbs,
+      fat,
+    }));
 
 /** The rules of the meal form. `latest` is the last instant at which the meal can have been eaten. */
 export const mealFormSchema = (units: Units, latest: Instant) =>
@@ -31,4 +40,5 @@ export const mealFormSchema = (units: Units, latest: Instant) =>
     isForHealth: z.boolean(),
   });
 
+export type MealForm = z.input<ReturnType<typeof mealFormSchema>>;
 export type MealFormValues = z.output<ReturnType<typeof mealFormSchema>>;

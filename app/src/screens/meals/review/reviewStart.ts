@@ -3,10 +3,9 @@ import {
   itemFormOf,
   mealTypeAt,
   repeatOf,
-  type ItemForm,
   type Meal,
   type MealDraft,
-  type MealFormValues,
+  type MealForm,
   type MealIdentity,
 } from '@health-trends/core/meals';
 import type { Units } from '@health-trends/core/model';
@@ -14,8 +13,6 @@ import type { RootRoutes } from '@/routes';
 import { draftById } from '@/stores/capture.store';
 import { mealTimeNow, newMealId, useMeals } from '@/stores/meals.store';
 import { useSettings } from '@/stores/settings.store';
-
-export type MealForm = Omit<MealFormValues, 'items'> & { items: ItemForm[] };
 
 export interface ReviewStart {
   identity: MealIdentity;

@@ -4,6 +4,7 @@ import {
   mealOf,
   namesMissingFood,
   type ItemForm,
+  type MealForm,
   type MealFormValues,
 } from '@health-trends/core/meals';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -16,7 +17,7 @@ import { formatDay } from '@/format/dates';
 import { useRootNavigation } from '@/routes';
 import { mealTimeNow, saveMeal } from '@/stores/meals.store';
 import { askToDiscard, deleteWithUndo } from '../mealActions';
-import type { MealForm, ReviewStart } from './reviewStart';
+import type { ReviewStart } from './reviewStart';
 
 const EDIT = { shouldDirty: true, shouldValidate: true };
 
@@ -33,11 +34,7 @@ export function useMealForm(start: ReviewStart) {
   const resolver: Resolver<MealForm, unknown, MealFormValues> = (values, context, options) => {
     // A meal that is already ahead of a clock that was set back can still be edited.
     const latest = Math.max(mealTimeNow().takenAt, start.values.time.takenAt);
-    return zodResolver<MealForm, unknown, MealFormValues>(mealFormSchema(start.units, latest))(
-      values,
-      context,
-      options,
-    );
+    return zodResolver(mealFormSchema(start.units, latest))(values, context, options);
   };
   const form = useForm({ defaultValues: start.values, resolver, mode: 'onChange' });
   const items = useWatch({ control: form.control, name: 'items' });
