@@ -1,0 +1,25 @@
+import type { Config } from '../config/config';
+import { loadEmbeddedMealModel } from './meals/embedded';
+import { selfHostedMealModel } from './meals/selfHosted';
+import type { ModelSources } from './models';
+import { modelServerSource } from './modelServer';
+import { reportSource } from './reports/reportSource';
+
+function mealSource({ modelServer, mealModelDir, cacheDir }: Config): ModelSources['meals'] {
+  if (modelServer) return modelServerSource(modelServer, selfHostedMealModel);
+  return {
+    load: (onProgress) =>
+      loadEmbeddedMealModel({
+        folder: mealModelDir,
+        cacheDir,
+        onProgress: ({ loadedBytes, totalBytes }) => onProgress(loadedBytes / totalBytes),
+      }),
+    retrySeconds: 30,
+  };
+}
+
+export const modelSources = (config: Config): ModelSources => ({
+  meals: mealSource(config),
+  reports: reportSource(config),
+  concurrency: config.modelServer?.concurrency ?? 1,
+});

@@ -1,0 +1,18 @@
+import { REPORT_SECTION_TITLES } from '@health-trends/core/model';
+import { generateText } from 'ai';
+import type { ModelServer } from '../modelServer';
+import { MAX_SECTION_TOKENS, type ReportModel } from './reportModel.types';
+
+export const selfHostedReportModel = (server: ModelServer): ReportModel => ({
+  titles: REPORT_SECTION_TITLES,
+  write: (messages, signal) =>
+    server(signal, async (settings) => {
+      const { text } = await generateText({
+        ...settings,
+        messages,
+        allowSystemInMessages: true,
+        maxOutputTokens: MAX_SECTION_TOKENS,
+      });
+      return text.trim();
+    }),
+});
