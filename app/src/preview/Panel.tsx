@@ -2,6 +2,9 @@ import { usePanel, usePhone } from './panel.store';
 import { ClockSection } from './sections/Clock.section';
 import { HealthAccessSection } from './sections/HealthAccess.section';
 import { HealthDataSection } from './sections/HealthData.section';
+import { BillingSection } from './sections/Billing.section';
+import { PhotosSection } from './sections/Photos.section';
+import { LibrarySection } from './sections/Library.section';
 import { PhoneSection } from './sections/Phone.section';
 
 const close = () => usePanel.setState({ isOpen: false });
@@ -39,6 +42,9 @@ export function Panel() {
         <div className="pv-card pv-sections">
           <ClockSection />
           <HealthAccessSection />
+          <BillingSection />
+          <PhotosSection />
+          <LibrarySection />
           <PhoneSection />
         </div>
       </div>

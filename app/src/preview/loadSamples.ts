@@ -12,8 +12,9 @@ import { storeHealth } from './storage';
 
 /** An export opens on the evening of its last day. */
 const EVENING_MINUTE = 20 * 60;
+const MORNING_MINUTE = 9 * 60;
 
-interface Loaded extends Pick<PhoneState, 'source'>, Partial<Pick<PhoneState, 'setTime'>> {
+interface Loaded extends Pick<PhoneState, 'source' | 'setTime'> {
   samples: SampleSet;
 }
 
@@ -81,12 +82,16 @@ function loadExportFrom(name: string, open: () => Promise<Blob>): Promise<void> 
 
 export const loadExport = (file: File): Promise<void> => loadExportFrom(file.name, async () => file);
 
+/** Unlike decodeURIComponent, this decoder does not throw on a stray per cent sign. */
+const fileNameIn = (address: string) =>
+  new URLSearchParams(`name=${address.split('/').pop()}`).get('name') || 'export';
+
 /** Opens the export that `npm start -- EXPORT` serves and names in the page's address. */
 export async function loadExportInAddress(): Promise<void> {
   const address = new URLSearchParams(location.search).get('export');
   if (address === null) return;
   usePanel.setState({ isOpen: true });
-  await loadExportFrom(address.split('/').pop() || 'export', async () => {
+  await loadExportFrom(fileNameIn(address), async () => {
     const response = await fetch(address, { mode: 'same-origin' }).catch(() => null);
     if (!response?.ok) throw new Error('The export could not be fetched from this preview’s server.');
     return response.blob();
@@ -94,14 +99,21 @@ export async function loadExportInAddress(): Promise<void> {
   history.replaceState(null, '', location.pathname);
 }
 
+/** A time that was set by hand stays. Otherwise it is the real time, but late enough to have last night's sleep. */
+function timeForSample(): PhoneState['setTime'] {
+  const { source, setTime } = usePhone.getState();
+  if (setTime !== null && source?.kind !== 'export') return devices.clock.now();
+  const calendar = devices.clock.calendar();
+  const morning = calendar.instantAt(calendar.dateOf(Date.now()), MORNING_MINUTE);
+  return Date.now() < morning ? morning : null;
+}
+
 export function loadSample(kind: HistoryKind, { days }: { days?: number } = {}): Promise<void> {
   return load('Making the sample', async (work) => {
-    const { source, zone } = usePhone.getState();
-    const leavesExport = source?.kind === 'export';
     const calendar = devices.clock.calendar();
-    const today = calendar.dateOf(leavesExport ? Date.now() : devices.clock.now());
-    const samples = await work.sampleHistory(kind, today, zone ?? browserZone(), days);
+    const today = calendar.dateOf(timeForSample() ?? Date.now());
+    const samples = await work.sampleHistory(kind, today, usePhone.getState().zone ?? browserZone(), days);
     const first = datesOf(samples, calendar)?.first ?? today;
-    return { samples, source: { kind, first }, ...(leavesExport && { setTime: null }) };
+    return { samples, source: { kind, first }, setTime: timeForSample() };
   });
 }

@@ -11,7 +11,7 @@ const SAMPLES: { kind: HistoryKind; name: string; detail: string }[] = [
 ];
 
 const LENGTHS = [
-  { value: '', label: 'Usual for the sample' },
+  { value: '', label: 'Standard' },
   { value: '30', label: '30 days' },
   { value: '365', label: '1 year' },
   { value: '1826', label: '5 years' },
@@ -22,7 +22,7 @@ const longDate = (date: string) =>
   new Date(date).toLocaleDateString('en-GB', { dateStyle: 'medium', timeZone: 'UTC' });
 
 function LoadedSource({ source }: { source: Source }) {
-  if (source.kind !== 'export') return <>Showing a sample: invented data from {longDate(source.first)} on.</>;
+  if (source.kind !== 'export') return <>Showing invented data since {longDate(source.first)}.</>;
   const { name, first, last, skippedRecords: skipped } = source;
   return (
     <>
