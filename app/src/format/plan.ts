@@ -11,7 +11,7 @@ export interface AllowanceWording {
 
 /** "One a day" or "One every 7 days". */
 export const formatReportRate = (periodDays: number): string =>
-  periodDays === 1 ? 'One a day' : `One every ${periodDays} days`;
+  periodDays === 1 ? 'One a day' : `One every ${periodDays}\u00a0days`;
 
 export function describeAllowance(
   { action, tier, refusal, quota }: Permission,

@@ -17,6 +17,16 @@ export const ZONES = ['Europe/Prague', 'America/Santiago', 'Australia/Lord_Howe'
   }),
 );
 
+const days = new Map<number, number>();
+
+/** From Intl, not from the app's calendar. It is slow, so each answer is remembered. */
+function dayAt(zone: number, now: number): number {
+  const key = now * ZONES.length + zone;
+  const day = days.get(key) ?? dayOf(ZONES[zone]?.format.format(now) ?? '');
+  days.set(key, day);
+  return day;
+}
+
 const unused = () => Promise.reject(new Error('A history makes its own requests.'));
 
 /** A phone whose clock stands still between steps, and whose process can die before any SQL statement. */
@@ -44,7 +54,7 @@ export async function createWorld() {
     settings,
     run,
     rows: (source: string) => prepare(source)?.all() ?? [],
-    today: () => dayOf(ZONES[world.zone]?.format.format(world.now) ?? ''),
+    today: (): number => dayAt(world.zone, world.now),
     open: async () => retirable(await openContext(devices, () => settings)),
   };
 

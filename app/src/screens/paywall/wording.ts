@@ -11,7 +11,7 @@ export const FEATURES = {
   report: { name: 'Reports', of: (limits) => formatReportRate(limits.reportPeriodDays) },
   window: { name: 'Trend and report window', of: (limits) => `${limits.longestWindow} days` },
   proTrends: { name: 'Advanced trends', of: (limits) => limits.proTrends },
-  autoScan: { name: 'Auto-scan for meals', of: (limits) => limits.autoScan },
+  autoScan: { name: 'Auto-scan', of: (limits) => limits.autoScan },
 } satisfies Record<string, Feature>;
 
 export const featureOf = (action: Action): keyof typeof FEATURES =>

@@ -1,7 +1,8 @@
 import { targetsFormSchema } from '@health-trends/core/fields';
+import type { Targets } from '@health-trends/core/model';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { usePreventRemove } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useRef } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -24,13 +25,10 @@ export function TargetsSheet({ navigation }: ScreenProps<'Targets'>) {
     defaultValues: { kcalTarget: String(kcalTarget), proteinTarget: String(proteinTarget) },
     mode: 'onTouched',
   });
-  const { isDirty, isSubmitSuccessful } = formState;
+  const isSaved = useRef(false);
 
-  useEffect(() => {
-    if (isSubmitSuccessful) navigation.goBack();
-  }, [isSubmitSuccessful, navigation]);
-
-  usePreventRemove(isDirty && !isSubmitSuccessful, async ({ data }) => {
+  usePreventRemove(formState.isDirty, async ({ data }) => {
+    if (isSaved.current) return navigation.dispatch(data.action);
     const choice = await ask({
       title: 'Discard your changes?',
       choices: [{ label: 'Discard', isDestructive: true }],
@@ -39,12 +37,18 @@ export function TargetsSheet({ navigation }: ScreenProps<'Targets'>) {
     if (choice) navigation.dispatch(data.action);
   });
 
-  const save = handleSubmit((targets) => updateSettings(targets));
+  function save(targets: Targets) {
+    if (isSaved.current) return;
+    isSaved.current = true;
+    updateSettings(targets);
+    navigation.goBack();
+  }
+
   return (
     <Sheet
       title="Daily targets"
       onClose={navigation.goBack}
-      footer={<Button label="Save" onPress={() => void save()} />}
+      footer={<Button label="Save" onPress={() => void handleSubmit(save)()} />}
     >
       <Card>
         {FIELDS.map(({ name, ...labels }) => (

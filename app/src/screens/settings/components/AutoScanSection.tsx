@@ -1,8 +1,10 @@
+import Images from 'lucide-react-native/icons/images';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Lock from 'lucide-react-native/icons/lock';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import { askConsent } from '@/components/askConsent';
 import { ListRow, ListSection, SwitchRow } from '@/components/List';
+import { showToast } from '@/components/toast';
 import { countOf } from '@/format/numbers';
 import { describeAllowance } from '@/format/plan';
 import { useRootNavigation } from '@/routes';
@@ -10,11 +12,12 @@ import { useToday } from '@/stores/clock.store';
 import { ensureConsent } from '@/stores/consent.store';
 import { whenAllowed } from '@/stores/paywall.store';
 import { usePermission } from '@/stores/plan.store';
-import { setAutoScan, useInboxCount } from '@/stores/scan.store';
+import { allowLibraryAccess, setAutoScan, useInboxCount, useScan } from '@/stores/scan.store';
 import { useSettings } from '@/stores/settings.store';
 
-async function switchOn() {
-  if (await ensureConsent('autoScan', askConsent)) await setAutoScan(true);
+async function switchTo(isOn: boolean) {
+  if (isOn && !(await ensureConsent('autoScan', askConsent))) return;
+  await setAutoScan(isOn).catch(() => showToast('That change could not be saved. Please try again.'));
 }
 
 export function AutoScanSection() {
@@ -22,13 +25,13 @@ export function AutoScanSection() {
   const permission = usePermission('autoScan');
   const isLocked = permission.refusal === 'needsPro';
   const isOn = useSettings((settings) => settings.autoScan);
+  const isDenied = useScan((scan) => scan.access === 'denied');
   const waiting = useInboxCount();
   const { title, detail } = describeAllowance(permission, useToday());
 
   function toggle(shouldBeOn: boolean) {
-    if (!shouldBeOn) void setAutoScan(false);
-    else if (isLocked) whenAllowed(navigation, 'autoScan', () => void switchOn());
-    else void switchOn();
+    if (shouldBeOn && isLocked) whenAllowed(navigation, 'autoScan', () => void switchTo(true));
+    else void switchTo(shouldBeOn);
   }
 
   const lockedText = isOn ? 'Paused. It carries on if you get Pro again.' : 'Needs Pro.';
@@ -41,6 +44,15 @@ export function AutoScanSection() {
         isOn={isOn}
         onChange={toggle}
       />
+      {isDenied && !isLocked && (
+        <ListRow
+          icon={Images}
+          tone="warning"
+          title="Allow photo access in Settings"
+          description="Auto-scan cannot see your photos."
+          onPress={() => void allowLibraryAccess()}
+        />
+      )}
       <ListRow
         icon={Inbox}
         title="Inbox"

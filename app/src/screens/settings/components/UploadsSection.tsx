@@ -10,7 +10,8 @@ const KINDS: UploadKind[] = ['mealPhoto', 'report', 'autoScan'];
 
 function withdraw(kind: UploadKind) {
   setConsent(kind, false);
-  if (kind === 'autoScan') void setAutoScan(false);
+  // Every upload checks the consent, so a queue that could not be cleared sends nothing.
+  if (kind === 'autoScan') setAutoScan(false).catch(() => undefined);
 }
 
 export function UploadsSection() {
