@@ -4,6 +4,16 @@ import type { Sql } from './database';
 
 const nutrientsSchema = z.array(z.enum(NUTRIENTS));
 
+/** Gives an intent to meals that were saved in part, and lack a nutrient that is allowed now. */
+export async function reopenPartialMeals(sql: Sql, writable: Nutrient[]): Promise<void> {
+  await sql.runAsync(
+    `UPDATE meals SET isHealthPending = 1
+     WHERE healthSync = 'saved' AND json_array_length(healthNutrients) < 4
+       AND EXISTS (SELECT value FROM json_each(?) EXCEPT SELECT value FROM json_each(healthNutrients))`,
+    [JSON.stringify(writable)],
+  );
+}
+
 export async function pendingMealIds(sql: Sql): Promise<string[]> {
   const rows = await sql.getAllAsync<{ id: string }>('SELECT id FROM meals WHERE isHealthPending');
   return rows.map(({ id }) => id);

@@ -7,6 +7,7 @@ import {
   endAttempt,
   heldNutrients,
   pendingMealIds,
+  reopenPartialMeals,
   type AttemptOutcome,
 } from '@/data/mealsHealth.repo';
 import type { HealthDevice } from '@/device/health/health.types';
@@ -74,6 +75,7 @@ async function replay(
 /** Makes Health match every meal with a stored intent, and tells whether it now does. Safe to stop at any step. */
 export const writeBack = (context: Context): Promise<boolean> =>
   inTurn(context.db, async () => {
+    await context.db.write((sql) => reopenPartialMeals(sql, context.devices.health.writableNutrients()));
     let isInStep = true;
     for (const id of await context.db.read(pendingMealIds)) {
       const attempt = await prepare(context, id);

@@ -31,6 +31,7 @@ CREATE TABLE meals (
 CREATE INDEX meals_by_time ON meals (date, minute) WHERE deletedAt IS NULL;
 CREATE INDEX meals_deleted ON meals (deletedAt) WHERE deletedAt IS NOT NULL;
 CREATE INDEX meals_by_photo ON meals (photoUri) WHERE photoUri IS NOT NULL;
+CREATE INDEX meals_partial ON meals (id) WHERE healthSync = 'saved' AND json_array_length(healthNutrients) < 4;
 CREATE INDEX meals_pending ON meals (id) WHERE isHealthPending;
 
 -- A photo that is not a meal yet. It becomes one under the same ID.

@@ -51,7 +51,7 @@ export function DraftStep({ draft, shouldAnalyse }: { draft: MealDraft; shouldAn
       <Button
         label="Log by hand"
         variant="tertiary"
-        className="grow"
+        className="grow basis-32"
         onPress={() => navigation.replace('Review', { draftId: draft.id })}
       />
       {!isNotFood && (
@@ -59,7 +59,7 @@ export function DraftStep({ draft, shouldAnalyse }: { draft: MealDraft; shouldAn
           label="Later"
           spokenLabel="Keep for later"
           variant="tertiary"
-          className="grow"
+          className="grow basis-32"
           onPress={navigation.goBack}
         />
       )}

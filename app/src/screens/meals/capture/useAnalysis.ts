@@ -1,6 +1,6 @@
 import type { MealDraft } from '@health-trends/core/meals';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { Keyboard } from 'react-native';
 import { askConsent } from '@/components/askConsent';
 import { showToast } from '@/components/toast';
@@ -16,13 +16,14 @@ import { dropDraft } from '../mealActions';
 export function useAnalysis(draft: MealDraft, startsAtOnce: boolean): () => void {
   const navigation = useRootNavigation();
   const draftId = draft.id;
+  const isClosed = useRef(false);
 
   async function send() {
     Keyboard.dismiss();
     if (!(await ensureConsent('mealPhoto', askConsent))) return;
     const analysis = await analyse(draftId);
-    const hasLeft = !navigation.isFocused();
-    if (hasLeft && analysis?.isFood && draftById(draftId)) showToast('Your estimate is ready in the Log');
+    if (isClosed.current && analysis?.isFood && draftById(draftId))
+      showToast('Your estimate is ready in the Log');
   }
 
   // A sheet cannot be presented over one that is still sliding in, so a lock waits for a tap.
@@ -43,6 +44,7 @@ export function useAnalysis(draft: MealDraft, startsAtOnce: boolean): () => void
       navigation.addListener('beforeRemove', ({ data }) => {
         const left = draftById(draftId);
         if (!left || data.action.type === 'REPLACE') return;
+        isClosed.current = true;
         if (left.analysis?.isFood === false) void dropDraft(left);
         else showToast('The photo is waiting in the Log');
       }),

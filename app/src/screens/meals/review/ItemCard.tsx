@@ -1,11 +1,11 @@
-import { figuresOf, swapped, type ItemForm } from '@health-trends/core/meals';
+import { MACROS, figuresOf, swapped, type ItemForm } from '@health-trends/core/meals';
 import { NUTRIENTS, type Units } from '@health-trends/core/model';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
@@ -37,12 +37,12 @@ export function ItemCard({
   onSearch,
   onRemove,
 }: ItemCardProps) {
-  const { kcal, protein, carbs, fat } = figuresOf(item);
+  const { kcal, ...figures } = figuresOf(item);
   const name = item.name || 'New food';
-  const macros = `${formatFigure(protein)} protein · ${formatFigure(carbs)} carbs · ${formatFigure(fat)} fat`;
+  const macros = MACROS.map((macro) => `${formatFigure(figures[macro])}\u00a0g\u00a0${macro}`).join(' · ');
   const showsFields = isOpen || !!errors?.name || NUTRIENTS.some((nutrient) => errors?.[nutrient]);
   return (
-    <Card className="gap-2 pb-2 pt-3">
+    <Card className="gap-2 py-3">
       <View className="-mr-3 flex-row items-start">
         <Tappable
           aria-label={`${name}, ${formatKcal(kcal)}, ${macros}`}
@@ -57,8 +57,9 @@ export function ItemCard({
             </Text>
             <Icon icon={showsFields ? ChevronUp : ChevronDown} color="muted" size={16} />
           </View>
-          <Text variant="secondary">{macros}</Text>
+          <Text variant="caption">{macros}</Text>
         </Tappable>
+        <IconButton icon={Search} label={`Change ${name} by search`} onPress={onSearch} isPlain />
         <IconButton icon={X} label={`Remove ${name}`} onPress={onRemove} isPlain />
       </View>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
@@ -94,13 +95,8 @@ export function ItemCard({
           }}
         />
       )}
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        className="-mx-4"
-      >
-        <View className="flex-row gap-2 px-4">
+      {item.alternatives.length > 0 && (
+        <View className="-mb-1 flex-row flex-wrap gap-x-2">
           {item.alternatives.map((other, index) => (
             <Chip
               key={index}
@@ -110,14 +106,8 @@ export function ItemCard({
               onPress={() => onChange(swapped(item, index))}
             />
           ))}
-          <Chip
-            icon={Search}
-            label="Change food"
-            spokenLabel={`Change ${name} by search`}
-            onPress={onSearch}
-          />
         </View>
-      </ScrollView>
+      )}
     </Card>
   );
 }

@@ -1,11 +1,13 @@
 import { figuresOf, scaled, totalsOf } from '@health-trends/core/meals';
 import Plus from 'lucide-react-native/icons/plus';
-import { useFormState } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
+import { formatDay } from '@/format/dates';
 import { formatKcal } from '@/format/meals';
 import { Sheet } from '@/layouts/Sheet.layout';
 import { useRootNavigation } from '@/routes';
+import { useToday } from '@/stores/clock.store';
 import { ItemCard } from './ItemCard';
 import { MealDetails } from './MealDetails';
 import { MealSummary } from './MealSummary';
@@ -24,6 +26,8 @@ export function MealEditor({ start, meal, openItem, onOpenItem, onSearch }: Meal
   const navigation = useRootNavigation();
   const { form, items, setItems } = meal;
   const { errors, isSubmitted, isSubmitting } = useFormState({ control: form.control });
+  const { date } = useWatch({ control: form.control, name: 'time' });
+  const today = useToday();
   const totals = totalsOf(items.map(figuresOf));
   const hasFieldErrors = Object.keys(errors).some((field) => field !== 'root');
   const problem = hasFieldErrors
@@ -46,6 +50,7 @@ export function MealEditor({ start, meal, openItem, onOpenItem, onSearch }: Meal
       <MealSummary
         start={start}
         totals={totals}
+        otherDay={date === today ? null : formatDay(date, today)}
         onScale={(factor) => setItems(items.map((item) => scaled(item, factor, start.units)))}
       />
       {items.map((item, index) => (

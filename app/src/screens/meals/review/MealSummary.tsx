@@ -1,5 +1,6 @@
 import { confidenceLevel } from '@health-trends/core/meals';
 import type { Nutrition } from '@health-trends/core/model';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
@@ -20,10 +21,12 @@ const CONFIDENCE = {
 interface MealSummaryProps {
   start: ReviewStart;
   totals: Nutrition;
+  /** Named where the meal is not today's, as with an older photo. */
+  otherDay: string | null;
   onScale: (factor: number) => void;
 }
 
-export function MealSummary({ start: { identity, estimate }, totals, onScale }: MealSummaryProps) {
+export function MealSummary({ start: { identity, estimate }, totals, otherDay, onScale }: MealSummaryProps) {
   const { photoUri, aiConfidence } = identity;
   const confidence = aiConfidence === null ? null : CONFIDENCE[confidenceLevel(aiConfidence)];
   const range = estimate?.kcalRange;
@@ -39,7 +42,10 @@ export function MealSummary({ start: { identity, estimate }, totals, onScale }: 
               kcal
             </Text>
           </Text>
-          {confidence && <Badge label={confidence.label} tone={confidence.tone} />}
+          <View className="max-w-full flex-row flex-wrap gap-1">
+            {confidence && <Badge label={confidence.label} tone={confidence.tone} />}
+            {otherDay && <Badge label={otherDay} icon={CalendarDays} />}
+          </View>
         </View>
       </View>
       {estimate && (
