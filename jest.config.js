@@ -5,8 +5,9 @@ const nodeProject = (name) => ({
   displayName: name,
   roots: [`<rootDir>/${name}`],
   testRegex: isLive ? '\\.live\\.test\\.ts$' : '(?<!\\.live)\\.test\\.ts$',
+  transformIgnorePatterns: ['/node_modules/(?!saxen/)'],
   transform: {
-    '\\.ts$': [
+    '\\.[jt]s$': [
       'babel-jest',
       { presets: [['@babel/preset-env', { targets: { node: 'current' } }], '@babel/preset-typescript'] },
     ],

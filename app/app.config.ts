@@ -1,5 +1,11 @@
 import type { ExpoConfig } from 'expo/config';
 
+// The iPhone simulator shares the Mac's loopback address, so this reaches `npm run server`.
+const DEVELOPMENT_BACKEND = 'http://localhost:8787';
+
+/** Photos and health numbers travel to this address. A release refuses to send them without HTTPS. */
+const backendUrl = (process.env.BACKEND_URL ?? DEVELOPMENT_BACKEND).replace(/\/+$/, '');
+
 const config: ExpoConfig = {
   name: 'Health Trends',
   slug: 'health-trends',
@@ -13,6 +19,7 @@ const config: ExpoConfig = {
     supportsTablet: false,
     config: { usesNonExemptEncryption: false },
   },
+  extra: { backendUrl },
   web: { favicon: './assets/icon.png', output: 'single' },
   plugins: [
     [

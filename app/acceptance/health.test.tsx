@@ -68,7 +68,7 @@ test('check 3: a 7-day load of 60 over a 28-day load of 40 is 1.5, labelled high
   await launchWith(span(0, 27).map((daysAgo) => sample('activeKcal', daysAgo, daysAgo < 7 ? 600 : 1000 / 3)));
 
   expect(await control('Training Load: 1.50, high')).toBeOnTheScreen();
-  ['1.50', 'high', '60', '40'].forEach((text) => expect(screen.getAllByText(text)[0]).toBeOnTheScreen());
+  ['1.50', 'high', '60.0', '40.0'].forEach((text) => expect(screen.getAllByText(text)[0]).toBeOnTheScreen());
 });
 
 test('check 12: the Cardio Capacity chart shows the VO2max readings', async () => {
@@ -94,7 +94,7 @@ test('Recovery shows each input against the usual, with points that add up to th
   expect(screen.getAllByText('Synced 09:00')).toHaveLength(3);
 
   await tap('How this is calculated: Recovery');
-  expect(screen.getByText(/^Adds 25 for each step above your usual/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Adds 25 for each notch above your usual/)).toBeOnTheScreen();
   await tap('Close');
   await tap(/^Recovery: /);
   await tap(/^HRV 54 ms, usual 50: \+20/);

@@ -15,21 +15,27 @@ const slicesOf = (handle: FileHandle, size: number): ExportFile => ({
   }),
 });
 
-export async function readExportAt(typedPath: string): Promise<HealthExport> {
-  // npm runs scripts in the project's root, and keeps the folder that the user typed in as INIT_CWD.
-  const path = resolve(process.env.INIT_CWD ?? '', typedPath);
-  const refuse = ({ code }: NodeJS.ErrnoException): never => {
+const refuse =
+  (path: string) =>
+  ({ code }: NodeJS.ErrnoException): never => {
     throw new UsageError(
       code === 'ENOENT' ? `There is no file at ${path}.` : `${path} cannot be opened (${code}).`,
     );
   };
 
-  const stats = await stat(path).catch(refuse);
-  if (!stats.isFile())
-    throw new UsageError(`${path} is not a file: name export.zip, or the export.xml inside it.`);
-  const handle = await open(path).catch(refuse);
+/** The full path of the file that the user named. */
+export async function findExport(typedPath: string): Promise<string> {
+  // npm runs scripts in the project's root, and keeps the folder that the user typed in as INIT_CWD.
+  const path = resolve(process.env.INIT_CWD ?? '', typedPath);
+  if ((await stat(path).catch(refuse(path))).isFile()) return path;
+  throw new UsageError(`${path} is not a file: name export.zip, or the export.xml inside it.`);
+}
+
+export async function readExportAt(typedPath: string): Promise<HealthExport> {
+  const path = await findExport(typedPath);
+  const handle = await open(path).catch(refuse(path));
   try {
-    return await readExport(slicesOf(handle, stats.size));
+    return await readExport(slicesOf(handle, (await handle.stat()).size));
   } finally {
     await handle.close();
   }

@@ -12,7 +12,13 @@ const folder = mkdtempSync(join(tmpdir(), 'cli-'));
 const program = join(folder, 'main.js');
 
 beforeAll(() => {
-  buildSync({ entryPoints: [join(__dirname, 'main.ts')], bundle: true, platform: 'node', outfile: program });
+  buildSync({
+    entryPoints: [join(__dirname, 'main.ts')],
+    bundle: true,
+    platform: 'node',
+    outfile: program,
+    external: ['@health-trends/server'],
+  });
   writeFileSync(join(folder, 'empty.xml'), '');
   writeFileSync(join(folder, 'cut.xml'), STEPS.slice(0, 2000));
   writeFileSync(join(folder, 'one-bad.xml'), STEPS.replace(/value="\d+"/, 'value="many"'));

@@ -1,8 +1,12 @@
 import { ExportError } from '@health-trends/core/localHealth';
 import { SCORES_USAGE, scores } from './scores';
+import { SERVE_USAGE, serve } from './serve';
 import { UsageError } from './usageError';
 
-const COMMANDS = new Map([['scores', { run: scores, usage: SCORES_USAGE }]]);
+const COMMANDS = new Map([
+  ['scores', { run: scores, usage: SCORES_USAGE }],
+  ['serve', { run: serve, usage: SERVE_USAGE }],
+]);
 
 async function main([name = '', ...args]: string[]): Promise<void> {
   const command = COMMANDS.get(name);

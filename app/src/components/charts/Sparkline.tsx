@@ -8,7 +8,7 @@ import { useWidth } from './useWidth';
 
 const HEIGHT = 52;
 const MARGIN = 5;
-const CROWDED_DAYS = 30;
+const WEEK = 7;
 
 interface SparklineProps {
   metric: MetricId;
@@ -17,12 +17,16 @@ interface SparklineProps {
   minSpread: number;
 }
 
-/** A line of the days around their dashed average. Today's unfinished value is a hollow dot. */
+/**
+ * A line of the days around their dashed average. Over more than a week, the days fade behind their
+ * 7-day average. Today's unfinished value is a hollow dot.
+ */
 export function Sparkline({ metric, series, minSpread }: SparklineProps) {
   const { width, onLayout } = useWidth(140);
   const [ink, muted, accent] = [useColor('foreground'), useColor('muted'), useColor('accent')];
   const { points, summary } = series;
-  const { low, high } = spanOf(points.map((point) => point.value));
+  const isLong = points.length > WEEK;
+  const { low, high } = spanOf(points.flatMap(({ value, average }) => (isLong ? [value, average] : [value])));
   const slack = Math.max(0, minSpread - (high - low)) / 2;
   const xOf = scaleOf({ low: 0, high: points.length - 1 }, MARGIN, width - MARGIN);
   const yOf = scaleOf({ low: low - slack, high: high + slack }, HEIGHT - MARGIN, MARGIN);
@@ -31,6 +35,9 @@ export function Sparkline({ metric, series, minSpread }: SparklineProps) {
   );
   const finished = placed.map((point) => (point?.isSoFar ? null : point));
   const soFar = placed.find((point) => point?.isSoFar);
+  const line = isLong
+    ? points.map(({ average }, index) => (average === null ? null : { x: xOf(index), y: yOf(average) }))
+    : finished;
   const averageY = summary ? yOf(summary.average) : HEIGHT / 2;
 
   return (
@@ -51,12 +58,9 @@ export function Sparkline({ metric, series, minSpread }: SparklineProps) {
           strokeOpacity={0.5}
           strokeDasharray="2 5"
         />
-        <Path
-          d={curveThrough(finished)}
-          stroke={ink}
-          strokeWidth={points.length > CROWDED_DAYS ? 1.5 : 2.5}
-        />
-        <Path d={dotsAt(finished.filter(Boolean).slice(-1))} stroke={accent} strokeWidth={8} />
+        {isLong && <Path d={curveThrough(finished)} stroke={muted} strokeOpacity={0.3} />}
+        <Path d={curveThrough(line)} stroke={ink} strokeWidth={2.5} />
+        <Path d={dotsAt(line.filter(Boolean).slice(-1))} stroke={accent} strokeWidth={8} />
         {soFar && <Circle cx={soFar.x} cy={soFar.y} r={3} stroke={muted} strokeWidth={1.5} />}
       </Svg>
     </View>

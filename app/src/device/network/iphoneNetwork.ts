@@ -3,7 +3,10 @@ import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import * as z from 'zod';
 import type { Network } from './network.types';
 
-const extraSchema = z.object({ backendUrl: z.string() });
+function backendUrl(): string {
+  const address = z.url({ protocol: __DEV__ ? /^https?$/ : /^https$/ });
+  return z.object({ backendUrl: address }).parse(Constants.expoConfig?.extra).backendUrl;
+}
 
 export const iphoneNetwork: Network = {
   isOnline: async () => (await getNetworkStateAsync()).isConnected !== false,
@@ -11,5 +14,5 @@ export const iphoneNetwork: Network = {
     const subscription = addNetworkStateListener(({ isConnected }) => listener(isConnected !== false));
     return () => subscription.remove();
   },
-  send: (path, request) => fetch(extraSchema.parse(Constants.expoConfig?.extra).backendUrl + path, request),
+  send: async (path, request) => fetch(backendUrl() + path, request),
 };

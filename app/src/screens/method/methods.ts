@@ -20,18 +20,18 @@ export interface Method {
   limits: string[];
 }
 
-const USUAL = `Your usual is your average over the ${BASELINE.windowDays} days before, and needs at least ${BASELINE.minDays} readings. A step is how much you ordinarily vary from day to day: one standard deviation.`;
+const USUAL = `Your usual is your average over the ${BASELINE.windowDays} days before, and needs at least ${BASELINE.minDays} readings. A notch is how much you ordinarily vary from day to day: one standard deviation.`;
 const NIGHT_HRV = `HRV is the middle reading of the night. Without one, daytime readings are used, and compared only with other daytime readings. A reading above ${BASELINE.artefactFactor} times your typical one is taken for a sensor error and left out.`;
 const UNFINISHED = 'Today is drawn as “so far”, and stays out of averages until it is over.';
 
 const percent = (share: number) => `${formatNumber(share * 100)}%`;
 const hrvStep = (points: number): Method['steps'][number] => [
   'HRV',
-  `Adds ${points} for each step above your usual, and takes as much for each step below.`,
+  `Adds ${points} for each notch above your usual, and takes as much for each notch below.`,
 ];
 const restingStep = (points: number): Method['steps'][number] => [
   'Resting heart rate',
-  `Adds ${points} for each step below your usual, and takes as much for each step above.`,
+  `Adds ${points} for each notch below your usual, and takes as much for each notch above.`,
 ];
 
 export const METHODS: Record<RootRoutes['Method']['score'], Method> = {
@@ -79,7 +79,7 @@ export const METHODS: Record<RootRoutes['Method']['score'], Method> = {
     steps: [
       [
         'The stress index',
-        `The steps by which resting heart rate is above your usual, plus the steps by which HRV is below it, averaged over ${STRESS.smoothingDays} days.`,
+        `The notches by which resting heart rate is above your usual, plus the notches by which HRV is below it, averaged over ${STRESS.smoothingDays} days.`,
       ],
       [
         'The trend',

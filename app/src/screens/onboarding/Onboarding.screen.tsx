@@ -78,7 +78,7 @@ function HealthPage() {
           <Notice
             tone="neutral"
             title="Scores are made on your iPhone"
-            message="There is no account. Nothing is sent anywhere until you ask for it."
+            message="There is no account. No health data or photo leaves it until you agree."
           />
         )
       }

@@ -12,7 +12,7 @@ export function recoveryGap({ hrv, restingHr }: ScoredDay): string {
   const building = [hrv, restingHr].filter(({ status }) => status === 'building');
   if (building.length > 0) {
     const nights = Math.max(...building.map(({ baselineDays }) => baselineDays));
-    return `Learning what is usual for you: ${nights} of ${BASELINE.minDays} nights so far.`;
+    return `Learning what is usual for you: ${nights} of ${BASELINE.minDays} nights.`;
   }
   return 'It needs last night’s HRV or resting heart rate, which a watch records.';
 }
@@ -47,11 +47,13 @@ export function loadGap({ load }: ScoredDay): string {
   return `No activity was recorded in the last ${LOAD.chronicDays} days.`;
 }
 
-export function describeStress({ stress }: ScoredDay): string {
+export function describeStress({ stress, hrv, restingHr }: ScoredDay): string {
   const { change, recentDays, priorDays, isWithinUsualSwing } = stress;
   if (change === null) {
+    if (hrv.status === 'building' || restingHr.status === 'building')
+      return 'It starts a few days after Recovery does.';
     const needed = STRESS.minValuesPerSide;
-    return `It needs HRV and resting heart rate, with a usual for each, on ${needed} of the last ${STRESS.recentDays} days (you have ${recentDays}) and ${needed} of the ${STRESS.priorDays} before (${priorDays}).`;
+    return `It needs both readings on ${needed} of the last ${STRESS.recentDays} days and ${needed} of the ${STRESS.priorDays} before. You have ${recentDays} and ${priorDays}.`;
   }
   const moved = `Your stress index moved by ${formatSigned(change, 2)}: the last ${STRESS.recentDays} days against the ${STRESS.priorDays} before.`;
   if (isWithinUsualSwing === null) return moved;

@@ -18,7 +18,7 @@ export function Picture({ icon, sky: [top, bottom] }: Scene) {
   return (
     <View
       aria-hidden
-      className="aspect-[1.25] w-full items-center justify-center overflow-hidden rounded-3xl"
+      className="max-h-96 min-h-44 grow-[3] items-center justify-center overflow-hidden rounded-3xl"
     >
       <View className="absolute inset-0">
         <Svg width="100%" height="100%" viewBox="0 10 100 80" preserveAspectRatio="xMidYMid slice">

@@ -23,7 +23,7 @@ export function Slide({ page, scene, title, text, extra, children }: SlideProps)
     <View className="flex-1" style={{ paddingTop: top, paddingBottom: bottom }}>
       <ScrollView contentContainerClassName="grow gap-5 p-5">
         <Picture {...scene} />
-        <View className="grow justify-center gap-3">
+        <View className="grow justify-center gap-4">
           <Text variant="statistic" role="heading" className="text-center">
             {title}
           </Text>

@@ -8,14 +8,15 @@ import { loadGap } from '../wording';
 import { AllowAccess, NEEDS_DATA, NeedsData } from './NeedsData';
 import { ScoreCard } from './ScoreCard';
 
+// One decimal, so that dividing the shown loads gives the shown ratio.
 const loadFigure = (load: number | null | undefined) =>
-  typeof load === 'number' ? formatNumber(load) : UNKNOWN;
+  typeof load === 'number' ? formatNumber(load, 1) : UNKNOWN;
 const coverage = (known: number, days: number) =>
   known === days ? 'daily load' : `from ${countOf(known, 'day')}`;
 
 function describeToday({ load: { day }, metrics }: ScoredDay): string {
   if (!day) return 'No activity recorded yet today.';
-  const energy = `${formatNumber(day.energyPoints)} for ${formatNumber(day.kcal)} active kcal`;
+  const energy = `${loadFigure(day.energyPoints)} for ${formatNumber(day.kcal)} active kcal`;
   return `Today’s load: ${energy}, plus ${countOf(metrics.workoutMinutes, 'workout minute')}.`;
 }
 

@@ -1,0 +1,42 @@
+import { resolve } from 'node:path';
+import { findExport } from './exportOnDisk';
+import { UsageError } from './usageError';
+
+const DEFAULT_PREVIEW_PORT = 8080;
+// The same two steps up from the source and from the bundle in dist/cli.
+const PREVIEW_FOLDER = resolve(__dirname, '../../dist/preview');
+
+export const SERVE_USAGE = `Usage: serve [EXPORT]
+
+  Runs the backend and the app's browser preview on this computer.
+
+  EXPORT        an Apple Health export to open the preview on
+  PREVIEW_PORT  in the environment, the preview's port (default: ${DEFAULT_PREVIEW_PORT})
+  HOST, PORT    in the environment, where the backend listens`;
+
+/** Exits at once, since a backend that has started would keep the process alive. */
+function giveUp(error: Error): never {
+  console.error(error.message);
+  process.exit(1);
+}
+
+export async function serve([typedPath, ...rest]: string[]): Promise<void> {
+  if (typedPath === '--help' || typedPath === '-h') return console.log(SERVE_USAGE);
+  if (rest.length > 0 || typedPath?.startsWith('-')) throw new UsageError(SERVE_USAGE);
+  const exportPath = typedPath && (await findExport(typedPath));
+
+  // Loaded only here, so that `scores` starts without them.
+  const [{ startServer }, { servePreview }] = await Promise.all([
+    import('@health-trends/server'),
+    import('./previewServer'),
+  ]);
+  const backend = await startServer().catch(giveUp);
+  const port = Number(process.env.PREVIEW_PORT || DEFAULT_PREVIEW_PORT);
+  const preview = await servePreview({
+    folder: PREVIEW_FOLDER,
+    backendUrl: backend.url,
+    exportPath,
+    port,
+  }).catch(giveUp);
+  console.log(`\nOpen the preview at ${preview.url}\n`);
+}

@@ -1,0 +1,34 @@
+import { expect } from '@playwright/test';
+import { readFileSync } from 'node:fs';
+import { control, sharedData, test } from './support/app';
+
+const EXPORT = 'health/real/many-sources-2017';
+const expected = JSON.parse(readFileSync(sharedData(`${EXPORT}.expected.json`), 'utf8')) as {
+  zone: string;
+  days: { steps: number | null }[];
+};
+
+test.use({ timezoneId: expected.zone, viewport: { width: 1280, height: 900 } });
+
+test('a fresh install goes through onboarding and a real export to Metric Detail', async ({ page }) => {
+  await page.goto('/');
+  await control(page, 'Decline').click();
+  await expect(page.getByText('The app can be used only once you accept this.')).toBeVisible();
+  await control(page, 'Accept and continue').click();
+  await control(page, 'Continue').click();
+  await control(page, 'Connect Health').click();
+  await expect(control(page, /^Recovery: Needs more data/)).toBeVisible();
+
+  await page.getByLabel('Load an Apple Health export').setInputFiles(sharedData(`${EXPORT}.zip`));
+  await expect(control(page, /^Training Load: \d\.\d\d, /)).toBeVisible();
+
+  await page.reload();
+  await control(page, 'Trends').click();
+  await control(page, /^Steps/).click();
+  const chart = control(page, /^Steps over 7 days/, 'img');
+  const weekStart = expected.days.at(-7)?.steps?.toLocaleString('en-GB');
+  await expect(chart).toHaveAccessibleName(new RegExp(`: ${weekStart}\\.`));
+
+  await chart.click({ position: { x: 10, y: 100 } });
+  await expect(page.getByText(`${weekStart}`, { exact: true }).first()).toBeVisible();
+});
