@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { reportRequestSchema } from '@health-trends/core/contract';
 import { sampleHistory } from '@health-trends/core/localHealth';
 import { DISCLAIMER, REPORT_SECTION_TITLES } from '@health-trends/core/model';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { FAILURES, heldReply, withoutWaiting } from '../testing/failures';
 import { createPhone, settle, tap } from '../testing/phone';
 import { databaseFile } from '../testing/sqlite';
@@ -66,7 +66,8 @@ test('check 10: offline, the HRV chart is drawn from the cache and Generate need
   await act(async () => phone.devices.network.setOnline(false));
   await phone.restart();
 
-  await tap(/^HRV/);
+  await userEvent.press(screen.getAllByRole('button', { name: /^HRV/ })[0]);
+  await settle();
   expect(screen.getByRole('img', { name: /^HRV/ })).toBeOnTheScreen();
   expect(screen.queryByText('No data in this window')).toBeNull();
   await tap('Back');

@@ -22,16 +22,16 @@ export async function withoutWaiting(
   delayMs = REQUEST_TIMEOUT_MS,
 ): Promise<void> {
   const { setTimeout, clearTimeout } = globalThis;
-  const waiting = new Map<ReturnType<typeof setTimeout>, () => void>();
+  const waiting = new Map<number, () => void>();
   // Not a Jest spy, which Testing Library would take for fake timers.
   Object.assign(globalThis, {
     setTimeout(callback: () => void, delay?: number, ...rest: unknown[]) {
       const timer = setTimeout(callback, delay, ...rest);
-      if (delay === delayMs) waiting.set(timer, callback);
+      if (delay === delayMs) waiting.set(Number(timer), callback);
       return timer;
     },
-    clearTimeout(timer: ReturnType<typeof setTimeout>) {
-      waiting.delete(timer);
+    clearTimeout(timer?: number) {
+      waiting.delete(Number(timer));
       clearTimeout(timer);
     },
   });

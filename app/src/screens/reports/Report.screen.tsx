@@ -71,7 +71,8 @@ export function ReportScreen({ navigation, route }: ScreenProps<'Report'>) {
         <Button label="Delete report" variant="danger-soft" icon={Trash} onPress={() => void remove()} />
       </Page>
       <View className="border-t border-border px-4 pt-2" style={{ paddingBottom: Math.max(bottom, 8) }}>
-        <Text variant="caption" className="text-center">
+        {/* It never scrolls away, so at full size it would leave little room for the report. */}
+        <Text variant="caption" className="text-center" maxFontSizeMultiplier={1.3}>
           {DISCLAIMER}
         </Text>
       </View>

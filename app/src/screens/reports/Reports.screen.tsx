@@ -35,7 +35,7 @@ export function ReportsScreen() {
         />
       )}
       {hasOlder && (
-        <Button label="Show older reports" variant="ghost" onPress={() => void showOlderReports()} />
+        <Button label="Show older reports" variant="tertiary" onPress={() => void showOlderReports()} />
       )}
     </Page>
   );

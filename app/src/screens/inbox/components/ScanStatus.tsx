@@ -34,9 +34,8 @@ function Schedule({ permission }: { permission: Permission }) {
 
   function when(): string {
     if (!permission.isAllowed) return describeAllowance(permission, today).detail;
-    const upTo = `Up to ${SCAN.photosPerRun} new photos are checked`;
-    if (next === null) return `${upTo} when you next open the app.`;
-    return `${upTo} each time. Next scan: ${formatMoment(next, today, calendar)} or later, when you open the app.`;
+    const upTo = `Up to ${SCAN.photosPerRun} new photos are checked when you next open the app`;
+    return next === null ? `${upTo}.` : `${upTo} after ${formatMoment(next, today, calendar)}.`;
   }
 
   return (
@@ -108,7 +107,7 @@ export function ScanStatus({ isReachable }: { isReachable: boolean }) {
       {access === 'limited' && (
         <Notice
           title="Auto-scan sees only the photos you choose"
-          message="To have new photos found by themselves, allow full access in Settings."
+          message="It finds new photos by itself only with full access, which you can give in iPhone Settings."
           icon={Images}
           action={{ label: 'Choose photos', onPress: () => void chooseMorePhotos() }}
         />

@@ -55,7 +55,7 @@ export function ReportRow({ report, canRetry, onRetry }: ReportRowProps) {
           <Button
             label="Remove"
             spokenLabel="Remove failed report"
-            variant="ghost"
+            variant="tertiary"
             className="grow"
             onPress={() => void confirmDelete(report)}
           />
