@@ -17,12 +17,17 @@ async function logBanana(page: Page) {
   await expect(control(page, /^Banana, /)).toBeVisible();
 }
 
+// Wide enough for the preview's controls to stand beside the phone.
+test.use({ viewport: { width: 1280, height: 900 } });
+
 test('free, lock, purchase, unlocked, expiry and free again, with nothing lost', async ({ page }) => {
   // What is tried here is the plan, so the report needs no model.
   await page.route('**/api/**', (route) => route.fulfill({ json: CANNED_REPORT }));
   await openOnboarded(page, { consents: { mealPhoto: false, autoScan: false, report: true } });
-  await page.evaluate(() => window.preview.setNow('2026-05-12T09:00'));
-  await page.evaluate(() => window.preview.loadSample('watch'));
+  await page.locator('summary', { hasText: 'Clock' }).click();
+  await page.getByLabel('Date and time').fill('2026-05-12T09:00');
+  await control(page, 'Sample: Watch wearer').click();
+  await expect(page.getByText(/invented data/)).toBeAttached();
   await logBanana(page);
 
   await test.step('a lock leads through the Paywall to what was asked for', async () => {
@@ -45,7 +50,8 @@ test('free, lock, purchase, unlocked, expiry and free again, with nothing lost',
   });
 
   await test.step('expiry locks the window again', async () => {
-    await page.evaluate(() => window.preview.devices.billing.expire().then(window.preview.foreground));
+    await page.locator('summary', { hasText: 'Billing' }).click();
+    await control(page, 'Expire Pro').click();
     await expect(radio(page, '7 days')).toBeChecked();
     await expect(radio(page, '90 days, needs Pro')).toBeVisible();
   });

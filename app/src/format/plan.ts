@@ -9,9 +9,10 @@ export interface AllowanceWording {
   detail: string;
 }
 
-/** "One a day" or "One every 7 days". */
+const PERIODS: Record<number, string> = { 1: 'a day', 7: 'a week' };
+
 export const formatReportRate = (periodDays: number): string =>
-  periodDays === 1 ? 'One a day' : `One every ${periodDays}\u00a0days`;
+  `One ${PERIODS[periodDays] ?? `every ${periodDays} days`}`;
 
 export function describeAllowance(
   { action, tier, refusal, quota }: Permission,

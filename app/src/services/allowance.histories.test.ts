@@ -1,10 +1,11 @@
 import { WINDOWS } from '@health-trends/core/model';
 import { addDays } from '@health-trends/core/time';
 import fc from 'fast-check';
+import assert from 'node:assert/strict';
 import { setImmediate as quiet } from 'node:timers/promises';
 import { History } from '../../testing/plan/history';
 import { HOUR } from '../../testing/plan/oracle';
-import { ZONES, createWorld, type World } from '../../testing/plan/world';
+import { createWorld, type World } from '../../testing/plan/world';
 
 const HISTORIES = Number(process.env.PLAN_HISTORIES ?? 10_000);
 const STEPS = 20;
@@ -40,7 +41,7 @@ const STEP_KINDS: Record<string, [number, Step]> = {
   midnight: [
     2,
     (_, world, pick) => {
-      const { calendar } = ZONES[world.zone]!;
+      const calendar = world.calendar();
       world.now = calendar.startOf(addDays(calendar.dateOf(world.now), 1)) - pick([0, 1]);
     },
   ],
@@ -69,14 +70,18 @@ const STEP_KINDS: Record<string, [number, Step]> = {
   deleteAll: [1, (history) => history.erase()],
 };
 
-const STEP_NAMES = Object.entries(STEP_KINDS).flatMap(([name, [weight]]) => Array<string>(weight).fill(name));
+const WEIGHTED_STEPS = Object.entries(STEP_KINDS).flatMap(([name, [weight, take]]) =>
+  Array.from({ length: weight }, () => ({ name, take })),
+);
 
 /** A linear congruential generator, so that one number replays a whole history. */
 function picker(seed: number): Pick {
   let state = seed;
   return (items) => {
     state = (Math.imul(state, 1664525) + 1013904223) >>> 0;
-    return items[Math.floor((state / 2 ** 32) * items.length)]!;
+    const item = items[Math.floor((state / 2 ** 32) * items.length)];
+    assert.ok(item !== undefined);
+    return item;
   };
 }
 
@@ -90,17 +95,17 @@ async function live(world: World, seed: number, see: (event: string) => void) {
 
   // Most histories begin near a limit, which twenty steps would seldom reach.
   const used = pick(world.paidUntil ? [0, 2, 23, 24, 24, 29] : [0, 1, 2]);
-  const today = ZONES[world.zone]!.calendar.dateOf(world.now);
+  const today = world.calendar().dateOf(world.now);
   world.run(`DELETE FROM answers; DELETE FROM plan_values; DELETE FROM plan_uses;
     INSERT INTO plan_uses VALUES ('${today}', 'photos', ${used})`);
   for (let use = 0; use < used; use++) history.oracle.noteUse('photo', world.today());
   await history.foreground();
 
   for (let step = 0; step < STEPS; step++) {
-    const name = pick(STEP_NAMES);
+    const { name, take } = pick(WEIGHTED_STEPS);
     const killAt = pick([0, 0, 0, 0, 0, 0, 0, 1]) ? pick([...Array(14).keys()]) : Infinity;
     world.statementsLeft = killAt;
-    await Promise.resolve(STEP_KINDS[name]![1](history, world, pick)).catch((error) => {
+    await Promise.resolve(take(history, world, pick)).catch((error) => {
       if (!/Killed|store is down/.test(error.message)) throw error;
     });
     await quiet();

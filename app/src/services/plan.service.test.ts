@@ -7,15 +7,15 @@ import type { Context } from './context';
 import { currentStanding, purchase, verifyEntitlement } from './plan.service';
 
 const nothing = async () => undefined;
-const use = (context: Context, call: MeteredCall, request = nothing) =>
+const spend = (context: Context, call: MeteredCall, request = nothing) =>
   withAllowance(context, call, request, nothing);
 
 async function proWithUses() {
   const phone = createPhone({ settings: { consents: { mealPhoto: true, autoScan: true, report: true } } });
   const context = await phone.openContext();
   await purchase(context, 'pro.monthly');
-  await use(context, 'photo');
-  await use(context, { report: 90 });
+  await spend(context, 'photo');
+  await spend(context, { report: 90 });
   return { phone, context };
 }
 
@@ -44,7 +44,7 @@ describe.each(['{', '"text"', '-1', '{"isPro":1}', '', Buffer.from([255, 0])])(
       expect(await summary(context)).toEqual({ ...INTACT, ...lost });
 
       await verifyEntitlement(context);
-      await use(context, 'photo');
+      await spend(context, 'photo');
       expect(await summary(context)).toEqual({ ...INTACT, photos: 'photos' in lost ? 1 : 2 });
     });
   },
@@ -76,15 +76,15 @@ describe('while a scan is in flight', () => {
     const ends: { succeed?: () => void; fail?: () => void } = {};
     const request = () =>
       new Promise<undefined>((resolve, reject) => Object.assign(ends, { succeed: resolve, fail: reject }));
-    void use(context, 'autoScan', request).catch(nothing);
-    for (let photo = 0; photo < 5; photo++) await use(context, 'photo');
+    void spend(context, 'autoScan', request).catch(nothing);
+    for (let photo = 0; photo < 5; photo++) await spend(context, 'photo');
     return { context, ends };
   }
 
   test('the user has their five photos, and the scan keeps the last use', async () => {
     const { context, ends } = await scanInFlight();
     const request = jest.fn(nothing);
-    const sixth = use(context, 'photo', request);
+    const sixth = spend(context, 'photo', request);
     await new Promise((resolve) => setTimeout(resolve));
     ends.succeed?.();
     await expect(sixth).rejects.toMatchObject({ reason: 'usedUp' });
@@ -94,7 +94,7 @@ describe('while a scan is in flight', () => {
 
   test('the last use goes to the user if the scan fails', async () => {
     const { context, ends } = await scanInFlight();
-    const sixth = use(context, 'photo');
+    const sixth = spend(context, 'photo');
     ends.fail?.();
     await sixth;
     expect((await summary(context)).photos).toBe(30);

@@ -1,5 +1,5 @@
 import type { Settings } from '@health-trends/core/model';
-import { zoneCalendar } from '@health-trends/core/time';
+import { zoneCalendar, type Calendar } from '@health-trends/core/time';
 import type { Statement } from 'better-sqlite3';
 import type { Devices } from '@/device/devices.types';
 import { createLocalDevices } from '@/device/localDevices';
@@ -10,7 +10,7 @@ import { databaseFile, replaceDatabaseFile } from '../sqlite';
 import { dayOf } from './oracle';
 
 /** Among them are clocks that change at midnight, and by half an hour. */
-export const ZONES = ['Europe/Prague', 'America/Santiago', 'Australia/Lord_Howe', 'Pacific/Honolulu'].map(
+const ZONES = ['Europe/Prague', 'America/Santiago', 'Australia/Lord_Howe', 'Pacific/Honolulu'].map(
   (timeZone) => ({
     calendar: zoneCalendar(timeZone),
     format: new Intl.DateTimeFormat('sv', { timeZone }),
@@ -54,6 +54,7 @@ export async function createWorld() {
     settings,
     run,
     rows: (source: string) => prepare(source)?.all() ?? [],
+    calendar: (): Calendar => devices.clock.calendar(),
     today: (): number => dayAt(world.zone, world.now),
     open: async () => retirable(await openContext(devices, () => settings)),
   };

@@ -63,10 +63,10 @@ export function PaywallSheet({ navigation, route }: ScreenProps<'Paywall'>) {
           action={{ label: 'Try again', onPress: loadProducts }}
         />
       )}
-      <View>
+      <View className="gap-2">
         <Button
           label="Restore purchases"
-          variant="ghost"
+          variant="tertiary"
           onPress={restore}
           isDisabled={running !== null}
           isBusy={running === 'restore'}

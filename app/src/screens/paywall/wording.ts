@@ -9,7 +9,7 @@ interface Feature {
 export const FEATURES = {
   photo: { name: 'Photo analyses', of: (limits) => `${limits.photosPerDay} a day` },
   report: { name: 'Reports', of: (limits) => formatReportRate(limits.reportPeriodDays) },
-  window: { name: 'Trend and report window', of: (limits) => `${limits.longestWindow} days` },
+  window: { name: 'Longest window', of: (limits) => `${limits.longestWindow} days` },
   proTrends: { name: 'Advanced trends', of: (limits) => limits.proTrends },
   autoScan: { name: 'Auto-scan', of: (limits) => limits.autoScan },
 } satisfies Record<string, Feature>;
@@ -20,7 +20,7 @@ export const featureOf = (action: Action): keyof typeof FEATURES =>
 /** Why the Paywall opened, and what Pro would change. It never promises a use that Pro would not give today. */
 export function describeReason(reason: Action | undefined, standing: Standing): AllowanceWording {
   if (reason === undefined) {
-    return { title: 'See further, log more', detail: 'Today, your scores and the meal log are always free.' };
+    return { title: 'See further, log more', detail: 'Your daily scores and the meal log are always free.' };
   }
   if (typeof reason === 'number') {
     return {

@@ -3,14 +3,15 @@ import { LIMITS, type Action } from '@health-trends/core/plan';
 import { cn } from 'heroui-native/utils';
 import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
-import { View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { ListSection } from '@/components/List';
 import { Text } from '@/components/Text';
 import { FEATURES, featureOf } from '../wording';
 
-/** With less width than this, at the user's text size, a row's name goes above its values. */
-const SIDE_BY_SIDE_WIDTH = 300;
+// A name that does not fit beside its values goes above them.
+const ROW = 'flex-row flex-wrap content-center items-center justify-end gap-y-1 px-4 py-3';
+const VALUES = 'w-3/5 flex-row items-center gap-2';
 
 const spoken = (value: string | boolean) =>
   typeof value === 'string' ? value : value ? 'included' : 'not included';
@@ -32,14 +33,10 @@ function Cell({ value, tier }: { value: string | boolean; tier: Tier }) {
 
 /** The two plans side by side, with the row of the lock that was met picked out. */
 export function Comparison({ reason }: { reason?: Action }) {
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < SIDE_BY_SIDE_WIDTH;
-  const row = cn('gap-2 px-4 py-2.5', !isStacked && 'flex-row items-center');
-  const values = cn('flex-row items-center gap-2', !isStacked && 'w-3/5');
   return (
     <ListSection>
-      <View aria-hidden className={cn(row, 'justify-end')}>
-        <View className={values}>
+      <View aria-hidden className={ROW}>
+        <View className={VALUES}>
           <Text variant="label" className="flex-1 text-center">
             Free
           </Text>
@@ -54,12 +51,12 @@ export function Comparison({ reason }: { reason?: Action }) {
           accessible
           role="group"
           aria-label={`${name}. Free: ${spoken(of(LIMITS.free))}. Pro: ${spoken(of(LIMITS.pro))}.`}
-          className={cn(row, 'min-h-11', reason && id === featureOf(reason) && 'bg-accent/10')}
+          className={cn(ROW, 'min-h-12', reason && id === featureOf(reason) && 'bg-accent/10')}
         >
-          <Text variant="secondary" className={cn('font-medium text-foreground', !isStacked && 'flex-1')}>
+          <Text variant="secondary" className="max-w-full grow font-medium text-foreground">
             {name}
           </Text>
-          <View className={values}>
+          <View className={VALUES}>
             <Cell value={of(LIMITS.free)} tier="free" />
             <Cell value={of(LIMITS.pro)} tier="pro" />
           </View>
