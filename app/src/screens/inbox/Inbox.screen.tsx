@@ -1,13 +1,12 @@
 import Inbox from 'lucide-react-native/icons/inbox';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { FlatList, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AllowanceNote } from '@/components/AllowanceNote';
 import { EmptyState } from '@/components/EmptyState';
-import { Notice } from '@/components/Notice';
+import { OfflineNotice } from '@/components/OfflineNotice';
 import { Text } from '@/components/Text';
 import { useToday } from '@/stores/clock.store';
-import { NEEDS_CONNECTION, useIsReachable } from '@/stores/connection.store';
+import { useIsReachable } from '@/stores/connection.store';
 import { usePermission } from '@/stores/plan.store';
 import { useScan } from '@/stores/scan.store';
 import { CandidateRow } from './components/CandidateRow';
@@ -22,14 +21,7 @@ export function InboxScreen() {
 
   const header = (
     <View className="gap-3">
-      {!isReachable && (
-        <Notice
-          title={NEEDS_CONNECTION}
-          message="Your photos will wait here until you are back online."
-          tone="warning"
-          icon={WifiOff}
-        />
-      )}
+      {!isReachable && <OfflineNotice message="Your photos will wait here until you are back online." />}
       <ScanStatus isReachable={isReachable} />
       {inbox.length > 0 && <AllowanceNote permission={permission} today={today} />}
     </View>

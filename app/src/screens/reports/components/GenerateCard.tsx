@@ -2,16 +2,15 @@ import type { WindowDays } from '@health-trends/core/model';
 import { hasEnoughDays } from '@health-trends/core/reports';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { AllowanceNote } from '@/components/AllowanceNote';
 import { Button } from '@/components/Button';
 import { Card, CardHeading } from '@/components/Card';
 import { Notice } from '@/components/Notice';
+import { OfflineNotice } from '@/components/OfflineNotice';
 import { WindowPills } from '@/components/WindowPills';
 import { countOf } from '@/format/numbers';
 import { useRootNavigation } from '@/routes';
 import { useToday } from '@/stores/clock.store';
-import { NEEDS_CONNECTION } from '@/stores/connection.store';
 import { allowHealthAccess } from '@/stores/health.store';
 import { whenAllowed } from '@/stores/paywall.store';
 import { usePermission } from '@/stores/plan.store';
@@ -50,14 +49,7 @@ export function GenerateCard({ isReachable, onGenerate }: GenerateCardProps) {
         onPress={generate}
         isDisabled={isWriting || !(isReachable && hasEnough && permission.isAllowed)}
       />
-      {!isReachable && (
-        <Notice
-          title={NEEDS_CONNECTION}
-          message="You can still read your past reports."
-          tone="warning"
-          icon={WifiOff}
-        />
-      )}
+      {!isReachable && <OfflineNotice message="You can still read your past reports." />}
       {!hasEnough && (
         <Notice
           title={TOO_FEW_DAYS}
