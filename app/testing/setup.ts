@@ -32,3 +32,7 @@ jest.mock('expo-crypto', () => {
       createHash(algorithm).update(text).digest('hex'),
   };
 });
+// Metro takes the source too. Only there can Babel turn its gestures into worklets.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual<object>('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
