@@ -10,7 +10,6 @@ import { Text } from './Text';
 const LOOKS = {
   primary: { ink: 'accent-foreground', text: 'text-accent-foreground' },
   tertiary: { ink: 'foreground', text: 'text-foreground' },
-  ghost: { ink: 'accent-ink', text: 'text-accent-ink' },
   'danger-soft': { ink: 'danger-ink', text: 'text-danger-ink' },
 } as const satisfies Record<string, { ink: ColorName; text: string }>;
 
