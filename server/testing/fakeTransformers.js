@@ -1,5 +1,5 @@
 // Stands in for transformers.js in the report model's process. The last message says how to behave.
-exports.pipeline = async (_task, model, { progress_callback: onProgress }) => {
+module.exports.pipeline = async (_task, model, { progress_callback: onProgress }) => {
   if (model === 'missing') throw new Error('Could not locate the model.');
   onProgress({ status: 'progress', file: 'onnx/model_q4.onnx', progress: 50 });
   return async (chat) => {

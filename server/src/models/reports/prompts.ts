@@ -17,19 +17,16 @@ const TASKS: Record<Passage['kind'], Task> = {
     examples: [],
   },
   reflection: {
-    instruction: 'Repeat any fact in the note, then ask its question more gently. Add nothing.',
+    instruction: 'Repeat any fact in the note, then ask its question more gently. Do not answer it.',
     examples: [
-      [
-        'You read the most pages on Friday 9 October. What made time for so much reading?',
-        'You read the most pages on Friday 9 October. Thinking back to that day, what do you think made time for so much reading?',
-      ],
-      [
-        'What did you like best about painting?',
-        'Looking back, what would you say you liked best about painting?',
-      ],
+      ['Which song stayed with you, and why?', 'Looking back, which song stayed with you, and why?'],
       [
         'Your longest call ended on Sunday 4 June. What was the mood like?',
         'Your longest call ended on Sunday 4 June. Can you remember what the mood was like?',
+      ],
+      [
+        'You read the most pages on Friday 9 October. What made room for so much reading?',
+        'You read the most pages on Friday 9 October. What do you think made room for so much reading?',
       ],
     ],
   },
