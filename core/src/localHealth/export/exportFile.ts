@@ -18,7 +18,12 @@ export const readBytes = async (file: ExportFile, start: number, length: number)
 export const plainXml = (file: ExportFile): XmlSource => ({
   size: file.size,
   async stream(onBytes) {
-    for (let start = 0; start < file.size; start += READ_SIZE)
-      onBytes(await readBytes(file, start, READ_SIZE));
+    const consume = async (bytes: Uint8Array) => onBytes(bytes);
+    let bytes = await readBytes(file, 0, READ_SIZE);
+    // The next piece is on its way from the disk while this one is parsed.
+    for (let next = READ_SIZE; next < file.size; next += READ_SIZE) {
+      [bytes] = await Promise.all([readBytes(file, next, READ_SIZE), consume(bytes)]);
+    }
+    onBytes(bytes);
   },
 });
