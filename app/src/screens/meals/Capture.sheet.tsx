@@ -11,6 +11,8 @@ export function CaptureSheet({ navigation, route: { params } }: ScreenProps<'Cap
   const draft = useCapture((state) => state.drafts.find(({ id }) => id === params?.draftId));
 
   function showDraft(draftId: string) {
+    // Closed while the photo was being kept. It waits in the Log.
+    if (!navigation.isFocused()) return;
     navigation.setParams({ draftId, shouldAnalyse: false });
     setCameraOpen(false);
   }

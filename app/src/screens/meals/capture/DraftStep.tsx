@@ -2,18 +2,19 @@ import type { MealDraft } from '@health-trends/core/meals';
 import { MAX_NOTE_LENGTH } from '@health-trends/core/model';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trash from 'lucide-react-native/icons/trash-2';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { AllowanceNote } from '@/components/AllowanceNote';
 import { Button, IconButton } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Field } from '@/components/Field';
 import { Notice } from '@/components/Notice';
+import { OfflineNotice } from '@/components/OfflineNotice';
 import { Sheet } from '@/layouts/Sheet.layout';
 import { useRootNavigation } from '@/routes';
 import { cancelAnalysis, setNote, useCapture } from '@/stores/capture.store';
 import { useToday } from '@/stores/clock.store';
-import { NEEDS_CONNECTION, useIsReachable } from '@/stores/connection.store';
+import { useIsReachable } from '@/stores/connection.store';
 import { usePermission } from '@/stores/plan.store';
 import { MealPhoto } from '../components/MealPhoto';
 import { askToDiscard, dropDraft } from '../mealActions';
@@ -26,6 +27,8 @@ export function DraftStep({ draft, shouldAnalyse }: { draft: MealDraft; shouldAn
   const isReachable = useIsReachable(permission.isAllowed);
   const runningId = useCapture((state) => state.running?.draftId);
   const failure = useCapture((state) => (state.failure?.draftId === draft.id ? state.failure.message : null));
+  // The footer rides on the keyboard, where two rows of buttons would cover the note.
+  const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
   const start = useAnalysis(draft, shouldAnalyse);
 
   const isRunning = runningId === draft.id;
@@ -73,7 +76,7 @@ export function DraftStep({ draft, shouldAnalyse }: { draft: MealDraft; shouldAn
       footer={
         <>
           {mainAction}
-          {otherActions}
+          {!isTyping && otherActions}
         </>
       }
     >
@@ -85,11 +88,8 @@ export function DraftStep({ draft, shouldAnalyse }: { draft: MealDraft; shouldAn
         />
       )}
       {!isReachable && !isNotFood && (
-        <Notice
-          tone="warning"
-          icon={WifiOff}
-          title={NEEDS_CONNECTION}
-          message="Keep the photo for later, or log the meal by hand."
+        <OfflineNotice
+          message={[failure, 'Keep the photo for later, or log the meal by hand.'].filter(Boolean).join(' ')}
         />
       )}
       {failure && isReachable && <Notice tone="danger" title="The analysis failed" message={failure} />}
@@ -99,15 +99,17 @@ export function DraftStep({ draft, shouldAnalyse }: { draft: MealDraft; shouldAn
       )}
       <View>
         <MealPhoto name={draft.photoUri} className="aspect-[4/3] h-auto w-full rounded-3xl" />
-        <View className="absolute right-3 top-3">
-          <IconButton icon={Trash} label="Discard photo" onPress={() => void askToDiscard(draft)} />
-        </View>
+        {!isRunning && (
+          <View className="absolute right-3 top-3">
+            <IconButton icon={Trash} label="Discard photo" onPress={() => void askToDiscard(draft)} />
+          </View>
+        )}
       </View>
       {!isNotFood && (
         <Card>
           <Field
             label="Note (optional)"
-            placeholder="Such as: two eggs, no dressing"
+            placeholder="Two eggs, no dressing"
             value={draft.note}
             onChangeText={(note) => setNote(draft.id, note)}
             maxLength={MAX_NOTE_LENGTH}

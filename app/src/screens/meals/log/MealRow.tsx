@@ -41,7 +41,7 @@ export function MealRow({ meal }: { meal: LoggedMeal }) {
   return (
     // The list recycles rows, and the next meal must not inherit a swipe.
     <SwipeToDelete key={meal.id} onDelete={() => deleteWithUndo(meal)}>
-      <View className="rounded-3xl border border-border bg-background">
+      <View className="rounded-3xl border border-border bg-surface dark:bg-background">
         <View className="flex-row items-center">
           <Tappable
             aria-label={`${meal.name}, ${when}, ${formatKcal(meal.totalKcal)}, ${badge.label}`}

@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash-2';
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon } from '@/components/Icon';
@@ -21,14 +21,18 @@ interface SwipeToDeleteProps {
 
 export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
   const row = useRef<SwipeableMethods>(null);
+  // Letting go of a swipe must not count as a tap on the row.
+  const [isSwiping, setSwiping] = useState(false);
   return (
     <Swipeable
       ref={row}
       rightThreshold={DELETING_DISTANCE}
       renderRightActions={renderBin}
+      onSwipeableOpenStartDrag={() => setSwiping(true)}
+      onSwipeableWillClose={() => setSwiping(false)}
       onSwipeableWillOpen={() => void onDelete().then(() => row.current?.close())}
     >
-      {children}
+      <View style={{ pointerEvents: isSwiping ? 'none' : 'auto' }}>{children}</View>
     </Swipeable>
   );
 }

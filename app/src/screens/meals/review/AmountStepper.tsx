@@ -12,6 +12,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { TextInput, View } from 'react-native';
 import { IconButton } from '@/components/Button';
 import { Text } from '@/components/Text';
+import { useTextScale } from '@/theme/textScale';
 import { NUMBER_PAD } from './ItemFields';
 
 interface AmountStepperProps {
@@ -26,7 +27,12 @@ export function AmountStepper({ item, name, units, hasError, onChange }: AmountS
   const step = (direction: 1 | -1) =>
     onChange(withAmount(withDensities(item), String(steppedAmount(item.grams, direction, units)), units));
   return (
-    <View className="max-w-56 grow basis-48 flex-row items-center gap-1.5">
+    <View
+      className={cn(
+        'flex-row items-center gap-1.5',
+        useTextScale() > 1.3 ? 'basis-full' : 'max-w-56 grow basis-48',
+      )}
+    >
       <IconButton icon={Minus} label={`Less ${name}`} onPress={() => step(-1)} />
       <View
         className={cn(

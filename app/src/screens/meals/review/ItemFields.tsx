@@ -12,6 +12,7 @@ import { useMemo } from 'react';
 import { View, type TextInputProps } from 'react-native';
 import { Field } from '@/components/Field';
 import { NUTRIENT_NAMES, formatWeight } from '@/format/meals';
+import { useTextScale } from '@/theme/textScale';
 import { Chip } from '../components/Chip';
 
 /** The decimal pad has no return key. Naming one makes iOS add a Done bar above it. */
@@ -32,6 +33,7 @@ interface ItemFieldsProps {
 }
 
 export function ItemFields({ item, units, errors, onChange }: ItemFieldsProps) {
+  const isTextLarge = useTextScale() > 1.3;
   const portions = useMemo(() => matchFood(item.name)?.portions ?? [], [item.name]);
   return (
     <View className="gap-3 py-1">
@@ -53,7 +55,7 @@ export function ItemFields({ item, units, errors, onChange }: ItemFieldsProps) {
             value={item[nutrient]}
             onChangeText={(text) => onChange(withFigure(item, nutrient, text))}
             error={errors?.[nutrient]?.message}
-            className="grow basis-2/5"
+            className={isTextLarge ? 'basis-full' : 'grow basis-2/5'}
           />
         ))}
       </View>
