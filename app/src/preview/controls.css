@@ -64,7 +64,10 @@
 .pv-note progress {
   display: block;
   width: 100%;
+  margin-top: 4px;
   accent-color: var(--pv-accent);
+  /* The page's reset sets a border, which would switch the browser's own look off. */
+  border: revert;
 }
 
 .pv-section + .pv-section {

@@ -133,6 +133,7 @@
   }
 
   .pv-panel {
+    position: relative;
     width: 400px;
     height: min(860px, 100vh - 24px);
   }

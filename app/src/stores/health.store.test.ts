@@ -1,4 +1,4 @@
-import { daysOf, sampleSetOf } from '@health-trends/core/localHealth';
+import { daysOf, sampleHistory, sampleSetOf } from '@health-trends/core/localHealth';
 import { HOUR_MS, addDays, datesIn, rangeEnding } from '@health-trends/core/time';
 import fc from 'fast-check';
 import { createPhone } from '../../testing/phone';
@@ -89,6 +89,15 @@ describe('the first read', () => {
     health.set({ isLocked: false });
     await refreshHealth();
     expect(state()).toMatchObject({ failure: null, days: { length: 400 } });
+  });
+
+  it('joins its slices into the days that one long read gives', async () => {
+    const { health, devices } = await open([]);
+    const calendar = devices.clock.calendar();
+    const samples = sampleHistory('watch', TODAY, devices.clock.now(), calendar, { days: 130 });
+    health.set({ samples });
+    await refreshHealth();
+    expect(state().days.map((day) => day.metrics)).toEqual(daysOf(samples, calendar, state().lastSyncAt));
   });
 
   it('gives today a row when Health is empty', async () => {
