@@ -33,7 +33,7 @@ const daySchema: z.ZodType<DailyMetrics> = z.object({
   syncedAt: z.number(),
 });
 
-export interface HealthSync {
+interface HealthSync {
   syncedAt: Instant;
   lastHeartRateAt: Instant | null;
   /** Stands for the date and time zone in which the whole span was last read. Null when that is due. */

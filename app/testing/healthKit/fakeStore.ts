@@ -2,7 +2,7 @@ import type { FilterForSamples } from '@kingstinct/react-native-healthkit/types'
 import { testOf } from './filters';
 import { OWN_SOURCE, type HealthRecord } from './records';
 
-export const healthKitError = (code: number) =>
+const healthKitError = (code: number) =>
   new Error(`Error Domain=com.apple.healthkit Code=${code} "The operation could not be completed."`);
 
 export const isOwn = (record: HealthRecord) => record.sourceRevision.source === OWN_SOURCE;

@@ -18,7 +18,7 @@ export const HEALTH_VERSIONS = ['local', 'iphone'] as const;
 type Switches = Pick<LocalHealthSetup, 'deniedReads' | 'deniedWrites' | 'isLocked' | 'failingWrites'>;
 
 /** Either version of the health store, behind the same controls. */
-export interface TestHealth {
+interface TestHealth {
   device: HealthDevice;
   /** Replaces what other apps and devices have recorded. */
   seed(samples: LocalSample[]): void;

@@ -3,7 +3,7 @@ import type { SleepStage, SourceKind } from '@health-trends/core/model';
 import type { BaseSample, SampleTypeIdentifier, Source } from '@kingstinct/react-native-healthkit/types';
 import { randomUUID } from 'expo-crypto';
 
-export const SLEEP = 'HKCategoryTypeIdentifierSleepAnalysis';
+const SLEEP = 'HKCategoryTypeIdentifierSleepAnalysis';
 export const WORKOUT = 'HKWorkoutTypeIdentifier';
 
 /** Written out apart from the app's own table, so that a mistake there fails a test. */

@@ -39,7 +39,7 @@ export interface LocalHealthSetup {
   failingWrites: number;
 }
 
-export interface LocalHealth extends HealthDevice {
+interface LocalHealth extends HealthDevice {
   set(changes: Partial<LocalHealthSetup>): void;
   ownSamples(): readonly OwnSample[];
   onOwnSamplesChange(listener: (samples: readonly OwnSample[]) => void): void;
