@@ -1,0 +1,35 @@
+import type { MealAnalysis } from '@health-trends/core/contract';
+import { NOT_FOOD, toMealAnalysis } from '../mealAnalysis';
+import { applyNote, type Note } from '../note';
+import { assess } from './doubt';
+import type { Lexicon } from './lexicon';
+import { familiarityOf, weigh, type PortionModel } from './portionModel';
+import { recognise } from './recognise';
+import type { Sight } from './siglip/visionEncoder';
+import { sizeMeal } from './sizeMeal';
+import { foodMargin } from './views';
+
+export interface Knowledge {
+  lexicon: Lexicon;
+  portions: PortionModel;
+}
+
+/** A morsel on a large plate reads as "an empty plate", so a photo much like the training plates passes too. */
+export function showsFood(sight: Sight, { lexicon, portions }: Knowledge): boolean {
+  const { minFoodMargin, familiarAbove } = portions.calibration;
+  return foodMargin(sight, lexicon) >= minFoodMargin || weigh(sight, portions).likeness >= familiarAbove;
+}
+
+export function estimateMeal(sight: Sight, note: Note, knowledge: Knowledge): MealAnalysis {
+  if (!showsFood(sight, knowledge)) return NOT_FOOD;
+  const { calibration } = knowledge.portions;
+  const { amounts, likeness } = weigh(sight, knowledge.portions);
+  const named = note.mentions.filter(({ isExtra }) => !isExtra).map(({ food }) => food);
+  const evidence = {
+    recognition: recognise(sight, knowledge.lexicon, named),
+    amounts,
+    familiarity: familiarityOf(likeness, calibration),
+  };
+  const seen = sizeMeal(evidence, calibration);
+  return toMealAnalysis({ servings: applyNote(seen, note), ...assess(evidence, seen, calibration) });
+}

@@ -1,0 +1,57 @@
+import type { Food } from '@health-trends/core/foods';
+import { sum } from '@health-trends/core/numbers';
+import { priorOf } from './foodPriors';
+import type { Lexicon } from './lexicon';
+import type { Sight } from './siglip/visionEncoder';
+import { dot } from './vectors';
+
+const WHOLE_WEIGHT = 0.3;
+/** How far a region leans on the whole photo. A few patches alone are easily misread. */
+const CONTEXT = 0.3;
+const NAMED_IN_NOTE = 3;
+
+/** The whole photo, or one region of it. */
+export interface View {
+  /** Its share of the photo's food. The weights add up to 1. */
+  weight: number;
+  /** For each food of the lexicon, the log odds against this view's best food. */
+  scores: number[];
+}
+
+const bestOf = (vectors: readonly Float32Array[], embedding: Float32Array) =>
+  Math.max(...vectors.map((vector) => dot(vector, embedding)));
+
+function belowBest(scores: readonly number[]): number[] {
+  const best = Math.max(...scores);
+  return scores.map((score) => score - best);
+}
+
+/** How much better the photo fits food than anything else. */
+export function foodMargin({ whole }: Sight, lexicon: Lexicon): number {
+  const foods = [...lexicon.meals, ...lexicon.foods.map(({ vector }) => vector)];
+  return bestOf(foods, whole) - bestOf(lexicon.notFood, whole) + dot(lexicon.foodness, whole);
+}
+
+/** Scores every food in every view. The whole photo comes first. */
+export function viewsOf(sight: Sight, lexicon: Lexicon, named: readonly Food[] = []): View[] {
+  const priors = lexicon.foods.map(({ food }) => priorOf(food) + (named.includes(food) ? NAMED_IN_NOTE : 0));
+  const scoresOf = (embedding: Float32Array) =>
+    lexicon.foods.map(({ vector }, at) => dot(vector, embedding) + (priors[at] ?? 0));
+
+  const whole = belowBest(scoresOf(sight.whole));
+  const regions = sight.regions.map((embedding) => {
+    const scores = scoresOf(embedding);
+    return {
+      foodChance: 1 / (1 + Math.exp(bestOf(lexicon.notFood, embedding) - Math.max(...scores))),
+      scores: belowBest(scores.map((score, at) => score + CONTEXT * (whole[at] ?? 0))),
+    };
+  });
+  const foodArea = sum(regions.map((region) => region.foodChance));
+  return [
+    { weight: WHOLE_WEIGHT, scores: whole },
+    ...regions.map(({ foodChance, scores }) => ({
+      weight: ((1 - WHOLE_WEIGHT) * foodChance) / foodArea,
+      scores,
+    })),
+  ];
+}

@@ -1,0 +1,2 @@
+export { applyNote } from './applyNote';
+export { parseNote, type Note } from './parseNote';

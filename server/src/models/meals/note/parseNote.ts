@@ -1,0 +1,78 @@
+import type { Food } from '@health-trends/core/foods';
+import { amountOf, isAmountTerm, type Amount } from './amount';
+import { termsOf, type Term } from './terms';
+import { ADDING_JOINS, JOINS, LIST_JOINS, NEGATIONS, PADDING } from './vocabulary';
+
+export interface Mention {
+  /** The user's own words for the food. */
+  text: string;
+  food: Food;
+  amount: Amount | null;
+  /** Eaten besides what the photo shows: "plus a cola". */
+  isExtra: boolean;
+}
+
+/** All that a note can say. Any other text in it is ignored, so it cannot instruct a model. */
+export interface Note {
+  mentions: Mention[];
+  /** Foods that were not eaten, in the user's words. */
+  excluded: string[];
+  /** Amounts of the whole meal: "half", "350 g". */
+  whole: Amount[];
+}
+
+interface Clause {
+  join: string;
+  terms: Term[];
+}
+
+function clausesOf(terms: readonly Term[]): Clause[] {
+  const clauses: Clause[] = [{ join: '', terms: [] }];
+  for (const term of terms) {
+    const last = clauses.at(-1);
+    if (JOINS.has(term.text)) clauses.push({ join: term.text, terms: [] });
+    else if (NEGATIONS.has(term.text)) clauses.push({ join: '', terms: [term] });
+    else if (term.food && last?.terms.some(({ food }) => food) && !last.terms.at(-1)?.food) {
+      // A second food takes the amount just before it: "2 eggs 1 toast".
+      const amountAt = last.terms.findLastIndex((earlier) => earlier.food || !isAmountTerm(earlier)) + 1;
+      clauses.push({ join: '', terms: [...last.terms.splice(amountAt), term] });
+    } else last?.terms.push(term);
+  }
+  return clauses.filter((clause) => clause.terms.length > 0);
+}
+
+/** Leaving a share of something means eating the rest. */
+const remainderOf = (amount: Amount | null): Amount | null =>
+  amount?.kind === 'factor' && amount.factor < 1 ? { kind: 'factor', factor: 1 - amount.factor } : null;
+
+export function parseNote(text: string): Note {
+  const note: Note = { mentions: [], excluded: [], whole: [] };
+  let isNegated = false;
+  for (const clause of clausesOf(termsOf(text.replace(/\b(\d+|one|two|three) and a half\b/gi, '$1 1/2')))) {
+    const terms = clause.terms.filter((term) => !NEGATIONS.has(term.text));
+    const stated = amountOf(terms);
+    isNegated = terms.length < clause.terms.length || (isNegated && !stated && LIST_JOINS.has(clause.join));
+    const amount = isNegated ? remainderOf(stated) : stated;
+    // In "chicken sandwich" the last noun is the food.
+    const named = terms.findLast((term) => term.food);
+    const previous = note.mentions.at(-1);
+
+    if (isNegated && !amount) {
+      const rest = terms.map((term) => term.text).filter((word) => !PADDING.has(word));
+      if (rest.length > 0) note.excluded.push(named?.text ?? rest.join(' '));
+    } else if (named?.food) {
+      note.mentions.push({
+        text: named.text,
+        food: named.food,
+        amount,
+        isExtra: ADDING_JOINS.has(clause.join),
+      });
+    } else if (amount && terms.every(isAmountTerm)) {
+      // "Salmon, 200 g" weighs the salmon, while "salmon, half" halves the meal.
+      const isOfPrevious = amount.kind !== 'factor' && !terms.some((term) => term.text === 'total');
+      if (isOfPrevious && previous && previous.amount?.kind !== 'weight') previous.amount = amount;
+      else note.whole.push(amount);
+    }
+  }
+  return note;
+}

@@ -1,0 +1,39 @@
+import { SiglipTokenizer } from '@huggingface/transformers';
+import type { OnnxGraph } from '../src/models/meals/embedded/siglip/onnxGraph';
+import { LAYERS, encoderLayer, layerNorm, linear } from '../src/models/meals/embedded/siglip/transformer';
+import { TOWERS, hubUrl, loadTower } from '../src/models/meals/embedded/siglip/weights';
+import { cachedVector } from './vectorCache';
+
+const TOKENS = 64;
+const END_TOKEN = 1;
+
+export type EmbedText = (text: string) => Promise<Float32Array>;
+
+function describeTextTower(graph: OnnxGraph): void {
+  const { prefix } = TOWERS.text;
+  const ids = graph.input('int32', [TOKENS]);
+  const words = graph.op('Gather', [graph.weight(`${prefix}.embeddings.token_embedding.weight`), ids]);
+  let tokens = graph.op('Add', [words, graph.weight(`${prefix}.embeddings.position_embedding.weight`)]);
+  for (let layer = 0; layer < LAYERS; layer++) {
+    tokens = encoderLayer(graph, tokens, `${prefix}.encoder.layers.${layer}`);
+  }
+  const last = graph.op('Gather', [
+    layerNorm(graph, tokens, `${prefix}.final_layer_norm`),
+    graph.ints(TOKENS - 1),
+  ]);
+  graph.output(graph.op('LpNormalization', [linear(graph, last, `${prefix}.head`)]));
+}
+
+/** SigLIP's text side, which only training needs. Its embeddings have length 1. */
+export async function loadTextEncoder(): Promise<EmbedText> {
+  const run = await loadTower(TOWERS.text, {}, describeTextTower);
+  const vocabulary: unknown = await (await fetch(hubUrl('tokenizer.json'))).json();
+  const tokenizer = new SiglipTokenizer(vocabulary, {});
+
+  return (text) =>
+    cachedVector(`text ${text}`, async () => {
+      const data = new Int32Array(TOKENS).fill(END_TOKEN);
+      data.set(tokenizer.encode(text));
+      return run(data, [TOKENS]);
+    });
+}
