@@ -1,5 +1,6 @@
 // npm run train:meals [-- PHOTOS_FOLDER]: rebuilds the embedded meal estimator's trained files.
 import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { toLexicon } from '../src/models/meals/embedded/lexicon';
 import { DEFAULT_PHOTOS_FOLDER, readLabelled } from './labelledPhotos';
 import { loadPhotoEncoder } from './photoEncoder';
@@ -14,7 +15,7 @@ const HELD_OUT_EVERY = 5;
 
 const dayOf = (file: string) => Math.floor(Number(/\d+/.exec(file)?.[0]) / SECONDS_A_DAY);
 
-const save = (path: string, json: string) => writeFile(new URL(path, import.meta.url), `${json}\n`);
+const save = (path: string, json: string) => writeFile(join(__dirname, path), `${json}\n`);
 
 async function main(folder = DEFAULT_PHOTOS_FOLDER): Promise<void> {
   console.log('Embedding the catalogue');

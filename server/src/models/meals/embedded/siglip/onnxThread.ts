@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { createRequire } from 'node:module';
 import { availableParallelism } from 'node:os';
 import { MessageChannel, Worker } from 'node:worker_threads';
 import * as z from 'zod';
@@ -42,7 +41,7 @@ export async function startOnnxThread(graph: Uint8Array, weightsFolder: string):
       },
     },
   };
-  const runtime = createRequire(import.meta.url).resolve('onnxruntime-node');
+  const runtime = require.resolve('onnxruntime-node');
   const worker = new Worker(THREAD_SOURCE, {
     eval: true,
     execArgv: [],
