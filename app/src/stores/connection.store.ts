@@ -3,8 +3,6 @@ import { canReachBackend } from '@/services/connection.service';
 import { createStore } from './createStore';
 import { context } from './runtime';
 
-export const NEEDS_CONNECTION = 'Needs a connection';
-
 const RECHECK_MS = 5000;
 
 /** Hopeful until a check or a call says otherwise, so that no button flickers at launch. */
