@@ -1,4 +1,4 @@
-export type ApiErrorKind = 'cancelled' | 'timeout' | 'unreachable' | 'malformed' | 'refused' | 'rateLimited';
+type ApiErrorKind = 'cancelled' | 'timeout' | 'unreachable' | 'malformed' | 'refused' | 'rateLimited';
 
 const CAUSES: Record<ApiErrorKind, string> = {
   cancelled: 'Cancelled.',

@@ -10,7 +10,7 @@ import type { Context } from './context';
 
 export type { StoredReport } from '@/data/reports.repo';
 
-export interface ReportInputs {
+interface ReportInputs {
   windowDays: WindowDays;
   lastDate: LocalDate;
   days: ReportDay[];

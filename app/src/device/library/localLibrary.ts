@@ -10,7 +10,7 @@ interface NewPhoto {
   isScreenshot?: boolean;
 }
 
-export interface LocalLibrary extends Library {
+interface LocalLibrary extends Library {
   /** Returns the photo's asset ID. */
   add(photo: NewPhoto): string;
   remove(assetId: string): void;
