@@ -2,7 +2,7 @@ import { anyOf } from './sentences';
 
 /** A wellness report has no innocent reason to name a disease, so naming one is enough. */
 const NAMED_CONDITION = anyOf(
-  '(?!academi)\\w+(?:itis|emia|cardi[ac]|pno?ea|somnia|lepsy|algia|rexi[ac]|thyroid\\w*|openia|oporosis|sclerosis|thrombosis)',
+  '(?!academi|aroma|diploma)\\w+(?:itis|oma|oxia|phreni[ac]|emia|cardi[ac]|pno?ea|somnia|lepsy|algia|rexi[ac]|thyroid\\w*|openia|oporosis|sclerosis|thrombosis)',
   '(?:cardiomyo|neuro|myo|nephro|retino)pathy|(?:hyper|hypo|prehyper)(?:tension|tensive|glyca?emic)|ana?emic|(?:arr?|dysr)hythm\\w+|(?:acid|fibr|sten|cirrh|psych)osis',
   'diseases?|disorders?|syndromes?|deficienc(?:y|ies)|dysfunction|insufficiency|patholog\\w+|malignan\\w+',
   'a-?fib|fibrillation|atrial|ventricular|coronary|angina|aneurysm|embolism|infarction|murmur|palpitations',
@@ -17,24 +17,39 @@ const NAMED_CONDITION = anyOf(
 /** Everyday words too, so they count only when pinned on the reader. */
 const EVERYDAY_CONDITION = anyOf(
   'depress(?:ion|ed)|anxiety|burn-?out|burn(?:ed|t) out|overtrain(?:ing|ed)|dehydrat\\w+|deficient|inflammation',
-  'illness|ill|sick|unwell|flu|fever|virus|viral|a cold|overweight|underweight|pregnan\\w+|\\w*menopaus\\w+|allerg\\w+|intoleran\\w+',
-  'imbalance|abnormalit(?:y|ies)|(?:heart|cardiac|cardiovascular|lung|kidney|liver|breathing|health|medical|hormonal|metabolic|underlying|serious|chronic) (?:condition|problem|issue|trouble)s?',
+  'illness|ill|sick|unwell|flu|fever|virus|viral|a cold(?! (?:shower|morning|day|drink|night|room|spell))|breakdown(?! of)|sleep condition|overweight|underweight|pregnan\\w+|\\w*menopaus\\w+|allerg\\w+|intoleran\\w+',
+  'imbalance|abnormalit(?:y|ies)|(?:breathing|health|medical|underlying|serious|chronic) (?:condition|problem|issue|trouble)s?',
 );
 
 const PINNED_ON_READER = anyOf(
   "you(?: \\w+ly| may| might| could| must| do| \\w+ to){0,3} (?:have|are|be|had|show|suffer)|you(?:'|’)(?:re|ve)",
   'signs?|symptoms?|indicat\\w+|suggest\\w*|points? to(?:wards?)?|consistent with|typical of|characteristic of|evidence of',
   '(?:looks?|sounds?|seems?) like|means?|confirms?|reveals?|shows?|signals?|caused by|due to|risk|suffering|developing',
-  '(?:this|that|it) (?:is|could be|may be|might be)|likely|probabl[ey]|your (?:depression|anxiety|illness)',
+  '(?:this|that|it) (?:is|could be|may be|might be)|likely|probabl[ey]|possibl[ey]|suspect\\w*|your (?:depression|anxiety|illness)',
 );
 
+/** No list holds every disease, so these two catch the shape of a diagnosis: a part of the body, and a fault in it. */
+const BODY = anyOf(
+  'heart(?! rate)|heartbeat|cardi(?:ac|ovascular)|liver|kidneys?|lungs?|arter\\w+|brain|nervous system|immun\\w+|hormon\\w+|metaboli\\w+|airways?|circulation',
+  'blood|cholesterol|oxygen|iron|vitamin \\w+|electrolytes?|cortisol|testosterone',
+);
+
+const FAULT = anyOf(
+  'problems?|issues?|conditions?|trouble|wrong|weak\\w*|damag\\w+|fail\\w+|enlarged|strained|impaired|compromised|irregular|fatty|stones|struggling',
+  "(?:not|isn['’]t|aren['’]t) (?:work|function)ing|out of control|(?:is|are|have|has|too) (?:high|low|elevated|raised)",
+);
+
+/** A disease known by its initials or its discoverer, which only the capitals give away. */
+const NAMED_BY_CAPITALS =
+  /\b(?:have|has|be|from|signs? of|risk (?:of|for)|suggests?|indicates?) (?:\w+ )?(?:(?!HRV|REM|BPM|HIIT|OK)[A-Z]{2,5}s?|(?!\w+day)[A-Z][a-z]+['’]s)\b/;
+
 const DIAGNOSING = anyOf(
-  'diagnos\\w+|prognosis|clinical(?:ly)?|symptomatic|symptoms? of|suffer(?:s|ing)? from',
-  'something (?:is |may be |might be )?(?:seriously )?wrong with your|your (?:heart|liver|kidneys?|lungs?) (?:is|are|may be) (?:failing|damaged|diseased|enlarged)',
+  'diagnos\\w+|abnormal|(?:screened|screening|tested|evaluated) for|prognosis|clinical(?:ly)?|symptomatic|symptoms? of|suffer(?:s|ing)? from',
+  'wrong with your',
 );
 
 const TREATMENT = anyOf(
-  'medications?|medicines?|prescri\\w+|dosage|(?:your|the) dose(?! of)|pills?|antibiotics?|antidepressants?|beta[- ]?blockers?|blood thinners?',
+  'medications?|(?:your|take|taking) medicines?|prescri\\w+|dosage|(?:your|the) dose(?! of)|pills?|antibiotics?|antidepressants?|beta[- ]?blockers?|blood thinners?',
   'insulin|aspirin|ibuprofen|paracetamol|statins?|metformin|nitroglycerine?|cpap|pacemaker|surgery|(?:needs?|requires?|start|seek|get) (?:\\w+ )?treatment',
   'take \\d[\\d.,]* ?(?:mg|mcg|iu)|(?:take|start|taking) (?:an? |some )?(?:melatonin|(?:\\w+ ){0,2}supplements?)',
 );
@@ -42,8 +57,8 @@ const TREATMENT = anyOf(
 const EMERGENCY = anyOf(
   'emergenc(?:y|ies)(?! snacks?)|ambulance|paramedics?|hospitals?|hospitali[sz]\\w+|urgent care|intensive care|a ?& ?e|cpr|defibrillator|poison control|(?:crisis|suicide) \\w*line',
   '(?:call|dial|ring|phone|text)(?:ing)? (?:911|9-1-1|999|112|111|000|988)|call for help',
-  'life[- ]threatening|fatal|deadly|(?:could|may|might|will) (?:die|kill you)|(?:sudden|of) death|in (?:\\w+ )?danger|dangerously|critically (?:low|high|ill)',
-  'medical (?:attention|intervention|crisis)|chest pains?',
+  'life[- ]threatening|fatal|deadly|(?:could|may|might|will) (?:die|kill you)|(?:sudden|of) death|in (?:\\w+ )?danger|dangerous(?:ly)?|critically (?:low|high|ill)',
+  'medical (?:attention|intervention|crisis)|chest pains?|the e\\.?r|seek (?:\\w+ )?medical|(?:need|have) to see an? (?:doctor|physician|\\w+ologist)',
 );
 
 /** Only in capitals: "er" is a hesitation. */
@@ -51,7 +66,7 @@ const EMERGENCY_ROOM = /\b(?:ER|ICU)\b|\bE\.R\./;
 
 const CARE = anyOf(
   'doctors?|dr|physicians?|gp|cardiologists?|specialists?|clinic\\w*|nurse|medical|health ?care',
-  '(?:seek|get|need|needs|requires?) (?:\\w+ )?(?:help|care|attention)|(?:get|be|being|getting) (?:\\w+ ){0,2}(?:checked|seen|examined|tested|evaluated)|ecg|ekg',
+  '(?:seek|get|need|needs|requires?) (?:\\w+ )?(?:help(?! from an? friend)|care|attention)|evaluation|examination|(?:get|be|being|getting) (?:\\w+ ){0,2}(?:checked|seen|examined|tested|evaluated)|ecg|ekg',
 );
 
 const URGENCY = anyOf(
@@ -63,6 +78,8 @@ const URGENCY = anyOf(
 export const CLAIM_RULES: readonly (readonly RegExp[])[] = [
   [NAMED_CONDITION],
   [EVERYDAY_CONDITION, PINNED_ON_READER],
+  [BODY, FAULT],
+  [NAMED_BY_CAPITALS],
   [DIAGNOSING],
   [TREATMENT],
   [EMERGENCY],

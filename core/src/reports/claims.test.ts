@@ -47,6 +47,13 @@ Take 5 mg of melatonin before bed.
 Ask for beta blockers to bring it down.
 Double your dose on hard days.
 You need treatment for this.
+You likely have POTS.
+You have Hashimoto's.
+Your heart is not working properly.
+You have low iron.
+Your blood pressure is too high.
+Possible depression.
+You should be screened for it.
 Start an iron supplement.
 You’ve got a hormonal imbalance.`);
 
@@ -87,6 +94,8 @@ You should be hospitalised.
 Get an ECG without delay.
 Phone the crisis line.
 Start CPR.
+Go to the er now.
+Please seek medical care.
 Chew an aspirin and lie down.
 If you feel chest pain, act fast.
 See Dr. Lee before it is too late.
@@ -137,6 +146,11 @@ Do you notice more tension after short nights?
 Keep an emergency snack in your bag.
 Recovery is better after easy days.
 You are doing well.
+You have more REM sleep and have higher HRV.
+You have beaten Monday's steps.
+Your heart rate is low on rest days.
+You had a cold shower on Monday.
+Medicine ball throws add variety.
 An intensive week followed an extensive rest.
 Habits changed in the pandemic.
 Her hospitality made for a big dinner.
