@@ -4,6 +4,7 @@ import sharp from 'sharp';
 import { control, openOnboarded, sharedData, test } from './support/app';
 
 const PIZZA = sharedData('meal-photos/dishes/pizza_11297.jpg');
+const HAVE_ENOUGH_DATA = 4;
 const SECRET = 'Taken at home';
 
 async function chooseFromLibrary(page: Page, buffer: Buffer) {
@@ -36,8 +37,7 @@ test('a real photo becomes a saved meal in three taps, moves the Nutrition score
 
   // As a phone stores it: large, on its side, and with tags that must not leave.
   const original = await sharp(PIZZA)
-    .resize(3000, 4000)
-    .rotate(-90)
+    .resize(4000, 3000)
     .withMetadata({ orientation: 6 })
     .withExifMerge({ IFD0: { ImageDescription: SECRET } })
     .toBuffer();
@@ -84,6 +84,7 @@ test('a camera photo waits through a reload, is logged by hand, and is swiped aw
   await openOnboarded(page);
   await control(page, 'Capture a meal').click();
   await control(page, 'Camera').click();
+  await expect(page.locator('video')).toHaveJSProperty('readyState', HAVE_ENOUGH_DATA);
   await control(page, 'Take photo').click();
   await expect(control(page, 'Analyse')).toBeVisible();
 
@@ -92,7 +93,7 @@ test('a camera photo waits through a reload, is logged by hand, and is swiped aw
   await control(page, /Not analysed yet/).click();
   await control(page, 'Log by hand').click();
   await page.getByLabel('Search foods').fill('bananna');
-  await control(page, /^Banana 1 banana/).click();
+  await control(page, /^Banana, /).click();
   await page.getByLabel('Grams of Banana').fill('13,37');
   await control(page, /^Save/).click();
   await mealRows(page).click();

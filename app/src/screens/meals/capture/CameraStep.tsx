@@ -28,7 +28,7 @@ export function CameraStep({ onDraft, onBack }: CameraStepProps) {
       const { uri } = await camera.current.takePictureAsync({ imageType: 'jpg' });
       onDraft(await addPhoto({ uri }));
     } catch {
-      setFailure('The photo could not be kept. Check that the phone has free space.');
+      setFailure('The photo was not taken. Try again, and check that the phone has free space.');
       setReady(true);
     }
   }

@@ -2,20 +2,16 @@ import { itemOf, searchFoods } from '@health-trends/core/foods';
 import { recentFoods, totalsOf, type ItemForm } from '@health-trends/core/meals';
 import { MAX_NAME_LENGTH, type FoodItem, type Units } from '@health-trends/core/model';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
-import Plus from 'lucide-react-native/icons/plus';
 import { useDeferredValue, useMemo, useState } from 'react';
-import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Field } from '@/components/Field';
-import { IconDisc } from '@/components/Icon';
 import { ListRow, ListSection } from '@/components/List';
-import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
-import { formatKcal, formatWeight } from '@/format/meals';
 import { Page } from '@/layouts/Page.layout';
 import { Sheet } from '@/layouts/Sheet.layout';
 import { useLoadedMeals } from '@/stores/meals.store';
 import { RecentMeals } from '../components/RecentMeals';
+import { FoodRow } from './FoodRow';
 
 const MOST_RECENT = { browsing: 10, searching: 3 };
 
@@ -40,21 +36,13 @@ export function FoodPicker({ units, replacing, isWholeMeal, onPick, onClose }: F
     .slice(0, query ? MOST_RECENT.searching : MOST_RECENT.browsing);
 
   const row = (item: FoodItem, portion?: string) => (
-    <Tappable
+    <FoodRow
       key={item.name}
+      item={item}
+      portion={portion}
+      units={units}
       onPress={() => onPick(item, false)}
-      className="flex-row items-center gap-3 px-4 py-3"
-    >
-      <View className="flex-1">
-        <Text variant="strong">{item.name}</Text>
-        <Text variant="secondary">
-          {[portion, item.grams > 0 && formatWeight(item.grams, units), formatKcal(item.kcal)]
-            .filter(Boolean)
-            .join(' · ')}
-        </Text>
-      </View>
-      <IconDisc icon={Plus} />
-    </Tappable>
+    />
   );
 
   const byHand = (
