@@ -2,11 +2,12 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { toLexicon } from '../src/models/meals/embedded/lexicon';
+import { visibleFoods, type Plate } from './fitRegression';
 import { DEFAULT_PHOTOS_FOLDER, readLabelled } from './labelledPhotos';
 import { loadPhotoEncoder } from './photoEncoder';
 import { loadTextEncoder } from './textEncoder';
 import { buildTextVectors } from './textVectors';
-import { trainPortions, type Plate } from './trainPortions';
+import { trainPortions } from './trainPortions';
 
 const TRAINED = '../src/models/meals/embedded/trained';
 const SECONDS_A_DAY = 86_400;
@@ -28,8 +29,9 @@ async function main(folder = DEFAULT_PHOTOS_FOLDER): Promise<void> {
   console.log(`Embedding ${photos.length} photos`);
   const see = await loadPhotoEncoder();
   const plates: Plate[] = [];
-  for (const photo of photos)
-    plates.push({ sight: await see(photo.path), truth: photo, day: dayOf(photo.file) });
+  for (const { path, file, ingredients, ...truth } of photos) {
+    plates.push({ sight: await see(path), truth, foods: visibleFoods(ingredients), day: dayOf(file) });
+  }
 
   console.log('Fitting');
   const portions = trainPortions(plates, toLexicon(textVectors));

@@ -1,89 +1,62 @@
 import { quantile } from '@health-trends/core/numbers';
 import { doubtsOf, errorOfLogRatio, likelyError } from '../src/models/meals/embedded/doubt';
+import { gatherEvidence, type Evidence } from '../src/models/meals/embedded/evidence';
 import type { Lexicon } from '../src/models/meals/embedded/lexicon';
 import {
-  eachAmount,
   familiarityOf,
   weigh,
-  type Amounts,
   type Calibration,
+  type ErrorModel,
   type PortionModel,
 } from '../src/models/meals/embedded/portionModel';
-import { recognise } from '../src/models/meals/embedded/recognise';
-import type { Sight } from '../src/models/meals/embedded/siglip/visionEncoder';
 import { sizeMeal } from '../src/models/meals/embedded/sizeMeal';
 import { foodMargin } from '../src/models/meals/embedded/views';
 import { kcalOf } from '../src/models/meals/serving';
-import { oneClassRidge, ridge, tidy } from './ridge';
+import { fitRegression, type Plate } from './fitRegression';
+import { ridge, tidy } from './ridge';
 
 const FOLDS = 5;
-const AMOUNT_PENALTY = 0.5;
-const LIKENESS_PENALTY = 0.3;
 const SLIGHT_PENALTY = 0.01;
-const RANGE_COVERAGE = 0.82;
+/** Rounding a range outwards brings this to about four in five. */
+const RANGE_COVERAGE = 0.76;
+/** Smaller plates are a few bites, for which nobody would expect usual portions to hold. */
+const MIN_MEAL_KCAL = 200;
 /** The shares of weighed plates that fall below each threshold. */
-const BELOW = { unfamiliar: 0.02, familiar: 0.15, foodMargin: 0.01 };
+const BELOW = { unfamiliar: 0.05, familiar: 0.15, foodMargin: 0.01 };
 
-export interface Plate {
-  sight: Sight;
-  truth: Amounts;
-  day: number;
+interface Trial {
+  evidence: Evidence;
+  truth: number;
 }
 
-function fitRegression(plates: readonly Plate[]) {
-  const sights = plates.map(({ sight }) => sight);
-  const fit = ridge(
-    sights.map((sight) => sight.features),
-    AMOUNT_PENALTY,
-  );
-  return {
-    amounts: eachAmount((key) => fit(plates.map(({ truth }) => Math.sqrt(truth[key])))),
-    likeness: oneClassRidge(
-      sights.map((sight) => sight.whole),
-      LIKENESS_PENALTY,
-    ),
-  };
-}
-
-/** Reads each plate with a regression that saw nothing from that plate's day. */
-function readUnseen(plates: readonly Plate[], lexicon: Lexicon) {
+/** Weighs each plate with a regression that saw nothing from that plate's day. */
+function weighUnseen(plates: readonly Plate[]) {
   const days = [...new Set(plates.map(({ day }) => day))].sort((a, b) => a - b);
   return Array.from({ length: FOLDS }).flatMap((_, fold) => {
     const isInFold = ({ day }: Plate) => days.indexOf(day) % FOLDS === fold;
     const regression = fitRegression(plates.filter((plate) => !isInFold(plate)));
-    return plates.filter(isInFold).map(({ sight, truth }) => ({
-      truth,
-      ...weigh(sight, regression),
-      recognition: recognise(sight, lexicon),
-      margin: foodMargin(sight, lexicon),
-    }));
+    return plates.filter(isInFold).map((plate) => ({ ...plate, weighing: weigh(plate.sight, regression) }));
   });
 }
 
-type Reading = ReturnType<typeof readUnseen>[number];
+const levelOf = (values: number[], shareBelow: number) => tidy(quantile(values, shareBelow) ?? 0);
 
-const share = (values: number[], below: number) => tidy(quantile(values, below) ?? 0);
-
-function fitFullnessSlope(readings: readonly Reading[]): number {
+function fitFullnessSlope(trials: readonly Trial[]): number {
   const fit = ridge(
-    readings.map(({ recognition }) => Float32Array.of(recognition.fullness)),
+    trials.map(({ evidence }) => Float32Array.of(evidence.recognition.fullness)),
     SLIGHT_PENALTY,
   );
   const [slope = 0] = fit(
-    readings.map(({ truth, recognition }) => Math.log(truth.kcal / recognition.usual.kcal)),
+    trials.map(({ truth, evidence }) => Math.log(truth / evidence.recognition.usual.kcal)),
   ).weights;
   return slope;
 }
 
-/** Each plate counts twice: as it is, and as if it were unfamiliar, which is how most real meals arrive. */
-function fitErrors(readings: readonly Reading[], sizing: Calibration) {
-  const outcomes = readings.flatMap((reading) =>
-    [familiarityOf(reading.likeness, sizing), 0].map((familiarity) => {
-      const evidence = { ...reading, familiarity };
-      const servings = sizeMeal(evidence, sizing);
-      return { doubts: doubtsOf(evidence, servings), kcal: kcalOf(servings), truth: reading.truth.kcal };
-    }),
-  );
+function fitErrors(trials: readonly Trial[], calibration: Calibration): ErrorModel {
+  const outcomes = trials.map(({ evidence, truth }) => {
+    const servings = sizeMeal(evidence, calibration);
+    return { doubts: doubtsOf(evidence, servings), kcal: kcalOf(servings), truth };
+  });
   const fit = ridge(
     outcomes.map(({ doubts }) => doubts),
     SLIGHT_PENALTY,
@@ -93,20 +66,32 @@ function fitErrors(readings: readonly Reading[], sizing: Calibration) {
     ({ doubts, kcal, truth }) =>
       errorOfLogRatio(Math.abs(Math.log(truth / kcal)), kcal) / likelyError(doubts, error),
   );
-  return { error, rangeWidth: share(widths, RANGE_COVERAGE) };
+  return { error, rangeWidth: levelOf(widths, RANGE_COVERAGE) };
 }
 
 export function trainPortions(plates: readonly Plate[], lexicon: Lexicon): PortionModel {
-  const readings = readUnseen(plates, lexicon);
-  const likenesses = readings.map(({ likeness }) => likeness);
-  const sizing = {
-    unfamiliarBelow: share(likenesses, BELOW.unfamiliar),
-    familiarAbove: share(likenesses, BELOW.familiar),
-    minFoodMargin: share(
-      readings.map(({ margin }) => margin),
+  const unseen = weighUnseen(plates);
+  const likenesses = unseen.map(({ weighing }) => weighing.likeness);
+  const thresholds = {
+    unfamiliarBelow: levelOf(likenesses, BELOW.unfamiliar),
+    familiarAbove: levelOf(likenesses, BELOW.familiar),
+    minFoodMargin: levelOf(
+      plates.map(({ sight }) => foodMargin(sight, lexicon)),
       BELOW.foodMargin,
     ),
-    fullnessSlope: fitFullnessSlope(readings),
   };
-  return { calibration: { ...sizing, ...fitErrors(readings, sizing) }, ...fitRegression(plates) };
+  const trialsAt = (familiarityAt: (likeness: number) => number) =>
+    unseen.map(({ sight, weighing, truth }): Trial => ({
+      evidence: gatherEvidence(sight, lexicon, { weighing, familiarity: familiarityAt(weighing.likeness) }),
+      truth: truth.kcal,
+    }));
+
+  // Most real meals arrive as unfamiliar photos, so each plate is also tried as if it were one.
+  const asUnfamiliar = trialsAt(() => 0);
+  const calibration = { ...thresholds, fullnessSlope: fitFullnessSlope(asUnfamiliar) };
+  const trials = [
+    ...trialsAt((likeness) => familiarityOf(likeness, calibration)),
+    ...asUnfamiliar.filter(({ truth }) => truth >= MIN_MEAL_KCAL),
+  ];
+  return { calibration: { ...calibration, ...fitErrors(trials, calibration) }, ...fitRegression(plates) };
 }

@@ -2,11 +2,13 @@ import type { EstimatedItem, MealAnalysis } from '@health-trends/core/contract';
 import { itemOf } from '@health-trends/core/foods';
 import { MAX_NAME_LENGTH } from '@health-trends/core/model';
 import { clamp, roundTo, sum } from '@health-trends/core/numbers';
-import type { Serving } from './serving';
+import { kcalOf, type Serving } from './serving';
 
 const MAX_ALTERNATIVES = 4;
 const MAX_ITEMS_IN_NAME = 3;
 const RANGE_STEP_KCAL = 10;
+/** Of the doubt about a food's energy, what is left once its weight is known: the recipe. */
+const DOUBT_WHEN_WEIGHED = 0.6;
 
 export const NOT_FOOD: MealAnalysis = { isFood: false, confidence: 0, name: '', items: [], kcalRange: null };
 
@@ -56,6 +58,8 @@ export function toMealAnalysis({ servings, confidence, kcalSpread, name }: Estim
   if (meal.length === 0) return NOT_FOOD;
   const items = meal.map((serving) => toItem(serving, meal));
   const steps = sum(items.map((item) => item.kcal)) / RANGE_STEP_KCAL;
+  const weighedShare = kcalOf(servings.filter(({ isWeighed }) => isWeighed)) / kcalOf(servings) || 0;
+  const ratio = (1 + kcalSpread) ** (1 - weighedShare * (1 - DOUBT_WHEN_WEIGHED));
   return {
     isFood: true,
     confidence: roundTo(clamp(confidence, 0, 1), 2),
@@ -63,8 +67,8 @@ export function toMealAnalysis({ servings, confidence, kcalSpread, name }: Estim
       name?.trim().slice(0, MAX_NAME_LENGTH) || nameOf(items.slice(0, MAX_ITEMS_IN_NAME).map((i) => i.name)),
     items,
     kcalRange: {
-      low: Math.floor(steps / (1 + kcalSpread)) * RANGE_STEP_KCAL,
-      high: Math.ceil(steps * (1 + kcalSpread)) * RANGE_STEP_KCAL,
+      low: Math.floor(steps / ratio) * RANGE_STEP_KCAL,
+      high: Math.ceil(steps * ratio) * RANGE_STEP_KCAL,
     },
   };
 }

@@ -7,6 +7,8 @@ export interface Serving {
   grams: number;
   /** What else it could be, likeliest first. */
   alternatives?: Food[];
+  /** The user gave the weight. */
+  isWeighed?: boolean;
 }
 
 export const kcalOf = (servings: readonly Serving[]): number =>

@@ -1,6 +1,6 @@
 import { kcalOf, type Serving } from '../serving';
+import type { Evidence } from './evidence';
 import { predict, type ErrorModel } from './portionModel';
-import type { Evidence } from './sizeMeal';
 
 // Errors are measured in the square root of the energy, where small and large meals err about alike.
 
@@ -25,10 +25,12 @@ export const likelyError = (doubts: Float32Array, error: ErrorModel['error']): n
 export const errorOfLogRatio = (logRatio: number, kcal: number): number =>
   (logRatio * Math.sqrt(Math.max(kcal, 20))) / 2;
 
+/** Confidence is the geometric mean of two chances: that the energy is close, and that the foods are right. */
 export function assess(evidence: Evidence, servings: readonly Serving[], { error, rangeWidth }: ErrorModel) {
   const likely = likelyError(doubtsOf(evidence, servings), error);
   return {
-    confidence: 1 - Math.exp(-CLOSE_ERROR / likely),
+    // Errors fall off about exponentially, which gives the chance of a close one.
+    confidence: Math.sqrt((1 - Math.exp(-CLOSE_ERROR / likely)) * evidence.recognition.certainty),
     kcalSpread: Math.expm1((rangeWidth * likely) / errorOfLogRatio(1, kcalOf(servings))),
   };
 }

@@ -2,9 +2,10 @@ import type { MealAnalysis } from '@health-trends/core/contract';
 import { NOT_FOOD, toMealAnalysis } from '../mealAnalysis';
 import { applyNote, type Note } from '../note';
 import { assess } from './doubt';
+import { gatherEvidence } from './evidence';
 import type { Lexicon } from './lexicon';
 import { familiarityOf, weigh, type PortionModel } from './portionModel';
-import { recognise } from './recognise';
+
 import type { Sight } from './siglip/visionEncoder';
 import { sizeMeal } from './sizeMeal';
 import { foodMargin } from './views';
@@ -23,13 +24,12 @@ export function showsFood(sight: Sight, { lexicon, portions }: Knowledge): boole
 export function estimateMeal(sight: Sight, note: Note, knowledge: Knowledge): MealAnalysis {
   if (!showsFood(sight, knowledge)) return NOT_FOOD;
   const { calibration } = knowledge.portions;
-  const { amounts, likeness } = weigh(sight, knowledge.portions);
-  const named = note.mentions.filter(({ isExtra }) => !isExtra).map(({ food }) => food);
-  const evidence = {
-    recognition: recognise(sight, knowledge.lexicon, named),
-    amounts,
-    familiarity: familiarityOf(likeness, calibration),
-  };
+  const weighing = weigh(sight, knowledge.portions);
+  const evidence = gatherEvidence(sight, knowledge.lexicon, {
+    weighing,
+    familiarity: familiarityOf(weighing.likeness, calibration),
+    named: note.mentions.filter(({ isExtra }) => !isExtra).map(({ food }) => food),
+  });
   const seen = sizeMeal(evidence, calibration);
   return toMealAnalysis({ servings: applyNote(seen, note), ...assess(evidence, seen, calibration) });
 }

@@ -8,8 +8,10 @@ const MAX_FOODS = 5;
 /** A food that scores this far below a view's best explains none of that view. */
 const REACH = 4;
 /** What a further food must explain to be listed. */
-const MIN_GAIN = 0.25;
-const LOOKALIKE_COSINE = 0.6;
+const MIN_GAIN = 0.2;
+/** A second main dish is rarer than a side, and costs more when it is wrong. */
+const MIN_GAIN_OF_MAIN = 0.35;
+const LOOKALIKE_COSINE = 0.55;
 const ONE_A_MEAL: readonly FoodGroup[] = ['soup', 'bread', 'salad', 'drink', 'dessert'];
 const KEPT_GUESSES = 20;
 
@@ -51,8 +53,12 @@ function cover(views: readonly View[], foods: readonly KnownFood[]): Candidate[]
     const explained = views.map((view) => Math.max(0, ...chosen.map((food) => fitOf(view, food))));
     const gainOf = (food: Candidate) =>
       sum(views.map((view, at) => view.weight * Math.max(0, fitOf(view, food) - (explained[at] ?? 0))));
-    const best = maxBy(open, gainOf);
-    if (!best || (chosen.length > 0 && gainOf(best) < MIN_GAIN)) break;
+    const barOf = ({ food }: Candidate) => (food.group === 'main' ? MIN_GAIN_OF_MAIN : MIN_GAIN);
+    const best = maxBy(
+      chosen.length === 0 ? open : open.filter((food) => gainOf(food) >= barOf(food)),
+      gainOf,
+    );
+    if (!best) break;
     chosen.push(best);
     open = open.filter((food) => !overlaps(food, best));
   }

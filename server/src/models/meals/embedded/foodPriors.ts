@@ -37,10 +37,16 @@ const SELDOM_ALONE = list(
   `Half and half, Cream, Egg yolk, Garlic, Broth, Spam, Dates, Water, Deep-dish pizza`,
 );
 
-export const COMMON_NAMES = new Set([...EVERYDAY, ...MUCH_PHOTOGRAPHED]);
+/** Whole plates under one name. Their parts are easier to size, and for the user to correct. */
+const COMBINATIONS = list(`
+  Chicken and rice, Chicken curry with rice, Rice and beans, Roast dinner, Bento box, Bacon and eggs, Grain bowl,
+  Thali, Steak frites, Biscuits and gravy, Mixed vegetables`);
 
-/** Added to a food's score, in natural-log odds. */
-export function priorOf({ name, group }: Food): number {
-  if (COMMON_NAMES.has(name)) return 1.5;
-  return group === 'condiment' || SELDOM_ALONE.includes(name) ? -1.5 : 0;
-}
+/** In natural-log odds, by food name. */
+export const NAME_PRIORS = new Map([
+  ...[...EVERYDAY, ...MUCH_PHOTOGRAPHED].map((name) => [name, 1.5] as const),
+  ...[...SELDOM_ALONE, ...COMBINATIONS].map((name) => [name, -2] as const),
+]);
+
+export const priorOf = ({ name, group }: Food): number =>
+  NAME_PRIORS.get(name) ?? (group === 'condiment' ? -2 : 0);

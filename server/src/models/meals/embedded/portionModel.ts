@@ -1,7 +1,7 @@
 import type { Nutrition } from '@health-trends/core/model';
 import { clamp } from '@health-trends/core/numbers';
 import type { Sight } from './siglip/visionEncoder';
-import { dot } from './vectors';
+import { dot, unpack } from './vectors';
 
 export interface Linear {
   bias: number;
@@ -16,6 +16,8 @@ export interface PortionModel {
   amounts: Record<keyof Amounts, Linear>;
   /** Near 1 on photos like the training photos, and lower on others. */
   likeness: Linear;
+  /** By food name: each predicts the chance that the plate holds that food. The weights are packed. */
+  ingredients: Record<string, { bias: number; weights: string }>;
   calibration: Calibration & ErrorModel;
 }
 
@@ -50,11 +52,18 @@ export const eachAmount = <T>(valueOf: (key: keyof Amounts) => T): Record<keyof 
 export interface Weighing {
   amounts: Amounts;
   likeness: number;
+  ingredients: Map<string, number>;
 }
 
-export const weigh = (sight: Sight, model: Pick<PortionModel, 'amounts' | 'likeness'>): Weighing => ({
+export const weigh = (sight: Sight, model: Omit<PortionModel, 'calibration'>): Weighing => ({
   amounts: eachAmount((key) => Math.max(1, predict(model.amounts[key], sight.features)) ** 2),
   likeness: predict(model.likeness, sight.whole),
+  ingredients: new Map(
+    Object.entries(model.ingredients).map(([name, { bias, weights }]) => [
+      name,
+      clamp(bias + dot(unpack(weights), sight.whole), 0, 1),
+    ]),
+  ),
 });
 
 /** From 0 to 1: how far the regression can be taken at its word. */

@@ -5,9 +5,9 @@ import type { Lexicon } from './lexicon';
 import type { Sight } from './siglip/visionEncoder';
 import { usualMeal, type UsualMeal } from './usualMeal';
 import { dot } from './vectors';
-import { viewsOf } from './views';
+import { viewsOf, type Hints } from './views';
 
-/** All that the image-text model says of a meal by itself, with nothing trained. */
+/** What the image-text model says of a meal, before its size is settled. */
 export interface Recognition {
   usual: UsualMeal;
   kcalPerGram: number;
@@ -17,8 +17,8 @@ export interface Recognition {
   certainty: number;
 }
 
-export function recognise(sight: Sight, lexicon: Lexicon, named: readonly Food[] = []): Recognition {
-  const views = viewsOf(sight, lexicon, named);
+export function recognise(sight: Sight, lexicon: Lexicon, hintOf: Hints): Recognition {
+  const views = viewsOf(sight, lexicon, hintOf);
   const findings = findFoods(views, lexicon.foods);
   const densityOf = (food: Food) => food.per100g.kcal / 100;
   return {

@@ -31,5 +31,5 @@ export function pack(vector: Float32Array): string {
 export function unpack(text: string): Float32Array {
   const [step, bytes = ''] = text.split(' ');
   const size = Number(step);
-  return Float32Array.from(new Int8Array(Buffer.from(bytes, 'base64')), (value) => value * size);
+  return new Float32Array(new Int8Array(Buffer.from(bytes, 'base64'))).map((value) => value * size);
 }

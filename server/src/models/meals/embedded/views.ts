@@ -8,7 +8,9 @@ import { dot } from './vectors';
 const WHOLE_WEIGHT = 0.3;
 /** How far a region leans on the whole photo. A few patches alone are easily misread. */
 const CONTEXT = 0.3;
-const NAMED_IN_NOTE = 3;
+
+/** What else speaks for a food, in log odds. */
+export type Hints = (food: Food) => number;
 
 /** The whole photo, or one region of it. */
 export interface View {
@@ -33,8 +35,8 @@ export function foodMargin({ whole }: Sight, lexicon: Lexicon): number {
 }
 
 /** Scores every food in every view. The whole photo comes first. */
-export function viewsOf(sight: Sight, lexicon: Lexicon, named: readonly Food[] = []): View[] {
-  const priors = lexicon.foods.map(({ food }) => priorOf(food) + (named.includes(food) ? NAMED_IN_NOTE : 0));
+export function viewsOf(sight: Sight, lexicon: Lexicon, hintOf: Hints): View[] {
+  const priors = lexicon.foods.map(({ food }) => priorOf(food) + hintOf(food));
   const scoresOf = (embedding: Float32Array) =>
     lexicon.foods.map(({ vector }, at) => dot(vector, embedding) + (priors[at] ?? 0));
 

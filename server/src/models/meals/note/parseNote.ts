@@ -8,7 +8,7 @@ export interface Mention {
   text: string;
   food: Food;
   amount: Amount | null;
-  /** Eaten besides what the photo shows: "plus a cola". */
+  /** Eaten besides what the photo shows: "plus a cola", but not the rice of "chicken + rice". */
   isExtra: boolean;
 }
 
@@ -26,6 +26,13 @@ interface Clause {
   terms: Term[];
 }
 
+/** Takes from a clause the amount that belongs to the next food: "2 eggs 1 toast", but not "rice 90 g peas". */
+function takeNextAmount(terms: Term[]): Term[] {
+  const start = terms.findLastIndex((term) => term.food || !isAmountTerm(term)) + 1;
+  const isOwnWeight = !amountOf(terms.slice(0, start)) && amountOf(terms.slice(start))?.kind === 'weight';
+  return isOwnWeight ? [] : terms.splice(start);
+}
+
 function clausesOf(terms: readonly Term[]): Clause[] {
   const clauses: Clause[] = [{ join: '', terms: [] }];
   for (const term of terms) {
@@ -33,9 +40,7 @@ function clausesOf(terms: readonly Term[]): Clause[] {
     if (JOINS.has(term.text)) clauses.push({ join: term.text, terms: [] });
     else if (NEGATIONS.has(term.text)) clauses.push({ join: '', terms: [term] });
     else if (term.food && last?.terms.some(({ food }) => food) && !last.terms.at(-1)?.food) {
-      // A second food takes the amount just before it: "2 eggs 1 toast".
-      const amountAt = last.terms.findLastIndex((earlier) => earlier.food || !isAmountTerm(earlier)) + 1;
-      clauses.push({ join: '', terms: [...last.terms.splice(amountAt), term] });
+      clauses.push({ join: '', terms: [...takeNextAmount(last.terms), term] });
     } else last?.terms.push(term);
   }
   return clauses.filter((clause) => clause.terms.length > 0);
@@ -65,7 +70,7 @@ export function parseNote(text: string): Note {
         text: named.text,
         food: named.food,
         amount,
-        isExtra: ADDING_JOINS.has(clause.join),
+        isExtra: ADDING_JOINS.has(clause.join) && !note.mentions.some(({ isExtra }) => !isExtra),
       });
     } else if (amount && terms.every(isAmountTerm)) {
       // "Salmon, 200 g" weighs the salmon, while "salmon, half" halves the meal.

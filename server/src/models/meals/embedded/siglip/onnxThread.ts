@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
+import { isFloat32Array } from 'node:util/types';
 import { MessageChannel, Worker } from 'node:worker_threads';
 import * as z from 'zod';
 
@@ -18,7 +19,7 @@ const THREAD_SOURCE = `
   parentPort.on('message', ({ data, sizes, port }) => answer(port, run(data, sizes)));`;
 
 const replySchema = z.union([
-  z.object({ output: z.instanceof(Float32Array) }),
+  z.object({ output: z.custom<Float32Array>(isFloat32Array) }),
   z.object({ error: z.string() }),
 ]);
 
@@ -49,9 +50,11 @@ export async function startOnnxThread(graph: Uint8Array, weightsFolder: string):
   });
   try {
     outputOf(await once(worker, 'message'));
-  } finally {
-    worker.unref();
+  } catch (error) {
+    await worker.terminate();
+    throw error;
   }
+  worker.unref();
 
   return async (data, sizes) => {
     const { port1, port2 } = new MessageChannel();
