@@ -10,7 +10,7 @@ import type { Sight } from './siglip/visionEncoder';
 import { sizeMeal } from './sizeMeal';
 import { foodMargin } from './views';
 
-export interface Knowledge {
+interface Knowledge {
   lexicon: Lexicon;
   portions: PortionModel;
 }

@@ -80,21 +80,25 @@ export function amountOf(terms: readonly Term[]): Amount | null {
 }
 
 /** The weight of one egg, slice or cup of a food. */
-function gramsEach(food: Food, unit: string | null): number {
+function gramsEach(food: Food, unit: string | null, count: number): number {
   const portions = food.portions.map(({ label, grams }) => {
-    const [count = '', ...rest] = label.split(' ');
-    const [top = 1, bottom = 1] = count.replace('½', '1/2').split('/').map(Number);
+    const [number = '', ...rest] = label.split(' ');
+    const [top = 1, bottom = 1] = number.replace('½', '1/2').split('/').map(Number);
     return { each: grams / (top / bottom || 1), unit: rest.map(unitOf).find(Boolean) };
   });
   const named = portions.find((portion) => portion.unit === unit);
-  const single = portions.find(
-    (portion) => !portion.unit || (PIECES.has(portion.unit) && portion.unit !== 'bowl'),
-  );
+  // "2 toasts" are two slices, but "half a pizza" is not half a slice.
+  const isPiece = (name = '') => count >= 1 && PIECES.has(name) && name !== 'bowl';
+  const whole = portions.find((portion) => !portion.unit);
+  const piece = portions.find((portion) => isPiece(portion.unit));
+  const single = unit ? (piece ?? whole) : (whole ?? piece);
   return named?.each ?? MEASURES.get(unit ?? '') ?? single?.each ?? food.portions[0].grams;
 }
 
 export function gramsFor(amount: Amount | null, food: Food, seenGrams: number): number {
   if (!amount) return seenGrams;
   if (amount.kind === 'weight') return amount.grams;
-  return amount.kind === 'factor' ? seenGrams * amount.factor : amount.count * gramsEach(food, amount.unit);
+  return amount.kind === 'factor'
+    ? seenGrams * amount.factor
+    : amount.count * gramsEach(food, amount.unit, amount.count);
 }

@@ -77,6 +77,7 @@ test.each([
   'half past one',
   'rice at 7',
   'sugar-free',
+  'date night',
   'no sauce',
   '0 g rice',
   '1/0',
@@ -93,13 +94,19 @@ test('counts what the photo shows', () => {
   expect(noted('3 slices', [serving('Pepperoni pizza', 90)])).toEqual({ 'Pepperoni pizza': 3 * slice });
 });
 
+test('half a pizza is half a whole one', () => {
+  expect(noted('half a pizza', [serving('Cheese pizza', 400)])).toEqual({ 'Cheese pizza': 345 });
+});
+
 test('leaving out an ingredient keeps the dish', () => {
   const meal = [serving('Cheese pizza', 200), serving('Macaroni and cheese', 100)];
   expect(noted('no cheese', meal)).toEqual({ 'Cheese pizza': 200, 'Macaroni and cheese': 100 });
 });
 
-test('a dish whose name holds "and" stays one food', () => {
-  expect(noted('400 g fish and chips', [serving('Fried fish', 160)])).toEqual({ 'Fish and chips': 400 });
+test('a dish whose name holds "and" is not counted twice', () => {
+  expect(noted('400 g fish and chips', [serving('Schnitzel', 160)])).toEqual({ 'Fish and chips': 400 });
+  const parts = [serving('Fried fish', 100), serving('French fries', 100)];
+  expect(noted('400 g fish and chips', parts)).toEqual({ 'Fried fish': 200, 'French fries': 200 });
 });
 
 test('ruling out the only item brings in the next guess', () => {

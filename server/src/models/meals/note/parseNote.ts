@@ -1,7 +1,7 @@
 import type { Food } from '@health-trends/core/foods';
 import { amountOf, isAmountTerm, type Amount } from './amount';
 import { termsOf, type Term } from './terms';
-import { ADDING_JOINS, JOINS, LIST_JOINS, NEGATIONS, PADDING } from './vocabulary';
+import { ADDING_JOINS, JOINS, LIST_JOINS, NEGATIONS, PADDING, PREPOSITIONS } from './vocabulary';
 
 export interface Mention {
   /** The user's own words for the food. */
@@ -46,6 +46,9 @@ function clausesOf(terms: readonly Term[]): Clause[] {
   return clauses.filter((clause) => clause.terms.length > 0);
 }
 
+/** Whether the word before this one can be a food. In "date night" it is not. */
+const endsPhrase = (next: Term | undefined) => !next || isAmountTerm(next) || PREPOSITIONS.has(next.text);
+
 /** Leaving a share of something means eating the rest. */
 const remainderOf = (amount: Amount | null): Amount | null =>
   amount?.kind === 'factor' && amount.factor < 1 ? { kind: 'factor', factor: 1 - amount.factor } : null;
@@ -65,7 +68,7 @@ export function parseNote(text: string): Note {
     if (isNegated && !amount) {
       const rest = terms.map((term) => term.text).filter((word) => !PADDING.has(word));
       if (rest.length > 0) note.excluded.push(named?.text ?? rest.join(' '));
-    } else if (named?.food) {
+    } else if (named?.food && (amount || endsPhrase(terms[terms.indexOf(named) + 1]))) {
       note.mentions.push({
         text: named.text,
         food: named.food,

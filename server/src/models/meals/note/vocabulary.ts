@@ -63,6 +63,7 @@ export const MEASURES = table({
 
 export const PIECES = words('slice piece scoop bowl strip fillet');
 export const HELPINGS = words('portion serving helping plate x times');
+export const PREPOSITIONS = words('for on at from in to as instead too');
 export const NEGATIONS = words('no not without minus skip skipped hold except didnt left');
 export const JOINS = words('and or nor & with but plus + also , ; . ! ? ( ) \n');
 /** Joins across which "no" still holds: "without rice or beans". */

@@ -15,7 +15,7 @@ const TEXTURE_LAYERS = [8, 10];
 const MASKED = -1e4;
 
 /** Gives the numbers that `toSight` lays out. */
-export type EncodePhoto = (photo: Photo) => Promise<Float32Array>;
+type EncodePhoto = (photo: Photo) => Promise<Float32Array>;
 
 function patchTokens(graph: OnnxGraph): string {
   const bytes = graph.op('Cast', [graph.input('uint8', INPUT_SIZES)], { to: ELEMENT.float32 });

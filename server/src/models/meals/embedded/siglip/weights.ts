@@ -8,7 +8,7 @@ import { OnnxGraph } from './onnxGraph';
 import { startOnnxThread, type RunGraph } from './onnxThread';
 import { readFileHeader } from './safetensors';
 
-export const MODEL_NAME = 'google/siglip-base-patch16-224';
+const MODEL_NAME = 'google/siglip-base-patch16-224';
 const REVISION = '7fd15f0689c79d79e38b1c2e2e2370a7bf2761ed';
 const WEIGHTS_FILE = 'model.safetensors';
 
