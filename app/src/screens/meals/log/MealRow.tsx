@@ -41,43 +41,45 @@ export function MealRow({ meal }: { meal: LoggedMeal }) {
   return (
     // The list recycles rows, and the next meal must not inherit a swipe.
     <SwipeToDelete key={meal.id} onDelete={() => deleteWithUndo(meal)}>
-      <View className="rounded-3xl border border-border bg-surface dark:bg-background">
-        <View className="flex-row items-center">
-          <Tappable
-            aria-label={`${meal.name}, ${when}, ${formatKcal(meal.totalKcal)}, ${badge.label}`}
-            accessibilityHint="Edits the meal"
-            onPress={() => navigation.navigate('Review', { mealId: meal.id })}
-            className="flex-1 flex-row flex-wrap items-center justify-end gap-x-3 py-3 pl-3"
-          >
-            <MealPhoto name={meal.photoUri} mealType={meal.mealType} />
-            <View className="shrink grow basis-28 items-start">
-              <Text variant="strong" className="max-w-full">
-                {meal.name}
-              </Text>
-              <Text variant="secondary" className="mb-1">
-                {when}
-              </Text>
-              <Badge {...badge} />
-            </View>
-            <KcalFigure kcal={meal.totalKcal} />
-          </Tappable>
-          <IconButton
-            icon={EllipsisVertical}
-            label={`More for ${meal.name}`}
-            onPress={() => void offerActions(meal)}
-            isPlain
-          />
-        </View>
-        {meal.healthSync === 'failed' && (
-          <View className="-mt-3 pl-18">
-            <LinkButton
-              label="Retry"
-              spokenLabel={`Retry Health for ${meal.name}`}
-              onPress={() => void retryHealth()}
+      {(isSwiping) => (
+        <View className="rounded-3xl border border-border bg-surface dark:bg-background">
+          <View className="flex-row items-center">
+            <Tappable
+              aria-label={`${meal.name}, ${when}, ${formatKcal(meal.totalKcal)}, ${badge.label}`}
+              accessibilityHint="Edits the meal"
+              onPress={() => isSwiping || navigation.navigate('Review', { mealId: meal.id })}
+              className="flex-1 flex-row flex-wrap items-center justify-end gap-x-3 py-3 pl-3"
+            >
+              <MealPhoto name={meal.photoUri} mealType={meal.mealType} />
+              <View className="shrink grow basis-28 items-start">
+                <Text variant="strong" className="max-w-full">
+                  {meal.name}
+                </Text>
+                <Text variant="secondary" className="mb-1">
+                  {when}
+                </Text>
+                <Badge {...badge} />
+              </View>
+              <KcalFigure kcal={meal.totalKcal} />
+            </Tappable>
+            <IconButton
+              icon={EllipsisVertical}
+              label={`More for ${meal.name}`}
+              onPress={() => isSwiping || void offerActions(meal)}
+              isPlain
             />
           </View>
-        )}
-      </View>
+          {meal.healthSync === 'failed' && (
+            <View className="-mt-3 pl-18">
+              <LinkButton
+                label="Retry"
+                spokenLabel={`Retry Health for ${meal.name}`}
+                onPress={() => void retryHealth()}
+              />
+            </View>
+          )}
+        </View>
+      )}
     </SwipeToDelete>
   );
 }

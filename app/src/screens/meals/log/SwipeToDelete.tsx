@@ -16,12 +16,12 @@ const renderBin = () => (
 interface SwipeToDeleteProps {
   /** A row that is still there afterwards slides back. */
   onDelete: () => Promise<unknown>;
-  children: ReactNode;
+  /** Letting go of a swipe must not count as a tap on the row. */
+  children: (isSwiping: boolean) => ReactNode;
 }
 
 export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
   const row = useRef<SwipeableMethods>(null);
-  // Letting go of a swipe must not count as a tap on the row.
   const [isSwiping, setSwiping] = useState(false);
   return (
     <Swipeable
@@ -29,10 +29,10 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
       rightThreshold={DELETING_DISTANCE}
       renderRightActions={renderBin}
       onSwipeableOpenStartDrag={() => setSwiping(true)}
-      onSwipeableWillClose={() => setSwiping(false)}
+      onSwipeableClose={() => setSwiping(false)}
       onSwipeableWillOpen={() => void onDelete().then(() => row.current?.close())}
     >
-      <View style={{ pointerEvents: isSwiping ? 'none' : 'auto' }}>{children}</View>
+      {children(isSwiping)}
     </Swipeable>
   );
 }
