@@ -1,5 +1,5 @@
+/// <reference types="jest" />
 import { errorBodySchema } from '@health-trends/core/contract';
-import { afterEach } from '@jest/globals';
 import { startTestServer } from './testServer';
 
 const cleanups: (() => unknown)[] = [];

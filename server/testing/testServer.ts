@@ -15,7 +15,7 @@ export const plainImage = (width = 64, height = 48) =>
 export const weekOfDays = (length = 7): ReportRequest['days'] =>
   Array.from({ length }, (_, index) => ({ date: addDays('2026-03-02', index), steps: 8000, restingHr: 60 }));
 
-export interface Upload {
+interface Upload {
   photo?: Uint8Array | string | null;
   note?: string;
   installId?: string;

@@ -76,6 +76,7 @@ test.each([
   ['As your steps fell, what do you think got in the way?', 'wrong_direction'],
   ['Your step count rose in the later days. Keep it up!', 'off_topic'],
   ['Your step count rose. Could you reach 12,000 steps?', 'wrong_number'],
+  ['Your step count rose. You loved those walks. What made it easier?', 'off_topic'],
   ['What do you think made it easier?', 'off_topic'],
 ])('the reflection "%s" is %s', (text, fault) => {
   expect(wordingFault(text, passageOf('Suggestions for reflection'))).toBe(fault);

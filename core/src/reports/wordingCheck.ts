@@ -32,6 +32,7 @@ const CALENDAR_WORD = new RegExp(
 
 const wordsOf = (text: string): string[] => text.toLowerCase().match(/[a-z\d']+/g) ?? [];
 const isQuestion = (sentence: string) => sentence.endsWith('?');
+const assertions = (text: string) => splitSentences(text).filter((one) => !isQuestion(one.trim())).length;
 
 function isDegenerate(text: string, sentences: string[]): boolean {
   const words = wordsOf(text);
@@ -62,7 +63,7 @@ function isOffTopic(text: string, sentences: string[], passage: Passage): boolea
     (named.length === 0 && known.length > 0) ||
     !named.every((measure) => known.includes(measure)) ||
     !sentences.every(isAnchored) ||
-    (asksQuestions && !text.endsWith('?')) ||
+    (asksQuestions && (!text.endsWith('?') || assertions(text) > assertions(factText))) ||
     (text.match(CALENDAR_WORD) ?? []).some((word) => !factText.includes(word))
   );
 }

@@ -10,16 +10,18 @@ const RETRY_AFTER_SECONDS = 5;
 /** A wrong key, or a model that is still being loaded. */
 const NOT_READY_STATUSES = [401, 403, 503];
 
-const unreachable = () =>
-  new ApiError('model_unavailable', 'The model server cannot be reached.', RETRY_AFTER_SECONDS);
+const reach: typeof fetch = (input, init) =>
+  fetch(input, init).catch(() => {
+    throw new ApiError('model_unavailable', 'The model server cannot be reached.', RETRY_AFTER_SECONDS);
+  });
 
 /** The model server's own words may quote the prompt, so they are never passed on. */
 function refusalFor(error: unknown): ApiError {
+  if (error instanceof ApiError) return error;
   if (!APICallError.isInstance(error) || error.statusCode === 200) {
     return new ApiError('model_failed', 'The model gave an answer that cannot be used.');
   }
   const { statusCode } = error;
-  if (statusCode === undefined) return unreachable();
   const message = `The model server answered with status ${statusCode}.`;
   return statusCode === 429 || statusCode === 503
     ? new ApiError('model_unavailable', message, RETRY_AFTER_SECONDS)
@@ -40,10 +42,10 @@ type CallSettings = Pick<
 /** Rejects while the server is not ready. */
 async function connect({ url, name, apiKey }: ModelServerConfig): Promise<ModelServer> {
   const baseURL = url.replace(/\/$/, '');
-  const { status, body } = await fetch(`${baseURL}/models`, {
+  const { status, body } = await reach(`${baseURL}/models`, {
     headers: apiKey ? { Authorization: `Bearer ${apiKey}` } : {},
     signal: AbortSignal.timeout(PROBE_TIMEOUT_MS),
-  }).catch(() => Promise.reject(unreachable()));
+  });
   await body?.cancel();
   if (NOT_READY_STATUSES.includes(status))
     throw new Error(`The model server answered with status ${status}.`);
@@ -53,6 +55,7 @@ async function connect({ url, name, apiKey }: ModelServerConfig): Promise<ModelS
     baseURL,
     apiKey,
     supportsStructuredOutputs: true,
+    fetch: reach,
   });
   return (abortSignal, call) =>
     call({ model: provider.chatModel(name), abortSignal, maxRetries: 0, temperature: 0 }).catch(

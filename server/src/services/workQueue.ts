@@ -1,6 +1,6 @@
 import { busyError } from '../apiError';
 
-export interface WorkQueue {
+interface WorkQueue {
   /**
    * Refuses at once when the line is full, and rejects as soon as `signal` aborts. A waiting task is then
    * dropped; a running one keeps its place until it ends, since it still holds the CPU.
