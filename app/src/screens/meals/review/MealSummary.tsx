@@ -18,6 +18,8 @@ const CONFIDENCE = {
   low: { label: 'Low confidence', tone: 'danger', advice: 'This is a guess, so check every food.' },
 } as const;
 
+const SCALES = { Halve: 0.5, Double: 2 };
+
 interface MealSummaryProps {
   start: ReviewStart;
   totals: Nutrition;
@@ -57,20 +59,16 @@ export function MealSummary({ start: { identity, estimate }, totals, otherDay, o
       )}
       <MacroBars nutrition={totals} />
       <View className="flex-row flex-wrap gap-2">
-        <Button
-          label="Halve"
-          spokenLabel="Halve the meal"
-          variant="tertiary"
-          className="min-h-11 grow"
-          onPress={() => onScale(0.5)}
-        />
-        <Button
-          label="Double"
-          spokenLabel="Double the meal"
-          variant="tertiary"
-          className="min-h-11 grow"
-          onPress={() => onScale(2)}
-        />
+        {Object.entries(SCALES).map(([label, factor]) => (
+          <Button
+            key={label}
+            label={label}
+            spokenLabel={`${label} the meal`}
+            variant="tertiary"
+            className="min-h-11 grow"
+            onPress={() => onScale(factor)}
+          />
+        ))}
       </View>
     </Card>
   );
