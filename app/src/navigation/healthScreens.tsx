@@ -1,5 +1,7 @@
 import { METRIC_WORDING } from '@/format/metrics';
 import { MethodSheet } from '@/screens/method/Method.sheet';
+import { InsightScreen } from '@/screens/trends/insights/Insight.screen';
+import { INSIGHTS } from '@/screens/trends/insights/insights';
 import { MetricDetailScreen } from '@/screens/trends/MetricDetail.screen';
 import { AS_SHEET, Stack } from './stack';
 
@@ -9,6 +11,11 @@ export const healthScreens = (
       name="MetricDetail"
       getComponent={() => MetricDetailScreen}
       options={({ route }) => ({ title: METRIC_WORDING[route.params.metric].name })}
+    />
+    <Stack.Screen
+      name="Insight"
+      getComponent={() => InsightScreen}
+      options={({ route }) => ({ title: INSIGHTS[route.params.insight].title })}
     />
     <Stack.Screen name="Method" getComponent={() => MethodSheet} options={AS_SHEET} />
   </Stack.Group>

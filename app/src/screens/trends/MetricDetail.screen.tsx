@@ -9,6 +9,8 @@ import { HistoryCard } from './components/HistoryCard';
 import { LatestBreakdown } from './components/LatestBreakdown';
 import { MetricList } from './components/MetricList';
 import { WindowChoice } from './components/WindowChoice';
+import { ChangeCard } from './insights/ChangeCard';
+import { InsightList } from './insights/InsightList';
 
 const isScore = (metric: MetricId): metric is ScoreId => METRICS[metric].inputs.length > 0;
 
@@ -20,6 +22,7 @@ export function MetricDetailScreen({ route, navigation }: ScreenProps<'MetricDet
       <WindowChoice />
       <HistoryCard metric={metric} series={series} />
       {metric === 'vo2max' && <CardioCapacityCard />}
+      {series.summary && <ChangeCard metric={metric} />}
       {isScore(metric) && (
         <>
           {series.summary && <LatestBreakdown score={metric} date={series.summary.latest.date} />}
@@ -31,6 +34,7 @@ export function MetricDetailScreen({ route, navigation }: ScreenProps<'MetricDet
           />
         </>
       )}
+      <InsightList metric={metric} />
     </Page>
   );
 }

@@ -5,6 +5,7 @@ import { CardioCapacityCard } from './components/CardioCapacityCard';
 import { MetricList } from './components/MetricList';
 import { ScoreTile } from './components/ScoreTile';
 import { WindowChoice } from './components/WindowChoice';
+import { InsightList } from './insights/InsightList';
 
 const SCORES = ['activityScore', 'heartScore', 'sleepScore', 'nutritionScore'] as const;
 
@@ -25,6 +26,7 @@ export function TrendsScreen() {
       <WindowChoice />
       <ScoreTiles />
       <CardioCapacityCard />
+      <InsightList />
       <MetricList
         heading="Heart and sleep"
         metrics={['hrv', 'restingHr', 'vo2max', 'sleepMinutes', 'sleepEfficiency']}

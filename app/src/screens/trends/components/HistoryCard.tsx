@@ -11,6 +11,8 @@ import { METRIC_WORDING, formatSources } from '@/format/metrics';
 import { useRootNavigation } from '@/routes';
 import { useToday } from '@/stores/clock.store';
 import { allowHealthAccess } from '@/stores/health.store';
+import { useUsualRange } from '@/stores/insights.store';
+import { formatRange } from '../insights/wording';
 
 function NoData({ metric }: { metric: MetricId }) {
   const navigation = useRootNavigation();
@@ -35,6 +37,7 @@ function NoData({ metric }: { metric: MetricId }) {
 
 export function HistoryCard({ metric, series }: { metric: MetricId; series: Series }) {
   const today = useToday();
+  const usual = useUsualRange(metric);
   const { points, summary, sources } = series;
   const { figure } = METRIC_WORDING[metric];
   if (!summary) {
@@ -53,8 +56,13 @@ export function HistoryCard({ metric, series }: { metric: MetricId; series: Seri
 
   return (
     <Card>
-      <MetricChart metric={metric} series={series} today={today} />
-      <Legend solid="Daily" hollow={hollowMarks.find(Boolean)} line="7-day average" />
+      <MetricChart metric={metric} series={series} today={today} band={usual} />
+      <Legend
+        solid="Daily"
+        hollow={hollowMarks.find(Boolean)}
+        line="7-day average"
+        band={usual && `Usual ${formatRange(metric, usual)}`}
+      />
       <Divider />
       <Columns>
         <Statistic figure={figure(summary.min)} label="Min" />

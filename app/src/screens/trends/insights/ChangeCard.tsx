@@ -1,0 +1,85 @@
+import type { Change, ComparedWindows } from '@health-trends/core/insights';
+import { METRICS, type MetricId } from '@health-trends/core/scores';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import { View } from 'react-native';
+import { Badge } from '@/components/Badge';
+import { Card } from '@/components/Card';
+import { Columns, Statistic } from '@/components/Columns';
+import { Text } from '@/components/Text';
+import { countOf } from '@/format/numbers';
+import { useChange } from '@/stores/insights.store';
+import { useWindow } from '@/stores/window.store';
+import { VariationBar } from './charts/VariationBar';
+import { differenceWording, verdictOf } from './wording';
+
+const ARROWS = { higher: ArrowUp, lower: ArrowDown };
+
+/** Up is not good or bad in itself, so both directions share a colour. */
+export function ChangeBadge({ change }: { change: Change }) {
+  const arrow = change.status === 'higher' || change.status === 'lower' ? ARROWS[change.status] : undefined;
+  return <Badge label={verdictOf(change)} icon={arrow} tone={arrow ? 'accent' : 'neutral'} />;
+}
+
+function Compared({
+  metric,
+  change,
+  windowDays,
+}: {
+  metric: MetricId;
+  change: ComparedWindows;
+  windowDays: number;
+}) {
+  const { previous, current, difference, margin, status } = change;
+  const { average, signedWithUnit, size } = differenceWording(metric);
+  const noun = METRICS[metric].groups.includes('diet')
+    ? 'fully logged day'
+    : metric === 'hrv'
+      ? 'reading'
+      : 'day';
+  return (
+    <>
+      <Columns>
+        <Statistic
+          figure={average(previous.average)}
+          label={`${windowDays} days before`}
+          note={`from ${countOf(previous.days, noun)}`}
+        />
+        <Statistic
+          figure={average(current.average)}
+          label={`Last ${windowDays} days`}
+          note={`from ${countOf(current.days, noun)}`}
+        />
+      </Columns>
+      <VariationBar difference={difference} margin={margin} />
+      <Text variant="secondary">
+        A difference of {signedWithUnit(difference)} {status === 'steady' ? 'lies within' : 'stands out from'}{' '}
+        your ordinary variation, which can make up to {size(margin)} either way.
+      </Text>
+    </>
+  );
+}
+
+/** The window against the one before it. Without Pro there is no card. */
+export function ChangeCard({ metric }: { metric: MetricId }) {
+  const windowDays = useWindow();
+  const change = useChange(metric, windowDays);
+  if (!change) return null;
+  return (
+    <Card>
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <Text variant="cardTitle" role="heading">
+          Has it changed?
+        </Text>
+        <ChangeBadge change={change} />
+      </View>
+      {change.status === 'needsDays' ? (
+        <Text variant="secondary">
+          There are too few values yet to compare these {windowDays} days with the {windowDays} before.
+        </Text>
+      ) : (
+        <Compared metric={metric} change={change} windowDays={windowDays} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,107 @@
+import type { Change, ComparedPair, Driver, UsualRange } from '@health-trends/core/insights';
+import type { MetricId } from '@health-trends/core/scores';
+import { formatTime } from '@/format/dates';
+import { METRIC_WORDING, formatMetric } from '@/format/metrics';
+import { countOf, formatNumber, formatSigned } from '@/format/numbers';
+
+export const NO_CLEAR_PATTERN = 'No clear pattern';
+
+export const needsDays = (days: number, noun = 'day'): string => `Needs ${countOf(days, `more ${noun}`)}`;
+
+export const formatRange = (metric: MetricId, { low, high }: UsualRange): string =>
+  `${METRIC_WORDING[metric].figure(low)} to ${formatMetric(metric, high)}`;
+
+/** Differences are smaller than values, so these show more digits, or another unit. */
+const DIFFERENCES: Partial<Record<MetricId, { decimals: number; unit?: string; factor?: number }>> = {
+  hrv: { decimals: 1 },
+  restingHr: { decimals: 1 },
+  vo2max: { decimals: 1 },
+  sleepMinutes: { decimals: 0, unit: 'min' },
+  sleepEfficiency: { decimals: 1, unit: 'points', factor: 100 },
+  steps: { decimals: 0, unit: 'steps' },
+  loadRatio: { decimals: 2 },
+  stressIndex: { decimals: 1 },
+};
+
+/** How to write a metric's differences, and the averages that they lie between. */
+export function differenceWording(metric: MetricId) {
+  const { decimals = 0, factor = 1, unit = METRIC_WORDING[metric].unit } = DIFFERENCES[metric] ?? {};
+  const withUnit = (figure: string, name = unit) => (name ? `${figure} ${name}` : figure);
+  const signed = (value: number) => formatSigned(value * factor, decimals);
+  const exact = (value: number) => formatNumber(value * factor, decimals);
+  return {
+    unit,
+    signed,
+    signedWithUnit: (value: number) => withUnit(signed(value)),
+    size: (value: number) => withUnit(exact(Math.abs(value))),
+    average(value: number) {
+      if (metric === 'sleepEfficiency') return `${exact(value)}%`;
+      return decimals === 0 ? formatMetric(metric, value) : withUnit(exact(value));
+    },
+  };
+}
+
+export function verdictOf(change: Change): string {
+  if (change.status === 'needsDays') return needsDays(change.missingDays);
+  return { higher: 'Higher', lower: 'Lower', steady: 'No clear change' }[change.status];
+}
+
+interface DriverWording {
+  name: string;
+  /** The higher group, as the subject of a sentence. */
+  subject: string;
+  groups(cut: number): [lower: string, higher: string];
+}
+
+const amounts =
+  (format: (cut: number) => string) =>
+  (cut: number): [string, string] => [`Under ${format(cut)}`, `${format(cut)} or more`];
+const times =
+  (what: string) =>
+  (cut: number): [string, string] => [`${what} before ${formatTime(cut)}`, `${what} from ${formatTime(cut)}`];
+
+export const DRIVER_WORDING: Record<Driver, DriverWording> = {
+  load: {
+    name: 'Yesterday’s load',
+    subject: 'A harder day',
+    groups: (cut) => [`Load under ${formatNumber(cut)}`, `Load of ${formatNumber(cut)} or more`],
+  },
+  steps: {
+    name: 'Yesterday’s steps',
+    subject: 'A day with more steps',
+    groups: amounts((cut) => countOf(cut, 'step')),
+  },
+  dietKcal: {
+    name: 'Yesterday’s calories',
+    subject: 'A day with more calories',
+    groups: amounts((cut) => formatMetric('dietKcal', cut)),
+  },
+  protein: {
+    name: 'Yesterday’s protein',
+    subject: 'A day with more protein',
+    groups: amounts((cut) => formatMetric('protein', cut)),
+  },
+  lastMeal: { name: 'Late last meal', subject: 'A later last meal', groups: times('Last meal') },
+  bedtime: { name: 'Bedtime', subject: 'A later bedtime', groups: times('Asleep') },
+  sleepMinutes: {
+    name: 'Sleep duration',
+    subject: 'A longer night',
+    groups: amounts((cut) => formatMetric('sleepMinutes', cut)),
+  },
+};
+
+export function headlineOf({ driver, outcome, effect }: ComparedPair): string {
+  const level = effect > 0 ? 'higher' : 'lower';
+  const result = {
+    hrv: `${level} HRV`,
+    restingHr: `a ${level} resting heart rate`,
+    sleepMinutes: effect > 0 ? 'more sleep' : 'less sleep',
+    sleepEfficiency: `${level} sleep efficiency`,
+  }[outcome];
+  return `${DRIVER_WORDING[driver].subject} goes with ${result}`;
+}
+
+export function describeInterval({ outcome, interval, days }: ComparedPair): string {
+  const { signed, signedWithUnit } = differenceWording(outcome);
+  return `Likely ${signed(interval.low)} to ${signedWithUnit(interval.high)}, from ${countOf(days, 'day')}`;
+}
