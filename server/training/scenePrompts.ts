@@ -40,7 +40,10 @@ export const NOT_FOOD_SUBJECTS = list(`
   a dish rack, a sink, a bathtub, a lampshade, a mirror, a cabinet, a padlock, a hammer, a shovel, a broom,
   a compass, a scale, a syringe, laboratory glassware, binoculars, a printer, a radio, a disc, a guitar, a drum,
   a piano, a trumpet, a dumbbell, a racket, a swimsuit, a uniform, a costume, armour, a wig, a necktie, gloves,
-  a buckle, a hair clip, lipstick, perfume, a sticking plaster, a quilt, a doormat, an envelope, a comic, a bubble`);
+  a buckle, a hair clip, lipstick, perfume, a sticking plaster,
+  a shopping list, a written recipe, a text message about food, food words typed on a white page,
+  a plain colour swatch, a plain brown background, a plain beige background,
+  a quilt, a doormat, an envelope, a comic, a bubble`);
 
 /** Catch meals that look like no one food of the catalogue. */
 export const MEAL_SUBJECTS = list(`
