@@ -37,8 +37,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         />
         <Text
           variant="caption"
-          maxFontSizeMultiplier={1.2}
-          className={isActive ? 'font-semibold text-foreground' : ''}
+          allowFontScaling={false}
+          className={isActive ? 'font-semibold text-[12px] text-foreground' : 'text-[12px]'}
         >
           {name}
         </Text>

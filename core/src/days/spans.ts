@@ -28,7 +28,7 @@ export function clusters<T extends Span>(spans: readonly T[], maxGap = 0): Clust
 }
 
 /** The time that any of the spans covers, as disjoint spans in order. Gaps of up to `maxGap` are filled. */
-export const union: (spans: readonly Span[], maxGap?: number) => Span[] = clusters;
+export const union = (spans: readonly Span[], maxGap?: number): Span[] => clusters(spans, maxGap);
 
 export const lengthOf = (spans: readonly Span[]): number =>
   spans.reduce((total, span) => total + span.end - span.start, 0);

@@ -4,14 +4,13 @@ import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { chartSummary } from '@/format/chartSummary';
-import { formatDate, formatDay } from '@/format/dates';
+import { formatDay } from '@/format/dates';
 import { METRIC_WORDING } from '@/format/metrics';
 import { Figure } from '../Columns';
 import { Text } from '../Text';
+import { DateAxis } from './Axes';
 import { AXIS_WIDTH, Plot, type PlotProps } from './Plot';
 import { useWidth } from './useWidth';
-
-const WEEK = 7;
 
 function Readout({
   metric,
@@ -37,28 +36,6 @@ function Readout({
   );
 }
 
-function DateAxis({ points }: Pick<Series, 'points'>) {
-  const isWeek = points.length <= WEEK;
-  const shown = isWeek ? points : [points[0], points[points.length >> 1], points[points.length - 1]];
-  return (
-    <View className={isWeek ? 'flex-row' : 'flex-row justify-between'} style={{ marginRight: AXIS_WIDTH }}>
-      {shown.map(
-        (point) =>
-          point && (
-            <Text
-              key={point.date}
-              allowFontScaling={false}
-              variant="caption"
-              className={isWeek ? 'flex-1 text-center text-[11px]' : 'text-[11px]'}
-            >
-              {formatDate(point.date, isWeek ? 'EEE' : 'd MMM')}
-            </Text>
-          ),
-      )}
-    </View>
-  );
-}
-
 interface MetricChartProps extends Partial<Pick<PlotProps, 'band' | 'height' | 'line'>> {
   metric: MetricId;
   series: Series;
@@ -79,7 +56,10 @@ export function MetricChart({
   const [touchedDate, setTouchedDate] = useState<LocalDate | null>(null);
   const slot = (width - AXIS_WIDTH) / points.length;
   const summary = useMemo(() => chartSummary(metric, series), [metric, series]);
-  const dateAxis = useMemo(() => <DateAxis points={points} />, [points]);
+  const dateAxis = useMemo(
+    () => <DateAxis dates={points.map(({ date }) => date)} inset={AXIS_WIDTH} />,
+    [points],
+  );
 
   const gesture = useMemo(() => {
     function readAt({ x }: { x: number }) {

@@ -1,9 +1,8 @@
 import type { MetricId, SeriesPoint } from '@health-trends/core/scores';
 import { memo } from 'react';
-import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { useColor } from '@/theme/colors';
-import { Text } from '../Text';
+import { AxisValues } from './Axes';
 import { barsAt, curveThrough, dotsAt, scaleOf, spanOf, ticksFor, type Point, type Span } from './geometry';
 import { plotStyleOf } from './plotStyle';
 
@@ -68,13 +67,7 @@ export const Plot = memo(function Plot({ metric, points, width, height, band, li
         {mark === 'dot' && <Path d={dotsAt([...solid, ...hollow])} stroke={accent} strokeWidth={dotSize} />}
         {mark === 'dot' && <Path d={dotsAt(hollow)} stroke={surface} strokeWidth={dotSize * 0.55} />}
       </Svg>
-      {ticks.map((tick) => (
-        <View key={tick} className="absolute right-0 h-4 justify-center" style={{ top: yOf(tick) - 8 }}>
-          <Text allowFontScaling={false} variant="caption" className="text-[11px]">
-            {tickLabel(tick)}
-          </Text>
-        </View>
-      ))}
+      <AxisValues ticks={ticks} yOf={yOf} labelOf={tickLabel} />
     </>
   );
 });
