@@ -20,7 +20,8 @@ test('a fresh install goes through onboarding and a real export to Metric Detail
   await expect(control(page, /^Recovery: Needs more data/)).toBeVisible();
 
   await page.getByLabel('Load an Apple Health export').setInputFiles(sharedData(`${EXPORT}.zip`));
-  await expect(control(page, /^Training Load: \d\.\d\d, /)).toBeVisible();
+  // The export's last week has steps on two days only, too few for a ratio.
+  await expect(control(page, /^Training Load: Needs more data.* and has 2\.$/)).toBeVisible();
 
   await page.reload();
   await control(page, 'Trends').click();

@@ -16,6 +16,8 @@ export function Page({ children, refresh }: PageProps) {
   return (
     <KeyboardAwareScrollView
       style={{ flex: 1 }}
+      // So that a keyboard can scroll a page that has no controls.
+      tabIndex={0}
       bottomOffset={ABOVE_KEYBOARD}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
