@@ -1,0 +1,174 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
+import * as database from '@/data/database';
+import { MIGRATIONS } from '@/data/migrations';
+import * as planSection from '@/screens/settings/components/PlanSection';
+import { useHealth } from '@/stores/health.store';
+import { useMeals } from '@/stores/meals.store';
+import { resetSettings, useSettings } from '@/stores/settings.store';
+import { createPhone, tap } from '../testing/phone';
+import { databaseFile, replaceDatabaseFile } from '../testing/sqlite';
+
+jest.setTimeout(60_000);
+
+// Release 1.0.0 wrote these files, and they never change: a later release adds a folder of its own.
+const released = (name: string) => readFileSync(join(__dirname, '../testing/releases/1.0.0', name));
+const STORAGE: Record<'settings' | 'billing', string> = JSON.parse(released('asyncStorage.json').toString());
+const SETTINGS = JSON.parse(STORAGE.settings);
+
+/** A phone that holds what the release stored, and nothing in memory. */
+async function releasedPhone(storage: Partial<typeof STORAGE> = {}) {
+  const phone = createPhone({ now: '2026-05-12T14:00' });
+  resetSettings();
+  replaceDatabaseFile(released('health-trends.db'));
+  await AsyncStorage.multiSet(Object.entries({ ...STORAGE, ...storage }));
+  // With Health locked, the days can come from nowhere but the file.
+  phone.devices.health.set({ isLocked: true });
+  return phone;
+}
+
+const pragma = (name: string) => databaseFile().pragma(name, { simple: true });
+const storedMeals = () => databaseFile().prepare('SELECT * FROM meals ORDER BY rowid').all();
+const expectText = (text: string | RegExp) => expect(screen.getByText(text)).toBeOnTheScreen();
+
+async function expectMealsInLog() {
+  await tap('Log');
+  for (const name of [
+    'Salmon with rice, Breakfast · 08:10, 560 kcal, Saved to Health',
+    'Banana, Lunch · 13:00, 122 kcal, Saved to Health',
+  ]) {
+    expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+  }
+}
+
+test('the days, meals, report, usage, plan and settings of release 1.0.0 all open', async () => {
+  const phone = await releasedPhone();
+  await phone.launch();
+  expect(pragma('user_version')).toBe(MIGRATIONS.length);
+  expect(useSettings.getState()).toMatchObject(SETTINGS.state);
+
+  const days = useHealth.getState().days.filter(({ metrics }) => metrics.steps !== null);
+  expect(days).toHaveLength(21);
+  expect(days.at(-1)?.metrics).toMatchObject({
+    date: '2026-05-12',
+    steps: 3767,
+    hrvMs: 56.15,
+    sleepMinutes: 426,
+  });
+
+  await expectMealsInLog();
+  expect(useMeals.getState().days.flatMap(({ meals }) => meals)).toMatchObject([
+    { origin: 'manual', items: [{ name: 'Banana', grams: 126 }] },
+    {
+      origin: 'photo',
+      photoUri: 'd1cb5e4b-6d55-492b-a845-71391f487a89.jpg',
+      items: [
+        { name: 'Salmon', grams: 150 },
+        { name: 'White rice', grams: 200 },
+      ],
+    },
+  ]);
+
+  await tap('Reports');
+  await tap('7-day report, 6 May – 12 May');
+  expectText('Canned words under Suggestions for reflection.');
+  await tap('Back');
+
+  await tap('Settings');
+  expectText(/Active until 12 May 2027/);
+  expectText('29 of 30 photo analyses left today');
+  expectText('2,400 kcal, 130 g of protein');
+});
+
+test('a migration that fails halfway changes nothing, and the app says so', async () => {
+  const phone = await releasedPhone();
+  const before = [pragma('user_version'), storedMeals()];
+  const { openDatabase } = database;
+  const opening = jest
+    .spyOn(database, 'openDatabase')
+    .mockImplementationOnce(() =>
+      openDatabase([...MIGRATIONS, 'DELETE FROM meals; ALTER TABLE missing ADD COLUMN name TEXT;']),
+    );
+  await phone.launch();
+  opening.mockRestore();
+  expectText('Your data could not be opened');
+  expectText(/^Nothing has been deleted\..*no such table: missing/);
+  expect([pragma('user_version'), storedMeals()]).toEqual(before);
+
+  await tap('Try again');
+  await expectMealsInLog();
+});
+
+test('a full disk fails a save, keeps the earlier meals, and saves once there is room', async () => {
+  const phone = await releasedPhone();
+  await phone.launch();
+  await tap('Log');
+  const roomy = pragma('max_page_count');
+  pragma(`max_page_count = ${pragma('page_count')}`);
+
+  // The pages that the file already has still take a few meals.
+  let before = storedMeals();
+  for (let count = 0; count < 20 && !screen.queryByText(/could not be saved/); count++) {
+    before = storedMeals();
+    phone.devices.photos.pickNext({ uri: 'file:///lunch.heic' });
+    await tap('Capture a meal');
+    await tap('Library');
+    await tap('Analyse');
+    await tap(/^Save/);
+  }
+  expectText(/could not be saved/);
+  expect(storedMeals()).toEqual(before);
+  expect(pragma('integrity_check')).toBe('ok');
+
+  pragma(`max_page_count = ${roomy}`);
+  await tap(/^Save/);
+  expect(storedMeals()).toHaveLength(before.length + 1);
+  await phone.restart();
+  await expectMealsInLog();
+});
+
+test('a corrupt settings value falls back alone, and the meals stay', async () => {
+  const state = { ...SETTINGS.state, kcalTarget: 'plenty' };
+  const phone = await releasedPhone({ settings: JSON.stringify({ ...SETTINGS, state }) });
+  await phone.launch();
+  await expectMealsInLog();
+  await tap('Settings');
+  expectText('2,000 kcal, 130 g of protein');
+  expect(useSettings.getState()).toMatchObject({ ...SETTINGS.state, kcalTarget: 2000 });
+});
+
+test('settings that are not JSON lead through onboarding again, to the same meals and plan', async () => {
+  const phone = await releasedPhone({ settings: STORAGE.settings.slice(0, 40) });
+  await phone.launch();
+  phone.devices.health.set({ isLocked: false });
+  await tap('Accept and continue');
+  await tap('Continue');
+  await tap('Connect Health');
+  await expectMealsInLog();
+  await tap('Settings');
+  expectText(/Active until 12 May 2027/);
+});
+
+test('a crash stays in its screen, which offers a way back and another try', async () => {
+  const phone = await releasedPhone();
+  await phone.launch();
+  // React logs each error that a boundary catches.
+  const log = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const crash = jest.spyOn(planSection, 'PlanSection').mockImplementation(() => {
+    throw new Error('The section cannot be drawn.');
+  });
+  try {
+    await tap('Settings');
+    expectText('This screen ran into a problem');
+    await tap('Go back');
+    await expectMealsInLog();
+    await tap('Settings');
+  } finally {
+    crash.mockRestore();
+    log.mockRestore();
+  }
+  await tap('Try again');
+  expectText('2,400 kcal, 130 g of protein');
+});
