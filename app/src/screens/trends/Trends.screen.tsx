@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { Page } from '@/layouts/Page.layout';
 import { useWindow } from '@/stores/window.store';
@@ -21,18 +22,24 @@ function ScoreTiles() {
 }
 
 export function TrendsScreen() {
+  // The lists lie below the first screenful, so the tiles are drawn without waiting for them.
+  const showsLists = useDeferredValue(true, false);
   return (
     <Page>
       <WindowChoice />
       <ScoreTiles />
       <CardioCapacityCard />
-      <InsightList />
-      <MetricList
-        heading="Heart and sleep"
-        metrics={['hrv', 'restingHr', 'vo2max', 'sleepMinutes', 'sleepEfficiency']}
-      />
-      <MetricList heading="Activity" metrics={['steps', 'activeKcal', 'workoutMinutes']} />
-      <MetricList heading="Food" metrics={['dietKcal', 'protein', 'carbs', 'fat']} />
+      {showsLists && (
+        <>
+          <InsightList />
+          <MetricList
+            heading="Heart and sleep"
+            metrics={['hrv', 'restingHr', 'vo2max', 'sleepMinutes', 'sleepEfficiency']}
+          />
+          <MetricList heading="Activity" metrics={['steps', 'activeKcal', 'workoutMinutes']} />
+          <MetricList heading="Food" metrics={['dietKcal', 'protein', 'carbs', 'fat']} />
+        </>
+      )}
     </Page>
   );
 }

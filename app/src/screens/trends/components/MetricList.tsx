@@ -1,4 +1,5 @@
 import type { MetricId } from '@health-trends/core/scores';
+import { useDeferredValue } from 'react';
 import { ListRow, ListSection } from '@/components/List';
 import { METRIC_ICONS } from '@/components/metricIcons';
 import { METRIC_WORDING, formatMetric } from '@/format/metrics';
@@ -8,7 +9,7 @@ import { useWindow } from '@/stores/window.store';
 
 function MetricRow({ metric }: { metric: MetricId }) {
   const navigation = useRootNavigation();
-  const { summary } = useSeries(metric, useWindow());
+  const { summary } = useSeries(metric, useDeferredValue(useWindow()));
   const average =
     summary && `${formatMetric(metric, summary.average)} ${summary.isSoFar ? 'so far today' : 'on average'}`;
   return (
