@@ -1,6 +1,7 @@
 import type { Settings } from '@health-trends/core/model';
 import { test as base, expect, type Page } from '@playwright/test';
 import { resolve } from 'node:path';
+import { skipOnboarding } from './skipOnboarding';
 
 export const sharedData = (path: string) => resolve('../shared/data', path);
 
@@ -26,14 +27,7 @@ export const control = (
 
 /** Opens Today as someone who has been through onboarding. */
 export async function openOnboarded(page: Page, settings: Partial<Settings> = {}): Promise<void> {
-  const stored = JSON.stringify({
-    version: 1,
-    state: { disclaimerAccepted: true, onboarded: true, ...settings },
-  });
-  await page.addInitScript(
-    (value) => localStorage.setItem('settings', localStorage.getItem('settings') ?? value),
-    stored,
-  );
+  await skipOnboarding(page, settings);
   await page.goto('/');
   await expect(control(page, 'Capture a meal')).toBeVisible();
 }

@@ -1,3 +1,7 @@
-/** A browser has no text-size setting of the iPhone's kind. Body text is 1rem unless a style enlarges it. */
-export const useTextScale = (): number =>
-  parseFloat(getComputedStyle(document.documentElement).getPropertyValue('--text-base'));
+import { useWindowDimensions } from 'react-native';
+
+/** A browser has no text-size setting of the iPhone's kind. Body text is 1rem unless the page's root enlarges it. */
+export function useTextScale(): number {
+  useWindowDimensions();
+  return parseFloat(document.documentElement.style.getPropertyValue('--text-base') || '1');
+}
