@@ -42,6 +42,8 @@ export async function startOnnxThread(graph: Uint8Array, weightsFolder: string):
       },
     },
   };
+  // The runtime otherwise keeps a device ID and reports its use to Microsoft. A worker's `env` would not reach it.
+  process.env.ORT_DISABLE_TELEMETRY = '1';
   const runtime = require.resolve('onnxruntime-node');
   const worker = new Worker(THREAD_SOURCE, {
     eval: true,
