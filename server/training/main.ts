@@ -1,6 +1,7 @@
 // npm run train:meals [-- PHOTOS_FOLDER]: rebuilds the embedded meal estimator's trained files.
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { readConfig } from '../src/config/config';
 import { toLexicon } from '../src/models/meals/embedded/lexicon';
 import { visibleFoods, type Plate } from './fitRegression';
 import { DEFAULT_PHOTOS_FOLDER, readLabelled } from './labelledPhotos';
@@ -19,15 +20,16 @@ const dayOf = (file: string) => Math.floor(Number(/\d+/.exec(file)?.[0]) / SECON
 const save = (path: string, json: string) => writeFile(join(__dirname, path), `${json}\n`);
 
 async function main(folder = DEFAULT_PHOTOS_FOLDER): Promise<void> {
+  const { hub } = readConfig(process.env);
   console.log('Embedding the catalogue');
-  const textVectors = await buildTextVectors(await loadTextEncoder());
+  const textVectors = await buildTextVectors(await loadTextEncoder(hub));
   await save(`${TRAINED}/textVectors.json`, JSON.stringify(textVectors, null, 2));
 
   const photos = (await readLabelled(folder, 'weighed')).filter(
     ({ file }) => dayOf(file) % HELD_OUT_EVERY !== 0,
   );
   console.log(`Embedding ${photos.length} photos`);
-  const see = await loadPhotoEncoder();
+  const see = await loadPhotoEncoder(hub);
   const plates: Plate[] = [];
   for (const { path, file, ingredients, ...truth } of photos) {
     plates.push({ sight: await see(path), truth, foods: visibleFoods(ingredients), day: dayOf(file) });

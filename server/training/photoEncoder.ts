@@ -1,12 +1,13 @@
 import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
+import type { Hub } from '../src/config/config';
 import { loadVisionEncoder, toSight, type Sight } from '../src/models/meals/embedded/siglip/visionEncoder';
 import { decodePhoto } from '../src/services/decodePhoto';
 import { cachedVector } from './vectorCache';
 
 /** Sees a photo file exactly as the server sees an upload. */
-export async function loadPhotoEncoder(): Promise<(path: string) => Promise<Sight>> {
-  const encode = await loadVisionEncoder({});
+export async function loadPhotoEncoder(hub: Hub): Promise<(path: string) => Promise<Sight>> {
+  const encode = await loadVisionEncoder({ hub });
   // The encoder's answer to a fixed picture changes when the encoder does, which retires the cache.
   const sample = await encode({ pixels: Uint8Array.of(0, 90, 200, 255, 30, 0), width: 2, height: 1 });
   const version = sample.reduce((total, value) => total + Math.abs(value), 0).toFixed(1);
@@ -14,6 +15,6 @@ export async function loadPhotoEncoder(): Promise<(path: string) => Promise<Sigh
   return async (path) => {
     const bytes = await readFile(path);
     const key = `photo ${version} ${createHash('sha256').update(bytes).digest('hex')}`;
-    return toSight(await cachedVector(key, async () => encode(await decodePhoto(bytes))));
+    return toSight(await cachedVector(hub, key, async () => encode(await decodePhoto(bytes))));
   };
 }

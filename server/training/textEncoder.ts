@@ -1,4 +1,5 @@
 import { SiglipTokenizer } from '@huggingface/transformers';
+import type { Hub } from '../src/config/config';
 import type { OnnxGraph } from '../src/models/meals/embedded/siglip/onnxGraph';
 import { LAYERS, encoderLayer, layerNorm, linear } from '../src/models/meals/embedded/siglip/transformer';
 import { TOWERS, hubUrl, loadTower } from '../src/models/meals/embedded/siglip/weights';
@@ -25,13 +26,13 @@ function describeTextTower(graph: OnnxGraph): void {
 }
 
 /** SigLIP's text side, which only training needs. Its embeddings have length 1. */
-export async function loadTextEncoder(): Promise<EmbedText> {
-  const run = await loadTower(TOWERS.text, {}, describeTextTower);
-  const vocabulary: unknown = await (await fetch(hubUrl('tokenizer.json'))).json();
+export async function loadTextEncoder(hub: Hub): Promise<EmbedText> {
+  const run = await loadTower(TOWERS.text, { hub }, describeTextTower);
+  const vocabulary: unknown = await (await fetch(hubUrl(hub, 'tokenizer.json'))).json();
   const tokenizer = new SiglipTokenizer(vocabulary, {});
 
   return (text) =>
-    cachedVector(`text ${text}`, async () => {
+    cachedVector(hub, `text ${text}`, async () => {
       const data = new Int32Array(TOKENS).fill(END_TOKEN);
       data.set(tokenizer.encode(text));
       return run(data, [TOKENS]);

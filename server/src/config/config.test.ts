@@ -11,6 +11,17 @@ test('by default it listens on loopback, trusts no proxy and needs no other serv
 });
 
 test.each([
+  [{ XDG_CACHE_HOME: '/caches' }, { url: 'https://huggingface.co', cacheDir: '/caches/health-trends' }],
+  [
+    { XDG_CACHE_HOME: '/caches', MODEL_CACHE_DIR: '/models', HF_ENDPOINT: 'https://mirror.example/' },
+    { url: 'https://mirror.example', cacheDir: '/models' },
+  ],
+])('%j says where models come from and are kept', (env, hub) => {
+  expect(readConfig(env).hub).toEqual(hub);
+});
+
+test.each([
+  [{ HF_ENDPOINT: 'mirror.example' }, 'HF_ENDPOINT must be an address'],
   [{ PORT: 'eighty' }, 'PORT must be a whole number from 0 to 65535.'],
   [{ ADDRESS_PHOTO_CEILING: '0' }, 'ADDRESS_PHOTO_CEILING must be a whole number'],
   [{ REDIS_URL: 'localhost:6379' }, 'REDIS_URL must be a redis://'],

@@ -46,6 +46,9 @@ const settingsSchema = z.object({
   MODEL_CONCURRENCY: wholeNumber(1, 256).default(4),
   MODEL_CACHE_DIR: z.string().optional(),
   XDG_CACHE_HOME: z.string().optional(),
+  HF_ENDPOINT: z
+    .url({ protocol: /^https?$/, error: 'must be an address such as https://huggingface.co' })
+    .default('https://huggingface.co'),
   MEAL_MODEL_DIR: z.string().optional(),
   REPORT_MODEL: z.string().default(DEFAULT_REPORT_MODEL),
 });
@@ -75,13 +78,18 @@ const configSchema = settingsSchema
             concurrency: env.MODEL_CONCURRENCY,
           }
         : null,
-    cacheDir: env.MODEL_CACHE_DIR ?? join(env.XDG_CACHE_HOME ?? join(homedir(), '.cache'), 'health-trends'),
+    hub: {
+      url: env.HF_ENDPOINT.replace(/\/$/, ''),
+      cacheDir: env.MODEL_CACHE_DIR ?? join(env.XDG_CACHE_HOME ?? join(homedir(), '.cache'), 'health-trends'),
+    },
     mealModelDir: env.MEAL_MODEL_DIR,
     reportModel: env.REPORT_MODEL === 'off' ? null : env.REPORT_MODEL,
   }));
 
 export type Config = z.infer<typeof configSchema>;
 export type ModelServerConfig = NonNullable<Config['modelServer']>;
+/** Where models are downloaded from, and where they are kept. */
+export type Hub = Config['hub'];
 export type Environment = Record<string, string | undefined>;
 
 /** An empty variable counts as unset. The error names each bad setting but not its value, which may be secret. */

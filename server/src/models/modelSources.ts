@@ -5,15 +5,10 @@ import type { ModelSources } from './models';
 import { modelServerSource } from './modelServer';
 import { reportSource } from './reports/reportSource';
 
-function mealSource({ modelServer, mealModelDir, cacheDir }: Config): ModelSources['meals'] {
+function mealSource({ modelServer, mealModelDir, hub }: Config): ModelSources['meals'] {
   if (modelServer) return modelServerSource(modelServer, selfHostedMealModel);
   return {
-    load: (onProgress) =>
-      loadEmbeddedMealModel({
-        folder: mealModelDir,
-        cacheDir,
-        onProgress: ({ loadedBytes, totalBytes }) => onProgress(loadedBytes / totalBytes),
-      }),
+    load: (onProgress) => loadEmbeddedMealModel({ hub, folder: mealModelDir, onProgress }),
     retrySeconds: 30,
   };
 }

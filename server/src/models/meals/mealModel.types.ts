@@ -1,4 +1,5 @@
 import type { MealAnalysis } from '@health-trends/core/contract';
+import type { Hub } from '../../config/config';
 
 /** Decoded, upright sRGB pixels, three bytes each, at most 1024 px on the long edge. */
 export interface Photo {
@@ -13,10 +14,9 @@ export interface MealModel {
 }
 
 export interface EmbeddedMealModelOptions {
+  hub: Hub;
   /** A folder that already holds the model's `model.safetensors`. Nothing is downloaded then. */
   folder?: string | undefined;
-  /** Where the download is kept. By default, `health-trends` in the user's cache folder. */
-  cacheDir?: string | undefined;
-  /** Called as the download advances, at most once for each percent. */
-  onProgress?: ((progress: { loadedBytes: number; totalBytes: number }) => void) | undefined;
+  /** Called with the share that has been downloaded. */
+  onProgress?: ((share: number) => void) | undefined;
 }

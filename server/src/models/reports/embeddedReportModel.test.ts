@@ -3,7 +3,11 @@ import { createEmbeddedReportModel } from './embeddedReportModel';
 
 function sourceOf(model) {
   const library = require.resolve('../../../testing/fakeTransformers.js');
-  const source = createEmbeddedReportModel({ model, cacheDir: 'unused', library });
+  const source = createEmbeddedReportModel({
+    model,
+    hub: { url: 'the mirror', cacheDir: 'unused' },
+    library,
+  });
   afterTest(source.stop);
   return source;
 }
@@ -21,7 +25,9 @@ test('it reports its download, and writes both sections in one process that is n
 });
 
 test('a model that cannot be loaded gives the cause', async () => {
-  await expect(sourceOf('missing').load(() => {})).rejects.toThrow('Could not locate the model.');
+  await expect(sourceOf('missing').load(() => {})).rejects.toThrow(
+    'Could not locate the model at the mirror.',
+  );
 });
 
 test('a crash or a hang costs only its own section', async () => {

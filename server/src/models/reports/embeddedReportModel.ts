@@ -4,7 +4,7 @@ import type { ChatMessage, ReportModel } from './reportModel.types';
 
 const IDLE_MS = 30_000;
 
-type Options = Pick<GeneratorOptions, 'model' | 'cacheDir'> & Partial<GeneratorOptions>;
+type Options = Pick<GeneratorOptions, 'model' | 'hub'> & Partial<GeneratorOptions>;
 
 /** The model is in memory only while reports are being written. It takes one section at a time. */
 export function createEmbeddedReportModel(options: Options) {

@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { constants, setPriority } from 'node:os';
 import * as z from 'zod';
+import type { Hub } from '../../config/config';
 import { MAX_SECTION_TOKENS, type ChatMessage } from './reportModel.types';
 
 export interface GeneratorOptions {
@@ -8,27 +9,29 @@ export interface GeneratorOptions {
   library: string;
   /** A name on the Hugging Face hub, or a folder. */
   model: string;
-  cacheDir: string;
+  hub: Hub;
   threads: number;
 }
 
 /** Source text, because the server ships as one bundled file and so has no second file to start. */
 const SCRIPT = `
 process.on('disconnect', () => process.exit());
-const { library, model, cacheDir, threads } = JSON.parse(process.argv[1]);
+const { library, model, hub, threads } = JSON.parse(process.argv[1]);
 const reply = (work) =>
   work.then((text) => process.send({ text }), (error) => process.send({ error: String(error.message) }));
 
-const loading = Promise.resolve().then(() =>
-  require(library).pipeline('text-generation', model, {
+const loading = Promise.resolve().then(() => {
+  const { env, pipeline } = require(library);
+  env.remoteHost = hub.url;
+  return pipeline('text-generation', model, {
     dtype: 'q4',
-    cache_dir: cacheDir,
+    cache_dir: hub.cacheDir,
     session_options: { intraOpNumThreads: threads, extra: { session: { intra_op: { allow_spinning: '0' } } } },
     progress_callback: ({ status, file, progress }) => {
       if (status === 'progress' && file.includes('.onnx')) process.send({ progress: progress / 100 });
     },
-  }),
-);
+  });
+});
 loading.catch(() => {});
 
 process.on('message', ({ chat }) =>

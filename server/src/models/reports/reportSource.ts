@@ -5,12 +5,8 @@ import { createEmbeddedReportModel } from './embeddedReportModel';
 import type { ReportModel } from './reportModel.types';
 import { selfHostedReportModel } from './selfHostedReportModel';
 
-export function reportSource({
-  reportModel,
-  modelServer,
-  cacheDir,
-}: Config): ModelSource<ReportModel> | null {
+export function reportSource({ reportModel, modelServer, hub }: Config): ModelSource<ReportModel> | null {
   if (reportModel === null) return null;
   if (modelServer) return modelServerSource(modelServer, selfHostedReportModel);
-  return { ...createEmbeddedReportModel({ model: reportModel, cacheDir }), retrySeconds: 600 };
+  return { ...createEmbeddedReportModel({ model: reportModel, hub }), retrySeconds: 600 };
 }

@@ -6,7 +6,7 @@ import { loadVisionEncoder, toSight } from './siglip/visionEncoder';
 import portions from './trained/portionModel.json';
 import textVectors from './trained/textVectors.json';
 
-export async function loadEmbeddedMealModel(options: EmbeddedMealModelOptions = {}): Promise<MealModel> {
+export async function loadEmbeddedMealModel(options: EmbeddedMealModelOptions): Promise<MealModel> {
   const encode = await loadVisionEncoder(options);
   const knowledge = { lexicon: toLexicon(textVectors), portions };
 

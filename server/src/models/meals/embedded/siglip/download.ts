@@ -52,13 +52,11 @@ export async function downloadTower(
   async function* checkedBytes() {
     yield encodeHeader(Object.fromEntries(moved));
     const hash = createHash('sha256');
-    const percentOf = (bytes: number) => Math.floor((100 * bytes) / totalBytes);
     let loadedBytes = 0;
     for await (const chunk of await fetchRange(url, header.dataStart + first, totalBytes)) {
       hash.update(chunk);
       loadedBytes += chunk.length;
-      if (percentOf(loadedBytes) > percentOf(loadedBytes - chunk.length))
-        onProgress?.({ loadedBytes, totalBytes });
+      onProgress?.(loadedBytes / totalBytes);
       yield chunk;
     }
     if (hash.digest('hex') !== tower.sha256) throw new Error('the file does not match its checksum');

@@ -1,3 +1,4 @@
+import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtemp, readdir, rm, utimes, writeFile } from 'node:fs/promises';
@@ -45,7 +46,7 @@ const download = (onProgress?) => downloadTower(url, TOWER, join(folder, 'model.
 test('saves one tower, which a graph then runs from', async () => {
   const onProgress = jest.fn();
   await download(onProgress);
-  expect(onProgress).toHaveBeenLastCalledWith({ loadedBytes: 16, totalBytes: 16 });
+  expect(onProgress).toHaveBeenLastCalledWith(1);
   expect(Object.keys((await readFileHeader(join(folder, 'model.safetensors'))).tensors)).toEqual([
     'vision.a',
   ]);
@@ -56,6 +57,17 @@ test('saves one tower, which a graph then runs from', async () => {
   });
   expect([...(await run(Uint8Array.of(10, 100), [2]))]).toEqual([30, 400]);
   await expect(run(Uint8Array.of(1), [1])).rejects.toThrow('invalid dimensions');
+});
+
+test('the runtime sets up no telemetry, which would leave a device ID in the home folder', async () => {
+  const script = `require('./onnxThread').startOnnxThread(Uint8Array.of(0), '.').catch(({ message }) => console.log(message))`;
+  const { stdout } = spawnSync(process.execPath, ['--require', 'tsx/cjs', '--eval', script], {
+    cwd: __dirname,
+    env: { HOME: folder },
+    encoding: 'utf8',
+  });
+  expect(stdout).toContain('protobuf parsing failed');
+  expect(await readdir(folder)).toEqual([]);
 });
 
 test.each([

@@ -1,7 +1,8 @@
 import { existsSync } from 'node:fs';
 import { realpath } from 'node:fs/promises';
-import { homedir } from 'node:os';
-import { basename, dirname, join, resolve } from 'node:path';
+import { basename, dirname, resolve } from 'node:path';
+import { messageOf } from '../../../../apiError';
+import type { Hub } from '../../../../config/config';
 import type { EmbeddedMealModelOptions } from '../../mealModel.types';
 import { downloadTower, type Tower } from './download';
 import { OnnxGraph } from './onnxGraph';
@@ -20,22 +21,18 @@ export const TOWERS = {
   text: { prefix: 'text_model', sha256: '9b4c6dbb7c7c8ab334bcfef5512c41fa61e9a02b088a650d848d15a432094244' },
 } satisfies Record<string, Tower>;
 
-export const defaultCacheDir = (): string =>
-  join(process.env.XDG_CACHE_HOME || join(homedir(), '.cache'), 'health-trends');
-
-export const hubUrl = (file: string): string =>
-  `${process.env.HF_ENDPOINT || 'https://huggingface.co'}/${MODEL_NAME}/resolve/${REVISION}/${file}`;
+export const hubUrl = (hub: Hub, file: string): string =>
+  `${hub.url}/${MODEL_NAME}/resolve/${REVISION}/${file}`;
 
 async function findWeights(tower: Tower, options: EmbeddedMealModelOptions): Promise<string> {
   if (options.folder) return resolve(options.folder, WEIGHTS_FILE);
-  const path = resolve(options.cacheDir ?? defaultCacheDir(), MODEL_NAME, `${tower.prefix}.safetensors`);
+  const path = resolve(options.hub.cacheDir, MODEL_NAME, `${tower.prefix}.safetensors`);
   if (existsSync(path)) return path;
   try {
-    await downloadTower(hubUrl(WEIGHTS_FILE), tower, path, options.onProgress);
+    await downloadTower(hubUrl(options.hub, WEIGHTS_FILE), tower, path, options.onProgress);
     return path;
   } catch (cause) {
-    const reason = cause instanceof Error ? cause.message : String(cause);
-    throw new Error(`${MODEL_NAME} could not be downloaded: ${reason}`, { cause });
+    throw new Error(`${MODEL_NAME} could not be downloaded: ${messageOf(cause)}`, { cause });
   }
 }
 
