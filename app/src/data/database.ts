@@ -1,4 +1,5 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { inTurn } from './inTurn';
 import { MIGRATIONS } from './migrations';
 
 export type Sql = Pick<SQLiteDatabase, 'execAsync' | 'runAsync' | 'getAllAsync' | 'getFirstAsync'>;
@@ -14,16 +15,6 @@ export interface Database {
 }
 
 const FILE_NAME = 'health-trends.db';
-
-function queued(connection: SQLiteDatabase): Database {
-  let last: Promise<unknown> = Promise.resolve();
-  function read<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result> {
-    const turn = last.then(() => work(connection));
-    last = turn.catch(() => undefined);
-    return turn;
-  }
-  return { read, write: (work) => read((sql) => inTransaction(sql, work)) };
-}
 
 async function inTransaction<Result>(sql: Sql, work: (sql: Sql) => Promise<Result>): Promise<Result> {
   await sql.execAsync('BEGIN IMMEDIATE');
@@ -53,5 +44,8 @@ export async function openDatabase(migrations = MIGRATIONS): Promise<Database> {
   // Deleted rows are overwritten, so erased health data does not linger in the file.
   await connection.execAsync('PRAGMA secure_delete = ON');
   await migrate(connection, migrations);
-  return queued(connection);
+  return {
+    read: (work) => inTurn(connection, () => work(connection)),
+    write: (work) => inTurn(connection, () => inTransaction(connection, work)),
+  };
 }

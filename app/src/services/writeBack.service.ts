@@ -1,6 +1,6 @@
 import { nutritionOf, type Meal } from '@health-trends/core/meals';
 import { NUTRIENTS, type Nutrient } from '@health-trends/core/model';
-import type { Database } from '@/data/database';
+import { inTurn } from '@/data/inTurn';
 import { mealById } from '@/data/meals.repo';
 import {
   beginAttempt,
@@ -20,18 +20,6 @@ interface Attempt {
   meal: Meal | null;
   held: Nutrient[];
   wanted: Nutrient[];
-}
-
-const lastTurns = new WeakMap<Database, Promise<unknown>>();
-
-/** Two replays of one meal must not interleave, or one's write could follow the other's delete. */
-function inTurn<Result>(db: Database, work: () => Promise<Result>): Promise<Result> {
-  const turn = (lastTurns.get(db) ?? Promise.resolve()).then(work);
-  lastTurns.set(
-    db,
-    turn.catch(() => undefined),
-  );
-  return turn;
 }
 
 const prepare = ({ db, devices }: Context, id: string): Promise<Attempt> =>
@@ -74,6 +62,7 @@ async function replay(
 
 /** Makes Health match every meal with a stored intent, and tells whether it now does. Safe to stop at any step. */
 export const writeBack = (context: Context): Promise<boolean> =>
+  // Two replays of one meal must not interleave, or one's write could follow the other's delete.
   inTurn(context.db, async () => {
     await context.db.write((sql) => reopenPartialMeals(sql, context.devices.health.writableNutrients()));
     let isInStep = true;
