@@ -11,8 +11,13 @@ const nodeProject = (name) => ({
   transformIgnorePatterns: ['/node_modules/(?!saxen/)'],
   transform: {
     '\\.[jt]s$': [
-      'babel-jest',
-      { presets: [['@babel/preset-env', { targets: { node: 'current' } }], '@babel/preset-typescript'] },
+      require.resolve('babel-jest'),
+      {
+        presets: [
+          [require.resolve('@babel/preset-env'), { targets: { node: 'current' } }],
+          require.resolve('@babel/preset-typescript'),
+        ],
+      },
     ],
   },
 });

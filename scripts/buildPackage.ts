@@ -1,6 +1,28 @@
 // npm's `prepare` step: builds what the published package runs, for `npm pack` and installs from git.
 import { buildSync } from 'esbuild';
-import { optionalDependencies, dependencies } from '../package.json';
+import { cpSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
+import { dependencies } from '../package.json';
+
+/**
+ * Files that the package carries unchanged, by library. As a dependency, onnxruntime-node runs a script that
+ * downloads CUDA libraries on Linux, and npm drops the runtime or the whole install where that fails.
+ * `bundleDependencies` would run the script too. transformers.js depends on the runtime, so it comes along.
+ */
+const CARRIED = {
+  'onnxruntime-node': ['package.json', 'README.md', 'dist', 'bin'],
+  'onnxruntime-common': ['package.json', 'dist'],
+  '@huggingface/transformers': ['package.json', 'LICENSE', 'dist/transformers.node.cjs'],
+};
+
+function carryLibraries(): void {
+  rmSync('dist/node_modules', { recursive: true, force: true });
+  for (const [library, files] of Object.entries(CARRIED)) {
+    for (const path of files.map((file) => join('node_modules', library, file))) {
+      cpSync(path, join('dist', path), { recursive: true });
+    }
+  }
+}
 
 const { npm_command: command = '', INIT_CWD: startedIn } = process.env;
 // npm also runs `prepare` after installing a clone's own dependencies, where nothing needs a bundle.
@@ -14,7 +36,8 @@ if (!isInstallingClone) {
     platform: 'node',
     target: 'node20',
     banner: { js: '#!/usr/bin/env node' },
-    external: Object.keys({ ...dependencies, ...optionalDependencies }),
+    external: Object.keys({ ...dependencies, ...CARRIED }),
   });
+  carryLibraries();
   void import('./buildPreview');
 }

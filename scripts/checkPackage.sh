@@ -8,10 +8,13 @@ trap '[ -z "${server:-}" ] || kill -- "-$server"; rm -rf "$folder"' EXIT
 
 source=${1:-$folder/$(npm pack --silent --pack-destination "$folder" | tail -n 1)}
 mkdir "$folder/empty" && cd "$folder/empty"
-ONNXRUNTIME_NODE_INSTALL=skip npm install --no-audit --no-fund "$source"
+npm install --no-audit --no-fund "$source"
 
 npx health-trends scores "$project/core/fixtures/cases/load-exactly-1.5.xml" --tz Europe/Prague --json |
   grep '"loadRatio":1.5,"loadLabel":"high"' >/dev/null
+
+# The report model's library is loaded only by its own process, which the run below leaves off.
+(cd node_modules/health-trends/dist/cli && node -e "require('@huggingface/transformers')")
 
 set -m
 PORT=8798 PREVIEW_PORT=8092 REPORT_MODEL=off npx health-trends serve &
