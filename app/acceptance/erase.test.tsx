@@ -50,13 +50,16 @@ async function erase(phone: Phone, choice: string) {
 
 const tablesInUse = () =>
   databaseFile()
-    .prepare<[], string>(`SELECT name FROM sqlite_master WHERE type = 'table' ORDER BY name`)
+    .prepare<[], string>(`SELECT name FROM pragma_table_list WHERE name NOT GLOB 'sqlite_*' ORDER BY name`)
     .pluck()
     .all()
     .filter((name) => databaseFile().prepare(`SELECT 1 FROM "${name}"`).get());
 
-/** Searches the file's raw bytes, free pages included. */
-const secretsInFile = () => SECRETS.filter((secret) => databaseFile().serialize().includes(secret));
+/** Searches the raw bytes of both files, free pages included. */
+function secretsInFile() {
+  const files = ['main', 'cache'].map((attached) => databaseFile().serialize({ attached }));
+  return SECRETS.filter((secret) => files.some((file) => file.includes(secret)));
+}
 
 async function expectErased(phone: Phone) {
   expect(tablesInUse()).toEqual(['plan_uses', 'plan_values']);

@@ -105,6 +105,7 @@ test('a full disk fails a save, keeps the earlier meals, and saves once there is
   const phone = await releasedPhone();
   await phone.launch();
   await tap('Log');
+  databaseFile().exec('VACUUM');
   const roomy = pragma('max_page_count');
   pragma(`max_page_count = ${pragma('page_count')}`);
 

@@ -1,5 +1,6 @@
 // What has native code is replaced here, by its maker's mock where there is one.
 jest.mock('expo-sqlite', () => jest.requireActual<object>('./sqlite'));
+jest.mock('@/device/files/cachePath', () => ({ cachePathOf: () => ':memory:' }));
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual<object>('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

@@ -6,7 +6,8 @@ let file = new BetterSqlite(':memory:');
 /** The database as it lies on the phone. It outlives a restart of the app. */
 export const databaseFile = () => file;
 
-export function replaceDatabaseFile(contents?: Buffer): void {
+/** Takes a file's contents, or the path of a real one. */
+export function replaceDatabaseFile(contents?: Buffer | string): void {
   file.close();
   file = new BetterSqlite(contents ?? ':memory:');
 }

@@ -1,4 +1,5 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { attachHealthCache } from './healthCache';
 import { inTurn } from './inTurn';
 import { MIGRATIONS } from './migrations';
 
@@ -17,7 +18,8 @@ export interface Database {
 const FILE_NAME = 'health-trends.db';
 
 async function inTransaction<Result>(sql: Sql, work: (sql: Sql) => Promise<Result>): Promise<Result> {
-  await sql.execAsync('BEGIN IMMEDIATE');
+  // Not IMMEDIATE, which would make every commit a slower one across both files.
+  await sql.execAsync('BEGIN');
   try {
     const result = await work(sql);
     await sql.execAsync('COMMIT');
@@ -41,8 +43,9 @@ async function migrate(sql: Sql, migrations: readonly string[]): Promise<void> {
 
 export async function openDatabase(migrations = MIGRATIONS): Promise<Database> {
   const connection = await openDatabaseAsync(FILE_NAME);
-  // Deleted rows are overwritten, so erased health data does not linger in the file.
+  // Deleted rows are overwritten, so erased health data does not linger. A file attached later inherits this.
   await connection.execAsync('PRAGMA secure_delete = ON');
+  await attachHealthCache(connection);
   await migrate(connection, migrations);
   return {
     read: (work) => inTurn(connection, () => work(connection)),

@@ -14,14 +14,14 @@ export const readEraseOrder = async (sql: Sql): Promise<EraseOrder | null> =>
 export const writeEraseOrder = (sql: Sql, order: EraseOrder | null): Promise<void> =>
   writeValue(sql, 'eraseOrder', order);
 
-/** Asks SQLite for the tables, so one that is added later is emptied too. */
+/** Asks SQLite for the tables of both files, so one that is added later is emptied too. */
 export async function emptyAllButPlan(sql: Sql): Promise<void> {
-  const tables = await sql.getAllAsync<{ name: string }>(
-    `SELECT name FROM pragma_table_list
-     WHERE schema = 'main' AND type IN ('table', 'virtual') AND name NOT GLOB 'sqlite_*'`,
+  const tables = await sql.getAllAsync<{ schema: string; name: string }>(
+    `SELECT schema, name FROM pragma_table_list
+     WHERE type IN ('table', 'virtual') AND name NOT GLOB 'sqlite_*'`,
   );
   const deletes = tables
     .filter(({ name }) => !PLAN_TABLES.includes(name))
-    .map(({ name }) => `DELETE FROM "${name.replace(/"/g, '""')}";`);
+    .map(({ schema, name }) => `DELETE FROM ${schema}."${name.replace(/"/g, '""')}";`);
   await sql.execAsync(['PRAGMA defer_foreign_keys = ON;', ...deletes].join('\n'));
 }
