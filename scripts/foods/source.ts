@@ -25,6 +25,17 @@ const line = z.tuple([
 
 const SPOONED = /^1 (serving|bowl|glass|handful|pot)$/;
 
+/** How FNDDS words a cup of a food as it is eaten, plainest first. */
+const CUPS = [
+  '',
+  ', cooked',
+  ', cooked, diced',
+  ', popped',
+  ', without shell',
+  ', crumbled',
+  ', shredded',
+].map((form) => `1 cup${form}`);
+
 /** FNDDS's own household measure, for foods that can be spooned or poured. */
 function measures(group: FoodGroup, code: number, portions: PortionRow[], fndds: Fndds): PortionRow[] {
   // Leaves pack too loosely for a cup of one salad to stand for another's.
@@ -32,7 +43,9 @@ function measures(group: FoodGroup, code: number, portions: PortionRow[], fndds:
   const isCondiment = group === 'condiment';
   if (!isCondiment && !portions.some(([label]) => SPOONED.test(label))) return [];
   const label = isCondiment ? '1 tbsp' : '1 cup';
-  const grams = fndds.portionGrams(code, isCondiment ? '1 tablespoon' : label);
+  const grams = (isCondiment ? ['1 tablespoon'] : CUPS)
+    .map((description) => fndds.portionGrams(code, description))
+    .find(Boolean);
   return grams === undefined || portions.some(([other]) => other === label)
     ? []
     : [[label, Math.round(grams)]];

@@ -1,6 +1,7 @@
 import type { Food } from '@health-trends/core/foods';
 import { gramsOf, scaleServings, type Serving } from '../serving';
-import { gramsFor, type Amount } from './amount';
+import type { Amount } from './amount';
+import { gramsFor } from './grams';
 import type { Mention, Note } from './parseNote';
 import { describedBy, isNamedBy, mistakenFor } from './subject';
 
@@ -22,7 +23,8 @@ function resize(servings: Serving[], amount: Amount | null): Serving[] {
   if (!main || !amount) return servings;
   if (amount.kind === 'count') return [{ ...main, grams: gramsFor(amount, main.food, main.grams) }, ...rest];
   const scaled = scaleServings(servings, total > 0 ? gramsFor(amount, main.food, total) / total : 1);
-  return amount.kind === 'weight' ? scaled.map((serving) => ({ ...serving, isWeighed: true })) : scaled;
+  const isWeighed = amount.kind === 'weight' && !amount.isLeft;
+  return isWeighed ? scaled.map((serving) => ({ ...serving, isWeighed })) : scaled;
 }
 
 const added = ({ food, amount }: Mention) => resize([{ food, grams: food.portions[0].grams }], amount);

@@ -1,9 +1,10 @@
 import { FOODS, stemsOf, type Food } from '@health-trends/core/foods';
+import { plainWords } from './plainWords';
 import { FRACTIONS, JOINS } from './vocabulary';
 
 const MAX_WORDS_IN_NAME = 5;
 const TOKEN = /\d+\/\d+|\d+(?:[.,]\d+)?|(?<![\p{L}\d])\.\d+|\p{L}+|[%&+,;.!?()\n]/gu;
-const THOUSANDS = /^[1-9]\d?,\d{3}$/;
+const MAX_DENOMINATOR = 10;
 
 /** A word, a number or the name of a catalogue food. */
 export interface Term {
@@ -20,7 +21,8 @@ const FOOD_BY_STEMS = new Map([
 
 function valueOf(token: string): number {
   const [top = '', bottom = '1'] = token.split('/');
-  return Number(top.replace(',', THOUSANDS.test(top) ? '' : '.')) / Number(bottom);
+  // "80/20" is a kind of mince, and "12/25" a date.
+  return Number(bottom) > MAX_DENOMINATOR ? NaN : Number(top.replace(',', '.')) / Number(bottom);
 }
 
 function foodNamed(tokens: readonly string[]): Food | undefined {
@@ -31,15 +33,7 @@ function foodNamed(tokens: readonly string[]): Food | undefined {
 
 /** Splits a note, taking the longest food name at each place, so that "fish and chips" stays whole. */
 export function termsOf(note: string): Term[] {
-  const plain = note
-    .replace(/[¼-¾⅐-⅞]/g, ' $&')
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/['’]|\b\p{L}+[- ]free\b/gu, '')
-    .replaceAll('⁄', '/')
-    .replaceAll('×', ' x ')
-    .replace(/\bw\/o\b/g, 'without');
-  const tokens = plain.match(TOKEN) ?? [];
+  const tokens = plainWords(note).match(TOKEN) ?? [];
   const terms: Term[] = [];
   while (tokens.length > 0) {
     let length = Math.min(MAX_WORDS_IN_NAME, tokens.length);

@@ -1,21 +1,16 @@
 const words = (list: string) => new Set(list.split(' '));
 const table = (entries: Record<string, number>) => new Map(Object.entries(entries));
 
-export const COUNTS = table({
-  one: 1,
-  two: 2,
-  couple: 2,
-  three: 3,
-  four: 4,
-  five: 5,
-  six: 6,
-  seven: 7,
-  eight: 8,
-  nine: 9,
-  ten: 10,
-  twelve: 12,
-  dozen: 12,
-});
+const UNITS_AND_TEENS =
+  'one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen';
+const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety';
+
+export const SPELLED_NUMBERS = new Map([
+  ...UNITS_AND_TEENS.split(' ').map((word, at) => [word, at + 1] as const),
+  ...TENS.split(' ').map((word, at) => [word, 10 * (at + 2)] as const),
+]);
+
+export const COUNTS = new Map([...SPELLED_NUMBERS, ...table({ couple: 2, dozen: 12 })]);
 
 export const FRACTIONS = table({ half: 1 / 2, third: 1 / 3, thirds: 1 / 3, quarter: 1 / 4, quarters: 1 / 4 });
 
@@ -30,6 +25,7 @@ const POUND = 16 * OUNCE;
 export const WEIGHTS = table({
   g: 1,
   gr: 1,
+  gm: 1,
   gram: 1,
   gramme: 1,
   kg: 1000,
@@ -39,6 +35,7 @@ export const WEIGHTS = table({
   ounce: OUNCE,
   lb: POUND,
   pound: POUND,
+  floz: 29.57,
   ml: 1,
   cl: 10,
   dl: 100,
@@ -50,9 +47,7 @@ export const WEIGHTS = table({
 /** Grams in a household measure, for a food that has no portion of that name. */
 export const MEASURES = table({
   tsp: 5,
-  teaspoon: 5,
   tbsp: 15,
-  tablespoon: 15,
   handful: 30,
   cup: 240,
   glass: 250,
@@ -61,10 +56,22 @@ export const MEASURES = table({
   bottle: 500,
 });
 
-export const PIECES = words('slice piece scoop bowl strip fillet');
+export const SAME_UNITS = new Map([
+  ['teaspoon', 'tsp'],
+  ['tablespoon', 'tbsp'],
+]);
+
+export const PIECES = words('slice piece scoop bowl strip fillet wedge');
 export const HELPINGS = words('portion serving helping plate x times');
+/** A portion with one of these words is not one whole piece of its food. */
+export const NOT_WHOLE = words('bunch bag half');
+export const DRY = words('dry dried raw uncooked');
+export const MORE = words('more another extra');
+export const MEALS = words('breakfast brunch lunch dinner supper snack homemade leftovers');
 export const PREPOSITIONS = words('for on at from in to as instead too');
 export const NEGATIONS = words('no not without minus skip skipped hold except didnt left');
+/** After these, an amount is what was not eaten. */
+export const LEAVINGS = words('left minus didnt less fewer');
 export const JOINS = words('and or nor & with but plus + also , ; . ! ? ( ) \n');
 /** Joins across which "no" still holds: "without rice or beans". */
 export const LIST_JOINS = words('and or nor &');
@@ -73,5 +80,5 @@ export const ADDING_JOINS = words('plus + also');
 /** Words that may stand beside an amount and leave it an amount of the whole meal. */
 export const PADDING = words(
   'i we ate eat eaten had have only just about around roughly approx a an the of it this that my was is its ' +
-    'meal dish total in all size sized finished weighed weighs fl',
+    'meal dish total in all size sized finished weighed weighs each less fewer more another maybe',
 );
