@@ -1,7 +1,14 @@
-import { readExport, type ExportFile, type HealthExport } from '@health-trends/core/localHealth';
-import { open, stat, type FileHandle } from 'node:fs/promises';
-import { resolve } from 'node:path';
+import {
+  isClinicalName,
+  readExport,
+  type ExportFile,
+  type HealthExport,
+} from '@health-trends/core/localHealth';
+import { open, readdir, stat, type FileHandle } from 'node:fs/promises';
+import { join, resolve } from 'node:path';
 import { UsageError } from './usageError';
+
+const UNZIPPED_FOLDER = 'apple_health_export';
 
 /** Not `fs.openAsBlob`, which gets the size of a file above 4 GB wrong in Node 20. */
 const slicesOf = (handle: FileHandle, size: number): ExportFile => ({
@@ -23,12 +30,28 @@ const refuse =
     );
   };
 
-/** The full path of the file that the user named. */
+/** The main file of an unzipped export. Its name depends on the phone's language, but the folder's does not. */
+async function mainFileIn(folder: string): Promise<string> {
+  const names = await readdir(folder).catch(refuse(folder));
+  const [only, ...others] = names.filter((name) => /^[^.].*\.xml$/i.test(name) && !isClinicalName(name));
+  if (others.length > 0)
+    throw new UsageError(`${folder} holds several XML files: name the export among them.`);
+  if (only) return join(folder, only);
+  if (names.includes(UNZIPPED_FOLDER)) return mainFileIn(join(folder, UNZIPPED_FOLDER));
+  throw new UsageError(`${folder} holds no export.xml: name export.zip, or the folder that it unzips to.`);
+}
+
+/** This project's npm scripts run in its root, and npm keeps the folder that the user typed in as INIT_CWD. */
+const typedIn = ({ npm_package_name: project, INIT_CWD = '' } = process.env) =>
+  project === 'health-trends' ? INIT_CWD : '';
+
+/** The full path of the export that the user named. */
 export async function findExport(typedPath: string): Promise<string> {
-  // npm runs scripts in the project's root, and keeps the folder that the user typed in as INIT_CWD.
-  const path = resolve(process.env.INIT_CWD ?? '', typedPath);
-  if ((await stat(path).catch(refuse(path))).isFile()) return path;
-  throw new UsageError(`${path} is not a file: name export.zip, or the export.xml inside it.`);
+  const path = resolve(typedIn(), typedPath);
+  const found = await stat(path).catch(refuse(path));
+  if (found.isDirectory()) return mainFileIn(path);
+  if (found.isFile()) return path;
+  throw new UsageError(`${path} is a pipe or a device: save the export to a file first.`);
 }
 
 export async function readExportAt(typedPath: string): Promise<HealthExport> {

@@ -12,13 +12,15 @@ async function main([name = '', ...args]: string[]): Promise<void> {
   const command = COMMANDS.get(name);
   if (command) return command.run(args);
   const usage = [...COMMANDS.values()].map((known) => known.usage).join('\n\n');
-  if (name !== '--help' && name !== '-h') throw new UsageError(usage);
-  console.log(usage);
+  if (['--help', '-h', 'help'].includes(name)) return console.log(usage);
+  throw new UsageError(name ? `There is no command "${name}".\n\n${usage}` : usage);
 }
 
 // A reader such as `head` may close the pipe early, which is no failure.
 process.stdout.on('error', (error: NodeJS.ErrnoException) => {
-  if (error.code !== 'EPIPE') throw error;
+  if (error.code === 'EPIPE') return;
+  console.error(`The output cannot be written (${error.code}).`);
+  process.exitCode = 1;
 });
 
 main(process.argv.slice(2)).catch((error: unknown) => {

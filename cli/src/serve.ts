@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import { parseArguments } from './arguments';
 import { findExport } from './exportOnDisk';
 import { UsageError } from './usageError';
 
@@ -14,16 +15,23 @@ export const SERVE_USAGE = `Usage: serve [EXPORT]
   PREVIEW_PORT  in the environment, the preview's port (default: ${DEFAULT_PREVIEW_PORT})
   HOST, PORT    in the environment, where the backend listens`;
 
+function previewPort(): number {
+  const port = Number(process.env.PREVIEW_PORT?.trim() || DEFAULT_PREVIEW_PORT);
+  if (Number.isInteger(port) && port >= 0 && port <= 65_535) return port;
+  throw new UsageError('PREVIEW_PORT must be a whole number from 0 to 65535.');
+}
+
 /** Exits at once, since a backend that has started would keep the process alive. */
 function giveUp(error: Error): never {
   console.error(error.message);
   process.exit(1);
 }
 
-export async function serve([typedPath, ...rest]: string[]): Promise<void> {
-  if (typedPath === '--help' || typedPath === '-h') return console.log(SERVE_USAGE);
-  if (rest.length > 0 || typedPath?.startsWith('-')) throw new UsageError(SERVE_USAGE);
-  const exportPath = typedPath && (await findExport(typedPath));
+export async function serve(args: string[]): Promise<void> {
+  const { values, path } = parseArguments(args, {}, SERVE_USAGE);
+  if (values.help) return console.log(SERVE_USAGE);
+  const exportPath = path && (await findExport(path));
+  const port = previewPort();
 
   // Loaded only here, so that `scores` starts without them.
   const [{ startServer }, { servePreview }] = await Promise.all([
@@ -31,7 +39,6 @@ export async function serve([typedPath, ...rest]: string[]): Promise<void> {
     import('./previewServer'),
   ]);
   const backend = await startServer().catch(giveUp);
-  const port = Number(process.env.PREVIEW_PORT || DEFAULT_PREVIEW_PORT);
   const preview = await servePreview({
     folder: PREVIEW_FOLDER,
     backendUrl: backend.url,

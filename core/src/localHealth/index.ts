@@ -1,5 +1,5 @@
 export { ExportError } from './export/errors';
-export type { ExportFile } from './export/exportFile';
+export { isClinicalName, type ExportFile } from './export/exportFile';
 export { readExport, type HealthExport } from './export/readExport';
 export { sampleHistory, type HistoryKind } from './history/sampleHistory';
 export { daysOf, latestVo2max, readingOf } from './readingOf';

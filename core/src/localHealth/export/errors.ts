@@ -13,13 +13,13 @@ const MESSAGES = {
   noData: 'The export holds no readable activity, heart, sleep or nutrition data.',
 } as const;
 
-/** A fault of the file. Its message is one sentence for the user. */
+/** A fault of the file. Its message is fit for the user. */
 export class ExportError extends Error {
   override readonly name = 'ExportError';
   readonly reason: keyof typeof MESSAGES;
 
-  constructor(reason: keyof typeof MESSAGES) {
-    super(MESSAGES[reason]);
+  constructor(reason: keyof typeof MESSAGES, detail: string | null = null) {
+    super(detail ? `${MESSAGES[reason]} ${detail}` : MESSAGES[reason]);
     this.reason = reason;
   }
 }

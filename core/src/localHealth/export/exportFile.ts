@@ -10,6 +10,9 @@ export interface XmlSource {
   stream(onBytes: (bytes: Uint8Array) => void): Promise<void>;
 }
 
+/** The document that stands beside the main file, and holds none of the records that we read. */
+export const isClinicalName = (name: string): boolean => /_cda\.xml$/i.test(name);
+
 const READ_SIZE = 1 << 20;
 
 export const readBytes = async (file: ExportFile, start: number, length: number) =>

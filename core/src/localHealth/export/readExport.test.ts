@@ -97,6 +97,9 @@ describe('values', () => {
     ['ActiveEnergyBurned', 'cal', '5e4', { activeKcal: 50 }],
     ['DietaryEnergyConsumed', 'kJ', '2092', { dietKcal: expect.closeTo(500) }],
     ['DietaryFatTotal', 'mg', '1500', { fat: 1.5 }],
+    ['DietaryProtein', 'lb', '0.5', { protein: expect.closeTo(226.8) }],
+    ['DietaryProtein', 'g', '12,5', { protein: 12.5 }],
+    ['DietaryProtein', 'g', '0,125', { protein: 0.125 }],
     ['VO2Max', 'mL/min·kg', '44', { vo2max: 44 }],
     ['VO2Max', 'mL/min&#183;kg', '44', { vo2max: 44 }],
     ['VO2Max', 'ml/(kg*min)', '44', { vo2max: 44 }],
@@ -118,6 +121,7 @@ describe('values', () => {
   test.each([
     ['duration="1800" durationUnit="s"', 30],
     ['duration="0.5" durationUnit="hr"', 30],
+    ['duration="29,75"', 30],
     ['', 45],
   ])('a workout with [%s]', async (duration, minutes) => {
     const workout = `<Workout ${duration} startDate="${NOON}" endDate="2026-05-12 12:45:00 +0000">
@@ -135,6 +139,16 @@ describe('values', () => {
     expect((await read(exportOf(record('StepCount', attributes)))).day.sources).toEqual([kind]);
   });
 
+  test.each([
+    ['de_DE', 1.234],
+    ['cs_CZ@calendar=gregorian', 1.234],
+    ['en_US', null],
+    ['no such locale', null],
+  ])('"1,234" in an export from %s is %p', async (locale, protein) => {
+    const xml = exportOf(record(), record('DietaryProtein', { unit: 'g', value: '1,234' }));
+    expect((await read(xml.replace('en_US', locale))).day.protein).toBe(protein);
+  });
+
   test('only the latest heart rate is kept', async () => {
     const beats = ['2026-05-14 08:00:00 +0000', NOON].map((endDate) => record('HeartRate', { endDate }));
     const { samples, days } = await read(exportOf(...beats, record()));
@@ -146,7 +160,7 @@ describe('values', () => {
 describe('a bad record is skipped and counted', () => {
   const steps = (attributes) => record('StepCount', attributes);
   test.each([
-    ...['', 'abc', '-5', '1,5', '0x10', 'NaN', '1e999'].map((value) => [
+    ...['', 'abc', '-5', '1,234', '1,2,3', '0x10', 'NaN', '1e999'].map((value) => [
       `the value "${value}"`,
       steps({ value }),
     ]),
@@ -164,6 +178,13 @@ describe('a bad record is skipped and counted', () => {
     const { days, skippedRecords } = await read(exportOf(record(), bad, steps({ value: 11 })));
     expect(days).toMatchObject([{ steps: 111, restingHr: null }]);
     expect(skippedRecords).toBe(1);
+  });
+
+  test('and the first cause is named, also where nothing else is left', async () => {
+    const bad = [steps({ unit: 'km' }), steps({ value: 'many' })];
+    const note = 'Skipped 2 unreadable records. The first: StepCount has unit="km".';
+    expect((await read(exportOf(record(), ...bad))).skippedNote).toBe(note);
+    await expect(read(exportOf(...bad))).rejects.toThrow(note);
   });
 });
 

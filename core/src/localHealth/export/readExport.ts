@@ -1,4 +1,5 @@
 import { SampleSetBuilder, type SampleSet } from '../sampleSet';
+import { writesDecimalComma } from './decimal';
 import { elementParser } from './element';
 import { ExportError, MAX_XML_BYTES } from './errors';
 import { plainXml, type ExportFile, type XmlSource } from './exportFile';
@@ -12,6 +13,8 @@ export interface HealthExport {
   samples: SampleSet;
   /** Records of the types that we read whose XML, dates, value or unit were unreadable. */
   skippedRecords: number;
+  /** Says how many those are and what is wrong with the first. Null without any. */
+  skippedNote: string | null;
 }
 
 interface ReadOptions {
@@ -25,12 +28,19 @@ async function readXml(xml: XmlSource, { onProgress }: ReadOptions): Promise<Hea
   const parseElement = elementParser();
   let keptRecords = 0;
   let skippedRecords = 0;
+  let firstFault: string | undefined;
+  let isCommaLocale = false;
 
   const sieve = new Sieve({
+    onLocale(locale) {
+      isCommaLocale = writesDecimalComma(locale);
+    },
     onElement(text) {
-      const element = parseElement(text);
-      const sample = element && sampleOf(element);
-      if (sample === null) return void skippedRecords++;
+      const sample = sampleOf(parseElement(text), isCommaLocale);
+      if ('fault' in sample) {
+        firstFault ??= sample.fault;
+        return void skippedRecords++;
+      }
       builder.add(sample);
       keptRecords++;
     },
@@ -53,8 +63,10 @@ async function readXml(xml: XmlSource, { onProgress }: ReadOptions): Promise<Hea
   tags.flush();
   sieve.end();
 
-  if (keptRecords === 0) throw new ExportError('noData');
-  return { samples: builder.finish(), skippedRecords };
+  const skipped = skippedRecords === 1 ? 'record:' : 'records. The first:';
+  const skippedNote = firstFault ? `Skipped ${skippedRecords} unreadable ${skipped} ${firstFault}.` : null;
+  if (keptRecords === 0) throw new ExportError('noData', skippedNote);
+  return { samples: builder.finish(), skippedRecords, skippedNote };
 }
 
 /** Streams an Apple Health export, zipped or not. It gives the whole export, or throws an `ExportError`. */

@@ -11,7 +11,7 @@ function units(factors: Record<string, number>): UnitFactor {
 
 const KJ_PER_KCAL = 4.184;
 const energy = units({ kcal: 1, Cal: 1, cal: 0.001, kJ: 1 / KJ_PER_KCAL, J: 0.001 / KJ_PER_KCAL });
-const mass = units({ g: 1, mg: 0.001, kg: 1000, oz: 28.349523125 });
+const mass = units({ g: 1, mcg: 1e-6, mg: 0.001, kg: 1000, oz: 28.349523125, lb: 453.59237 });
 /** Written as `mL/min·kg` or as `ml/(kg*min)`. */
 const oxygenUptake: UnitFactor = (unit) => (/^ml\W+(min\W+kg|kg\W+min)\W*$/i.test(unit) ? 1 : undefined);
 

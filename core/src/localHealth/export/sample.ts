@@ -2,6 +2,7 @@ import { decode, type Attributes } from 'saxen';
 import type { SourceKind } from '../../model';
 import { DAY_MS, MINUTE_MS } from '../../time';
 import type { LocalSample } from '../sampleSet';
+import { decimalOf } from './decimal';
 import type { ExportElement } from './element';
 import { QUANTITIES, SLEEP_ANALYSIS, SLEEP_VALUES, minutesPer } from './recordTypes';
 import { parseStamp } from './stamp';
@@ -9,14 +10,23 @@ import { parseStamp } from './stamp';
 /** Beyond these a record is garbage, whatever its type. */
 const MAX_SPAN = 366 * DAY_MS;
 const MAX_AMOUNT = 1e9;
+const MAX_QUOTED = 60;
 
-const DECIMAL = /^(?:\d+(?:\.\d*)?|\.\d+)(?:e[+-]?\d+)?$/i;
 const DEVICE_MODEL = /\bmodel:\s*([^,]*)/;
 
-function amountOf(text: string | undefined, factor: number | undefined): number | null {
-  if (text === undefined || factor === undefined || !DECIMAL.test(text)) return null;
-  const amount = Number(text) * factor;
-  return amount <= MAX_AMOUNT ? amount : null;
+/** Why a record is skipped, such as `StepCount has value="many"`. */
+interface Unreadable {
+  fault: string;
+}
+
+const MALFORMED: Unreadable = { fault: 'its XML is malformed' };
+
+function unreadable({ name, attributes }: ExportElement, ...fields: string[]): Unreadable {
+  const kind = name === 'Workout' ? name : attributes.type?.replace(/^HK\w+TypeIdentifier/, '');
+  const quoted = fields.map(
+    (field) => `${field}=${JSON.stringify(attributes[field]?.slice(0, MAX_QUOTED) ?? '')}`,
+  );
+  return kind === undefined ? MALFORMED : { fault: `${kind} has ${quoted.join(' and ')}` };
 }
 
 function deviceKindOf({ device = '', sourceName = '' }: Attributes): SourceKind {
@@ -25,27 +35,35 @@ function deviceKindOf({ device = '', sourceName = '' }: Attributes): SourceKind 
   return (model ?? sourceName).includes('iPhone') ? 'phone' : 'other';
 }
 
-/** The sample that a record or workout holds, or null where its dates, value or unit cannot be read. */
-export function sampleOf({ name, attributes, wasUserEntered }: ExportElement): LocalSample | null {
+/** The sample that a record or workout holds, or what is wrong with its dates, value or unit. */
+export function sampleOf(element: ExportElement | null, isCommaLocale: boolean): LocalSample | Unreadable {
+  if (element === null) return MALFORMED;
+  const { name, attributes, wasUserEntered } = element;
   const start = parseStamp(attributes.startDate);
   const end = parseStamp(attributes.endDate);
-  if (start === null || end === null || end < start || end - start > MAX_SPAN) return null;
+  if (start === null || end === null || end < start || end - start > MAX_SPAN) {
+    return unreadable(element, 'startDate', 'endDate');
+  }
   const source = wasUserEntered ? 'manual' : deviceKindOf(attributes);
   const sourceName = decode(attributes.sourceName ?? '');
 
   if (name === 'Workout') {
     const { duration, durationUnit = 'min' } = attributes;
     const value =
-      duration === undefined ? (end - start) / MINUTE_MS : amountOf(duration, minutesPer(durationUnit));
-    return value === null ? null : { type: 'workout', start, end, source, sourceName, value };
+      duration === undefined
+        ? (end - start) / MINUTE_MS
+        : decimalOf(duration, isCommaLocale) * (minutesPer(durationUnit) ?? NaN);
+    if (!(value <= MAX_AMOUNT)) return unreadable(element, 'duration', 'durationUnit');
+    return { type: 'workout', start, end, source, sourceName, value };
   }
   if (attributes.type === SLEEP_ANALYSIS) {
     const stage = SLEEP_VALUES.get(attributes.value ?? '');
-    return stage ? { type: 'sleep', start, end, source, sourceName, stage } : null;
+    return stage ? { type: 'sleep', start, end, source, sourceName, stage } : unreadable(element, 'value');
   }
   const quantity = QUANTITIES.get(attributes.type ?? '');
-  if (quantity === undefined) return null;
-  const value = amountOf(attributes.value, quantity.factorOf(decode(attributes.unit ?? '')));
-  if (value === null || (value === 0 && quantity.isVital)) return null;
+  const factor = quantity?.factorOf(decode(attributes.unit ?? ''));
+  if (quantity === undefined || factor === undefined) return unreadable(element, 'unit');
+  const value = decimalOf(attributes.value ?? '', isCommaLocale) * factor;
+  if (!(value <= MAX_AMOUNT) || (value === 0 && quantity.isVital)) return unreadable(element, 'value');
   return { type: quantity.type, start, end, source, sourceName, value };
 }

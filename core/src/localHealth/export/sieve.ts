@@ -11,6 +11,7 @@ const LANDMARK = /<(?:(Record|Workout|ActivitySummary|\/?Correlation|\/?HealthDa
 const RECORD_TYPE = /<Record(?:\s+[\w:]+=(?:"[^"<]*"|'[^'<]*'))*?\s+type=["']([^"'<]*)["']/y;
 const ELEMENT = /<([A-Za-z][\w:.-]*)/y;
 const EMPTY_ELEMENT = /[^<]*\/>\s*(?:<|$)/y;
+const LOCALE = /[^<]*?\slocale=["']([^"'<]*)/y;
 const END_DATE = /\sendDate=["']([^"'<]*)/;
 
 function matchAt(pattern: RegExp, text: string, at: number): RegExpExecArray | null {
@@ -19,6 +20,7 @@ function matchAt(pattern: RegExp, text: string, at: number): RegExpExecArray | n
 }
 
 interface Listeners {
+  onLocale(locale: string): void;
   /** Text that begins with a record or workout of ours, and holds all of it unless it is damaged. */
   onElement(xml: string): void;
   onHeartRate(endStamp: string): void;
@@ -95,9 +97,10 @@ export class Sieve {
       this.move('root', 'root');
       if (tag === 'Record') this.meetRecord(text, at);
       else if (tag === 'Workout') this.element = '';
-    } else if (tag === 'HealthData')
+    } else if (tag === 'HealthData') {
       this.move('prolog', matchAt(EMPTY_ELEMENT, text, at + 1) ? 'end' : 'root');
-    else if (tag === 'Correlation')
+      this.listeners.onLocale(matchAt(LOCALE, text, at + 1)?.[1] ?? '');
+    } else if (tag === 'Correlation')
       this.move('root', matchAt(EMPTY_ELEMENT, text, at + 1) ? 'root' : 'correlation');
     else if (tag === '/Correlation') this.move('correlation', 'root');
     else this.move('root', 'end');

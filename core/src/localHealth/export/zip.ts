@@ -1,6 +1,6 @@
 import { Reader, ZipReader, type FileEntry } from '@zip.js/zip.js';
 import { ExportError } from './errors';
-import { readBytes, type ExportFile, type XmlSource } from './exportFile';
+import { isClinicalName, readBytes, type ExportFile, type XmlSource } from './exportFile';
 
 class FileSlices extends Reader<ExportFile> {
   private readonly file: ExportFile;
@@ -30,8 +30,6 @@ const sourceOf = (entry: FileEntry): XmlSource => ({
   },
 });
 
-const isClinical = (entry: FileEntry) => Number(/_cda\.xml$/i.test(entry.filename));
-
 /** The zip's XML files, likeliest first. The main file's name is localised, so only its content can tell. */
 export async function xmlInZip(file: ExportFile): Promise<XmlSource[]> {
   const reader = new ZipReader(new FileSlices(file), { useWebWorkers: false, checkCrc32: true });
@@ -41,6 +39,10 @@ export async function xmlInZip(file: ExportFile): Promise<XmlSource[]> {
   return entries
     .filter((entry) => !entry.directory)
     .filter(({ filename }) => /\.xml$/i.test(filename) && !filename.includes('__MACOSX/'))
-    .sort((a, b) => isClinical(a) - isClinical(b) || b.uncompressedSize - a.uncompressedSize)
+    .sort(
+      (a, b) =>
+        Number(isClinicalName(a.filename)) - Number(isClinicalName(b.filename)) ||
+        b.uncompressedSize - a.uncompressedSize,
+    )
     .map(sourceOf);
 }
