@@ -1,3 +1,4 @@
+import { rarerHrvTiming } from '../days';
 import { isKnown, quantile } from '../numbers';
 import { METRICS, type MetricId, type ScoredDay } from '../scores';
 import { daysBetween, type LocalDate } from '../time';
@@ -27,12 +28,9 @@ export function fullyLogged(run: Run): Run {
   return run.map((day) => ((day?.metrics.dietKcal ?? 0) >= least ? day : undefined));
 }
 
-/** Night and daytime HRV differ by themselves, so only the commoner kind is kept, less its artefacts. */
+/** The commoner kind of HRV reading, less its artefacts. */
 function likeHrv(run: Run): Run {
-  const [night = [], daytime = []] = ['night', 'daytime'].map((timing) =>
-    run.filter((day) => day?.metrics.hrvTiming === timing),
-  );
-  const unlike = daytime.length > night.length ? 'night' : 'daytime';
+  const unlike = rarerHrvTiming(run.map((day) => day?.metrics.hrvTiming));
   return run.map((day) =>
     day?.metrics.hrvTiming === unlike || day?.hrv.status === 'artefact' ? undefined : day,
   );

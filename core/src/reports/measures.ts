@@ -41,7 +41,7 @@ const nutrient = (name: string, mention: string): MeasureInfo => ({
 export const MEASURES: Record<Measure, MeasureInfo> = {
   steps: {
     name: 'step count',
-    show: withUnit(' steps'),
+    show: (steps) => withUnit(roundTo(steps, 0) === 1 ? ' step' : ' steps')(steps),
     noticeable: 750,
     better: 'up',
     mention: anyOf('steps?', 'walk(?:s|ed|ing)?', 'active days?'),

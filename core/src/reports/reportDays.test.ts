@@ -46,3 +46,16 @@ test('HRV is sent like with like', () => {
   const sent = toReportDays(history(night, night, night, { steps: 1, hrvMs: 25, hrvTiming: 'daytime' }));
   expect(sent.map((day) => day.hrvMs)).toEqual([60, 60, 60, null]);
 });
+
+test('a night that the tracker partly missed is not sent as a short night', () => {
+  const whole = { sleepMinutes: 450 };
+  const sent = toReportDays(
+    history(whole, whole, whole, { steps: 1, sleepMinutes: 130, isNightIncomplete: true }),
+  );
+  expect(sent.map((day) => day.sleepMinutes)).toEqual([450, 450, 450, null]);
+});
+
+test("today's food is sent where no other day has any", () => {
+  const days = history({ steps: 9000 }, { steps: 9000 }, { steps: 9000 }, { steps: 300, dietKcal: 450 });
+  expect(toReportDays(days, '2026-03-04')[3]).toMatchObject({ steps: null, dietKcal: 450 });
+});

@@ -1,4 +1,5 @@
 import { reportDaySchema, type ReportDay } from '../contract';
+import { rarerHrvTiming } from '../days';
 import type { DailyMetrics } from '../model';
 import { isKnown, roundTo } from '../numbers';
 import type { LocalDate } from '../time';
@@ -27,22 +28,22 @@ function toReportDay(day: DailyMetrics, leftOut: readonly ReportField[]): Report
   return reportDay;
 }
 
-function usualHrvTiming(days: readonly DailyMetrics[]): DailyMetrics['hrvTiming'] {
-  const count = (timing: DailyMetrics['hrvTiming']) => days.filter((day) => day.hrvTiming === timing).length;
-  return count('daytime') > count('night') ? 'daytime' : 'night';
-}
-
 /**
  * All that a report sends: the dates that have data, with their numbers. A value outside the contract's range
- * becomes null. So do values that would skew an average (today's running totals, and HRV read at the less usual
- * time of day), unless the report needs them to reach its minimum of days.
+ * becomes null. So do values that would skew an average (today's running totals, a partly tracked night, and HRV
+ * read at the less usual time of day), unless they are all that a field has, or the report needs them to
+ * reach its minimum of days.
  */
 export function toReportDays(days: readonly DailyMetrics[], today?: LocalDate): ReportDay[] {
-  const timing = usualHrvTiming(days);
+  const rarer = rarerHrvTiming(days.map((day) => day.hrvTiming));
   const skewing = (day: DailyMetrics): ReportField[] => [
     ...(day.date === today ? RUNNING_TOTALS : []),
-    ...(day.hrvTiming !== null && day.hrvTiming !== timing ? (['hrvMs'] as const) : []),
+    ...(day.hrvTiming === rarer ? (['hrvMs'] as const) : []),
+    ...(day.isNightIncomplete ? (['sleepMinutes', 'deepMinutes'] as const) : []),
   ];
-  const comparable = days.map((day) => toReportDay(day, skewing(day)));
+  // Without its only values, a report would say that no food was logged or no sleep recorded.
+  const hasSoundValue = (field: ReportField) =>
+    days.some((day) => isKnown(day[field]) && !skewing(day).includes(field));
+  const comparable = days.map((day) => toReportDay(day, skewing(day).filter(hasSoundValue)));
   return (hasEnoughDays(comparable) ? comparable : days.map((day) => toReportDay(day, []))).filter(hasData);
 }

@@ -52,5 +52,6 @@ test('rest days are not workouts, and one reading is not an average', () => {
     vo2max: [null, 41.25],
   });
   expect(Activity).toContain('You worked out on 2 days, for 1 hour 15 minutes in all.');
+  expect(Activity).toContain('You averaged 1 step a day.');
   expect(Heart).toContain('recorded once: 41.3 ml/kg/min on Tuesday 3 March');
 });
