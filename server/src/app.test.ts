@@ -60,6 +60,18 @@ test('the OpenAPI document describes every route', async () => {
   expect(Object.keys(responses)).toEqual(['200', '400', '413', '415', '429', '502', '503', '504']);
 });
 
+test('no answer or refusal may be cached', async () => {
+  const server = await serve();
+  const answers = [
+    server.analyse(),
+    server.classify({ photo: null }),
+    server.report({}, ''),
+    server.report(),
+    server.health(),
+  ];
+  for (const { headers } of await Promise.all(answers)) expect(headers.get('Cache-Control')).toBe('no-store');
+});
+
 test('an unknown route gets the error shape', async () => {
   expect(await refusalOf(fetch(`${(await serve()).url}/meal-analysis`))).toBe('404 not_found');
 });

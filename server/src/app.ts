@@ -5,6 +5,7 @@ import type { Log } from './config/log';
 import { identifyCaller, type CallerEnv } from './middleware/caller';
 import { allowOrigins } from './middleware/cors';
 import { handleErrors, invalidInput, respondWith } from './middleware/errors';
+import { noStore } from './middleware/noStore';
 import { logRequests } from './middleware/requestLog';
 import type { Models } from './models/models';
 import { addHealthRoute } from './routes/health.route';
@@ -19,7 +20,7 @@ export function createApp(config: Config, models: Models, ceilings: Ceilings, lo
     defaultHook: (result, c) => (result.success ? undefined : respondWith(c, invalidInput(result.error))),
   });
 
-  app.use(allowOrigins(config.corsOrigins));
+  app.use(allowOrigins(config.corsOrigins), noStore);
   app.on(
     'POST',
     ['/meal-analysis', '/scan-classify', '/reports'],

@@ -1,12 +1,19 @@
 import { readConfig } from './config';
 
 test('by default it listens on loopback, trusts no proxy and needs no other service', () => {
-  expect(readConfig({ PORT: '', MODEL_URL: '' })).toMatchObject({
+  expect(readConfig({ PORT: ' ', MODEL_URL: '' })).toMatchObject({
     host: '127.0.0.1',
     port: 8787,
     trustedProxies: [],
     redisUrl: undefined,
     modelServer: null,
+  });
+});
+
+test('a settings file with Windows line ends means the same', () => {
+  expect(readConfig({ HOST: '::1\r', REPORT_MODEL: 'OFF\r' })).toMatchObject({
+    host: '::1',
+    reportModel: null,
   });
 });
 
@@ -22,6 +29,10 @@ test.each([
 
 test.each([
   [{ HF_ENDPOINT: 'mirror.example' }, 'HF_ENDPOINT must be an address'],
+  [
+    { MODEL_URL: 'http://me:secret@gpu/v1', MODEL_NAME: 'qwen' },
+    /^MODEL_URL must hold no user name or password\.$/,
+  ],
   [{ PORT: 'eighty' }, 'PORT must be a whole number from 0 to 65535.'],
   [{ ADDRESS_PHOTO_CEILING: '0' }, 'ADDRESS_PHOTO_CEILING must be a whole number'],
   [{ REDIS_URL: 'localhost:6379' }, 'REDIS_URL must be a redis://'],

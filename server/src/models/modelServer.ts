@@ -40,8 +40,7 @@ type CallSettings = Pick<
 >;
 
 /** Rejects while the server is not ready. */
-async function connect({ url, name, apiKey }: ModelServerConfig): Promise<ModelServer> {
-  const baseURL = url.replace(/\/$/, '');
+async function connect({ url: baseURL, name, apiKey }: ModelServerConfig): Promise<ModelServer> {
   const { status, body } = await reach(`${baseURL}/models`, {
     headers: apiKey ? { Authorization: `Bearer ${apiKey}` } : {},
     signal: AbortSignal.timeout(PROBE_TIMEOUT_MS),

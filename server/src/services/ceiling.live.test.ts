@@ -26,18 +26,20 @@ async function startRedis(port = undefined) {
 }
 
 const twoServers = (env) => Promise.all(times(2, () => serve({ env, sources: { concurrency: 100 } })));
+const REPORTS = SERVER_CEILINGS.reports;
+const passing = (count) => ({ 200: count, 429: 12 - count });
 const reportsAtOnce = (servers, installId) =>
   countStatuses(times(12, (index) => servers[index % servers.length].report({ installId })));
 
 test('two servers let exactly the ceiling of an install through', async () => {
   const servers = await twoServers((await startRedis()).env);
   const installId = randomUUID();
-  const photos = times(100, (index) => servers[index % 2].analyse({ installId }));
+  const photos = times(SERVER_CEILINGS.photos + 30, (index) => servers[index % 2].analyse({ installId }));
   expect(await countStatuses(photos)).toEqual({
     200: SERVER_CEILINGS.photos,
-    429: 100 - SERVER_CEILINGS.photos,
+    429: 30,
   });
-  expect(await reportsAtOnce(servers, installId)).toEqual({ 200: 4, 429: 8 });
+  expect(await reportsAtOnce(servers, installId)).toEqual(passing(REPORTS));
 });
 
 test('two servers let exactly the ceiling of an address through', async () => {
@@ -62,17 +64,19 @@ test.each(['SIGKILL', 'SIGSTOP'])(
     const redis = await startRedis();
     const server = await serve({ env: redis.env });
     const installId = randomUUID();
-    expect(await countStatuses(times(3, () => server.report({ installId })))).toEqual({ 200: 3 });
+    expect(await countStatuses(times(REPORTS - 1, () => server.report({ installId })))).toEqual({
+      200: REPORTS - 1,
+    });
     redis.child.kill(signal);
-    expect(await reportsAtOnce([server], installId)).toEqual({ 200: 1, 429: 11 });
+    expect(await reportsAtOnce([server], installId)).toEqual(passing(1));
   },
 );
 
 test('servers that start without Redis hold the ceiling each, and share it once Redis is there', async () => {
   const port = await freePort();
   const servers = await twoServers({ REDIS_URL: `redis://127.0.0.1:${port}` });
-  expect(await reportsAtOnce(servers, randomUUID())).toEqual({ 200: 8, 429: 4 });
+  expect(await reportsAtOnce(servers, randomUUID())).toEqual(passing(2 * REPORTS));
   await startRedis(port);
   await until(() => servers.every(({ logged }) => logged.includes('Redis shares the ceilings.')));
-  expect(await reportsAtOnce(servers, randomUUID())).toEqual({ 200: 4, 429: 8 });
+  expect(await reportsAtOnce(servers, randomUUID())).toEqual(passing(REPORTS));
 });

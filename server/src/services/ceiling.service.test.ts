@@ -6,6 +6,7 @@ import { createCeilings } from './ceiling.service';
 import { openCounters } from './counters';
 
 const DAY_SECONDS = 24 * 3600;
+const REPORTS = SERVER_CEILINGS.reports;
 
 test('both photo routes share one ceiling, "not food" counts, and failures do not', async () => {
   const analyse = jest.fn(async () => CANNED_NOT_FOOD).mockRejectedValueOnce(new Error('Crashed'));
@@ -27,7 +28,10 @@ test('both photo routes share one ceiling, "not food" counts, and failures do no
 test('exactly the ceiling gets through at once', async () => {
   const server = await serve();
   const installId = randomUUID();
-  expect(await countStatuses(times(20, () => server.report({ installId })))).toEqual({ 200: 4, 429: 16 });
+  expect(await countStatuses(times(20, () => server.report({ installId })))).toEqual({
+    200: REPORTS,
+    429: 20 - REPORTS,
+  });
 });
 
 test.each([
@@ -67,12 +71,18 @@ describe('reservations', () => {
       );
       return outcomes.filter(({ status }) => status === 'fulfilled').length;
     };
-    return { ceilings, usesLeft };
+    return { ceilings, counters, usesLeft };
   }
 
   test("refusals of one install do not use up its neighbours' address", async () => {
-    const { usesLeft } = await setUp(6);
-    expect([await usesLeft('a'), await usesLeft('b')]).toEqual([4, 2]);
+    const { usesLeft } = await setUp(REPORTS + 2);
+    expect([await usesLeft('a'), await usesLeft('b')]).toEqual([REPORTS, 2]);
+  });
+
+  test('an address at its ceiling leaves no counter behind for a new ID', async () => {
+    const { counters, usesLeft } = await setUp(1);
+    expect([await usesLeft('a'), await usesLeft('b')]).toEqual([1, 0]);
+    expect(await counters[0].read('reports:install:b')).toBeNull();
   });
 
   test('an answer that nobody waits for any more costs nothing', async () => {
@@ -81,7 +91,7 @@ describe('reservations', () => {
     await expect(
       ceilings.spend('reports', callerOf('a', phone.signal), async () => phone.abort()),
     ).rejects.toThrow();
-    expect(await usesLeft('a')).toBe(4);
+    expect(await usesLeft('a')).toBe(REPORTS);
   });
 
   test('a failure that outlasts its window adds nothing to the next', async () => {
@@ -91,7 +101,7 @@ describe('reservations', () => {
       throw new Error('Late');
     };
     await expect(ceilings.spend('reports', callerOf('a'), slowFailure)).rejects.toThrow('Late');
-    expect(await usesLeft('a')).toBe(4);
+    expect(await usesLeft('a')).toBe(REPORTS);
   });
 
   test('the allowance is back at the stated time, however often it was asked for meanwhile', async () => {
@@ -102,6 +112,6 @@ describe('reservations', () => {
     jest.advanceTimersByTime((retryAfterSeconds - 1) * 1000);
     expect(await usesLeft('a')).toBe(0);
     jest.advanceTimersByTime(1000);
-    expect(await usesLeft('a')).toBe(4);
+    expect(await usesLeft('a')).toBe(REPORTS);
   });
 });

@@ -52,12 +52,14 @@ export function createCeilings(
   const countAll = (tallies: Tally[], act: (tally: Tally) => Promise<Count | null>) =>
     Promise.all(tallies.map(async (tally) => ({ ...tally, count: await act(tally) })));
 
-  return {
-    async check(kind, caller) {
-      refuseIfOver(kind, await countAll(talliesOf(kind, caller), ({ counter, key }) => counter.read(key)), 1);
-    },
+  const check: Ceilings['check'] = async (kind, caller) =>
+    refuseIfOver(kind, await countAll(talliesOf(kind, caller), ({ counter, key }) => counter.read(key)), 1);
 
+  return {
+    check,
     async spend(kind, caller, work) {
+      // Otherwise an address at its ceiling could fill the store, with a counter for each ID that it makes up.
+      await check(kind, caller);
       const reservedAt = Date.now();
       const reserved = await countAll(talliesOf(kind, caller), ({ counter, key }) => counter.add(key, 1));
       try {

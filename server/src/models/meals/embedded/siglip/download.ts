@@ -18,7 +18,10 @@ export interface Tower {
 }
 
 async function fetchRange(url: string, start: number, length: number) {
-  const response = await fetch(url, { headers: { Range: `bytes=${start}-${start + length - 1}` } });
+  const headers = { Range: `bytes=${start}-${start + length - 1}` };
+  const response = await fetch(url, { headers }).catch((cause: unknown) => {
+    throw new Error(`${new URL(url).host} cannot be reached`, { cause });
+  });
   if (response.status === PARTIAL_CONTENT && response.body) return response.body;
   await response.body?.cancel();
   throw new Error(`a request for a byte range was answered with ${response.status}`);

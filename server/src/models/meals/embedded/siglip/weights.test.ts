@@ -72,6 +72,7 @@ test('the runtime sets up no telemetry, which would leave a device ID in the hom
 
 test.each([
   ['refused', (response) => response.writeHead(403).end(), '403'],
+  ['hung up on', (response) => response.destroy(), 'cannot be reached'],
   ['altered', (response) => response.writeHead(206).end(floats(4, 3, 2, 1)), 'checksum'],
   [
     'cut short',
