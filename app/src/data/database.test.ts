@@ -32,7 +32,7 @@ const stored = (db) =>
 const MEALS = ['Banana', 'Salmon with rice'];
 
 beforeEach(() => {
-  mockFolder = mkdtempSync(join(tmpdir(), 'database-'));
+  mockFolder = mkdtempSync(join(tmpdir(), "Ann's database-"));
   copyFileSync(join(__dirname, '../../testing/releases/1.0.0/health-trends.db'), backedUp());
 });
 
@@ -52,7 +52,9 @@ test('the days of release 1.0.0 move whole to the cache, and leave no trace in t
 
 test('a failed upgrade leaves the days where they were', async () => {
   const before = readFileSync(backedUp());
-  await expect(launch([...MIGRATIONS, 'DROP TABLE missing;'])).rejects.toThrow('no such table');
+  await expect(launch([...MIGRATIONS, 'DROP TABLE missing;'])).rejects.toMatchObject({
+    message: 'no such table: missing',
+  });
   expect(readFileSync(backedUp()).equals(before)).toBe(true);
   expect((await stored(await launch())).days).toHaveLength(21);
 });

@@ -1,5 +1,5 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
-import { attachHealthCache } from './healthCache';
+import { attachCacheSql, recoverCache } from './healthCache';
 import { inTurn } from './inTurn';
 import { MIGRATIONS } from './migrations';
 
@@ -43,9 +43,10 @@ async function migrate(sql: Sql, migrations: readonly string[]): Promise<void> {
 
 export async function openDatabase(migrations = MIGRATIONS): Promise<Database> {
   const connection = await openDatabaseAsync(FILE_NAME);
-  // Deleted rows are overwritten, so erased health data does not linger. A file attached later inherits this.
-  await connection.execAsync('PRAGMA secure_delete = ON');
-  await attachHealthCache(connection);
+  // Deleted rows are overwritten, so erased health data does not linger in either file.
+  await connection
+    .execAsync(`PRAGMA secure_delete = ON; ${attachCacheSql()}`)
+    .catch(() => recoverCache(connection));
   await migrate(connection, migrations);
   return {
     read: (work) => inTurn(connection, () => work(connection)),
