@@ -1,6 +1,6 @@
 import { openSettings } from 'expo-linking';
 import { createLocalBilling } from './billing/localBilling';
-import { iphoneClock } from './clock/iphoneClock';
+import { createIphoneClock } from './clock/iphoneClock';
 import type { Devices } from './devices.types';
 import { createIphoneFiles } from './files/iphoneFiles';
 import { createIphoneHealth } from './health/iphoneHealth';
@@ -8,10 +8,12 @@ import { createIphoneLibrary } from './library/iphoneLibrary';
 import { iphoneNetwork } from './network/iphoneNetwork';
 import { createIphonePhotos } from './photos/iphonePhotos';
 
+const clock = createIphoneClock();
+
 export const iphoneDevices: Devices = {
   // No store is connected, so purchases are simulated on the iPhone too.
-  billing: createLocalBilling(iphoneClock),
-  clock: iphoneClock,
+  billing: createLocalBilling(clock),
+  clock,
   files: createIphoneFiles(),
   health: createIphoneHealth(),
   library: createIphoneLibrary(),

@@ -1,18 +1,19 @@
-import { systemCalendar } from '@health-trends/core/time';
 import DateTimePicker from '@react-native-community/datetimepicker';
+import { useClock } from '@/stores/clock.store';
 import { useColor } from '@/theme/colors';
 import type { TimePickerProps } from './timePicker.types';
 
 export function TimePicker({ label, date, minute, onChange }: TimePickerProps) {
+  const calendar = useClock((clock) => clock.calendar);
   return (
     <DateTimePicker
       accessibilityLabel={label}
       mode="datetime"
       display="compact"
       accentColor={useColor('accent')}
-      value={new Date(systemCalendar.instantAt(date, minute))}
+      value={new Date(calendar.instantAt(date, minute))}
       onValueChange={(_event, picked) =>
-        onChange(systemCalendar.dateOf(picked.getTime()), systemCalendar.minuteOf(picked.getTime()))
+        onChange(calendar.dateOf(picked.getTime()), calendar.minuteOf(picked.getTime()))
       }
     />
   );
