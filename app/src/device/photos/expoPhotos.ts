@@ -1,7 +1,7 @@
 import { UPLOAD_LONG_EDGE_PX } from '@health-trends/core/contract';
 import { PermissionStatus, type PermissionResponse } from 'expo';
 import { Camera } from 'expo-camera';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import { getMediaLibraryPermissionsAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import type { PhotoAccess, Photos } from './photos.types';
 
@@ -15,21 +15,34 @@ const ACCESS: Record<PermissionStatus, PhotoAccess> = {
 
 const accessOf = ({ status }: PermissionResponse) => ACCESS[status];
 
-/** Draws the pixels into a new file, which leaves the original's metadata behind. */
-async function resizedCopy(uri: string): Promise<string> {
-  const editor = ImageManipulator.manipulate(uri);
-  // Only the rendered image knows its upright size. An asset's own can be the sensor's.
-  const upright = await editor.renderAsync();
-  const { width, height } = upright;
-  upright.release();
+/** A native image holds tens of megabytes that the garbage collector is in no hurry to free. */
+async function withReleased<Shared extends { release(): void }, Result>(
+  shared: Shared,
+  work: (shared: Shared) => Result | Promise<Result>,
+): Promise<Result> {
+  try {
+    return await work(shared);
+  } finally {
+    shared.release();
+  }
+}
+
+function uploadSizeOf({ width, height }: ImageRef) {
   const scale = Math.min(1, UPLOAD_LONG_EDGE_PX / Math.max(width, height));
   const edge = (pixels: number) => Math.max(1, Math.round(pixels * scale));
-  const resized = await editor.resize({ width: edge(width), height: edge(height) }).renderAsync();
-  const copy = await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-  resized.release();
-  editor.release();
-  return copy.uri;
+  return { width: edge(width), height: edge(height) };
 }
+
+/** Draws the pixels into a new file, which leaves the original's metadata behind. */
+const resizedCopy = (uri: string): Promise<string> =>
+  withReleased(ImageManipulator.manipulate(uri), async (editor) => {
+    // Only the rendered image knows its upright size. An asset's own can be the sensor's.
+    const size = await withReleased(await editor.renderAsync(), uploadSizeOf);
+    const copy = await withReleased(await editor.resize(size).renderAsync(), (resized) =>
+      resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY }),
+    );
+    return copy.uri;
+  });
 
 interface TemporaryFiles extends Pick<Photos, 'release'> {
   read(uri: string): Promise<Uint8Array<ArrayBuffer>>;
