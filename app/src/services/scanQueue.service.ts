@@ -1,7 +1,7 @@
 import { searchStart, type ScanCandidate, type ScanProgress } from '@health-trends/core/scan';
 import type { Instant } from '@health-trends/core/time';
 import * as repo from '@/data/scan.repo';
-import type { LibraryPhoto } from '@/device/library/library.types';
+import { canSeePhotos, type Library, type LibraryPhoto } from '@/device/library/library.types';
 import type { Context } from './context';
 
 export interface InboxPhoto extends LibraryPhoto {
@@ -48,13 +48,24 @@ export async function queueNewPhotos({ db, devices: { clock, library }, settings
   });
 }
 
+/** Photos get deleted, and a new phone gives them other IDs. Their rows stay, in case they come back. */
+async function stillInLibrary(library: Library, photos: LibraryPhoto[]): Promise<LibraryPhoto[]> {
+  // Without access every photo looks missing, and looking for one makes iOS ask.
+  if (photos.length === 0 || !canSeePhotos(await library.access())) return photos;
+  const kinds = await Promise.all(photos.map(({ assetId }) => library.kindOf(assetId).catch(() => null)));
+  return photos.filter((_, index) => kinds[index] !== 'missing');
+}
+
 export async function readInbox({
   db,
   devices,
 }: Context): Promise<{ inbox: InboxPhoto[]; queuedCount: number }> {
   const [photos, queued] = await Promise.all([db.read(repo.inboxPhotos), db.read(repo.queuedPhotos)]);
   return {
-    inbox: photos.map((photo) => ({ ...photo, uri: devices.library.uriOf(photo.assetId) })),
+    inbox: (await stillInLibrary(devices.library, photos)).map((photo) => ({
+      ...photo,
+      uri: devices.library.uriOf(photo.assetId),
+    })),
     queuedCount: queued.length,
   };
 }

@@ -3,6 +3,8 @@ import type { Instant } from '@health-trends/core/time';
 /** With limited access the app sees only the photos that the user has chosen for it. */
 export type LibraryAccess = 'all' | 'limited' | 'denied' | 'unasked';
 
+export const canSeePhotos = (access: LibraryAccess): boolean => access === 'all' || access === 'limited';
+
 export interface LibraryPhoto {
   assetId: string;
   takenAt: Instant;
