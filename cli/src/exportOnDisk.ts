@@ -3,7 +3,7 @@ import {
   readExport,
   type ExportFile,
   type HealthExport,
-} from '@health-trends/core/localHealth';
+} from '@health-trends/core/localHealth/export';
 import { open, readdir, stat, type FileHandle } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { UsageError } from './usageError';

@@ -47,6 +47,7 @@ test('--json gives a flat row for every date', () => {
 test('the table shows recent days, in the computer’s zone by default', () => {
   const { stdout } = scores([LIFE], { TZ: 'Asia/Tokyo' });
   expect(stdout).toBe(scores([LIFE, '--tz', 'Asia/Tokyo']).stdout);
+  expect(stdout).toContain('in Asia/Tokyo;');
   expect(scores([LIFE], { TZ: 'Europe/Prague' }).stdout).toMatch(
     /^2026-12-14 +73 +0\.89 optimal +steady +100 /m,
   );

@@ -1,4 +1,4 @@
-import { ExportError } from '@health-trends/core/localHealth';
+import { ExportError } from '@health-trends/core/localHealth/export';
 import { SCORES_USAGE, scores } from './scores';
 import { SERVE_USAGE, serve } from './serve';
 import { UsageError } from './usageError';

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { mkdtempSync, writeFileSync } from 'node:fs';
-import { createServer, get } from 'node:http';
+import { createServer, get, request } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
@@ -11,8 +11,8 @@ const exportPath = join(mkdtempSync(join(tmpdir(), 'export-')), 'mein Export #2.
 writeFileSync(join(folder, 'index.html'), 'the app');
 writeFileSync(exportPath, '<HealthData/>');
 
-const backend = createServer(async (request, response) =>
-  response.end(`${request.url} ${await text(request)}`),
+const backend = createServer(async (incoming, response) =>
+  response.end(`${incoming.url} ${await text(incoming)}`),
 );
 let preview;
 
@@ -42,6 +42,18 @@ test('the first visit opens on the export, and later ones do not load it again',
 test('/api reaches the backend', async () => {
   const answer = await fetch(`${preview.url}/api/reports`, { method: 'POST', body: 'days' });
   expect(await answer.text()).toBe('/reports days');
+});
+
+test('so does an upload that first asks whether it may continue', async () => {
+  const upload = request(`${preview.url}/api/scan-classify`, {
+    method: 'POST',
+    headers: { Expect: '100-continue' },
+  });
+  const [response] = await once(
+    upload.on('continue', () => upload.end('photo')),
+    'response',
+  );
+  expect(await text(response)).toBe('/scan-classify photo');
 });
 
 test('a request under another site’s name gets nothing', async () => {

@@ -23,9 +23,12 @@ function previewApp({ folder, backendUrl, exportPath }: PreviewOptions): Hono {
   app.use(async (c, next) =>
     OWN_NAMES.includes(new URL(c.req.url).hostname) ? next() : c.text('Unknown host.', 403),
   );
-  app.all('/api/*', (c) =>
-    proxy(backendUrl + c.req.path.slice('/api'.length), { raw: c.req.raw }).catch(() => c.body(null, 502)),
-  );
+  app.all('/api/*', (c) => {
+    // curl sends this with a large photo. Node has answered it already, and `fetch` refuses to pass it on.
+    c.req.raw.headers.delete('Expect');
+    const url = backendUrl + c.req.path.slice('/api'.length);
+    return proxy(url, { raw: c.req.raw }).catch(() => c.body(null, 502));
+  });
 
   if (exportPath) {
     // Once the preview has the export it keeps it, so later visits need not read it again.

@@ -1,4 +1,5 @@
-import { ExportError, daysOf } from '@health-trends/core/localHealth';
+import { daysOf } from '@health-trends/core/localHealth';
+import { ExportError } from '@health-trends/core/localHealth/export';
 import { DEFAULT_TARGETS } from '@health-trends/core/model';
 import { scoreDays, type ScoredDay } from '@health-trends/core/scores';
 import { systemCalendar, zoneCalendar, type Calendar } from '@health-trends/core/time';
@@ -38,6 +39,7 @@ export async function scores(args: string[]): Promise<void> {
   const days = scoreDays(daysOf(samples, calendar, Date.now()), DEFAULT_TARGETS);
   if (days.length === 0) throw new ExportError('noData');
 
-  console.log(values.json ? `[\n${days.map(jsonOf).join(',\n')}\n]` : tableOf(days, RECENT_DAYS));
+  const zone = values.tz ?? Intl.DateTimeFormat().resolvedOptions().timeZone;
+  console.log(values.json ? `[\n${days.map(jsonOf).join(',\n')}\n]` : tableOf(days, RECENT_DAYS, zone));
   if (skippedNote) console.error(skippedNote);
 }

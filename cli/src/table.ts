@@ -40,7 +40,7 @@ const COLUMNS: Column[] = [
 ];
 
 /** The last `count` days as aligned text, with a legend. */
-export function tableOf(days: readonly ScoredDay[], count: number): string {
+export function tableOf(days: readonly ScoredDay[], count: number, zone: string): string {
   const recent = days.slice(-count);
   const columns = COLUMNS.map(({ title, isText, cell }) => {
     const cells = [title, ...recent.map(cell)];
@@ -54,7 +54,7 @@ export function tableOf(days: readonly ScoredDay[], count: number): string {
   return [
     ...lines,
     '',
-    `${recent.length} of ${days.length} ${days.length === 1 ? 'day' : 'days'} since ${days[0]?.date}; --json gives all. "${UNKNOWN}" is unknown.`,
+    `${recent.length} of ${days.length} ${days.length === 1 ? 'day' : 'days'} since ${days[0]?.date}, in ${zone}; --json gives all. "${UNKNOWN}" is unknown.`,
     `HRV is in ms, resting heart rate (RHR) in bpm, eaten in kcal. Nutrition is scored against ${kcalTarget} kcal and ${proteinTarget} g of protein.`,
   ].join('\n');
 }
