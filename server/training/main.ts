@@ -1,6 +1,7 @@
 // npm run train:meals [-- PHOTOS_FOLDER]: rebuilds the embedded meal estimator's trained files.
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { messageOf } from '../src/apiError';
 import { readConfig } from '../src/config/config';
 import { toLexicon } from '../src/models/meals/embedded/lexicon';
 import { visibleFoods, type Plate } from './fitRegression';
@@ -21,13 +22,14 @@ const save = (path: string, json: string) => writeFile(join(__dirname, path), `$
 
 async function main(folder = DEFAULT_PHOTOS_FOLDER): Promise<void> {
   const { hub } = readConfig(process.env);
+  const photos = (await readLabelled(folder, 'weighed')).filter(
+    ({ file }) => dayOf(file) % HELD_OUT_EVERY !== 0,
+  );
+
   console.log('Embedding the catalogue');
   const textVectors = await buildTextVectors(await loadTextEncoder(hub));
   await save(`${TRAINED}/textVectors.json`, JSON.stringify(textVectors, null, 2));
 
-  const photos = (await readLabelled(folder, 'weighed')).filter(
-    ({ file }) => dayOf(file) % HELD_OUT_EVERY !== 0,
-  );
   console.log(`Embedding ${photos.length} photos`);
   const see = await loadPhotoEncoder(hub);
   const plates: Plate[] = [];
@@ -43,6 +45,6 @@ async function main(folder = DEFAULT_PHOTOS_FOLDER): Promise<void> {
 }
 
 main(process.argv[2]).catch((error: unknown) => {
-  console.error(error);
+  console.error(messageOf(error));
   process.exitCode = 1;
 });
