@@ -1,12 +1,17 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { libraryPictures, unreleased, type Picture } from '../../../testing/imageManipulator';
+import {
+  libraryPictures,
+  nativeManipulator as mockManipulator,
+  unreleased,
+  type Picture,
+} from '../../../testing/imageManipulator';
 import { createIphonePhotos } from './iphonePhotos';
 
 // Only the native modules are replaced, so each library's own JavaScript runs.
 const mockNative = { camera: jest.fn(), askCamera: jest.fn(), library: jest.fn(), pick: jest.fn() };
 jest.mock('../../../../node_modules/expo-image-manipulator/src/NativeImageManipulatorModule', () => ({
   __esModule: true,
-  default: jest.requireActual('../../../testing/imageManipulator').nativeManipulator,
+  default: mockManipulator,
 }));
 jest.mock('../../../../node_modules/expo-image-picker/src/ExponentImagePicker', () => ({
   __esModule: true,
