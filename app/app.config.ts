@@ -3,8 +3,20 @@ import type { ExpoConfig } from 'expo/config';
 // The iPhone simulator shares the Mac's loopback address, so this reaches `npm run server`.
 const DEVELOPMENT_BACKEND = 'http://localhost:8787';
 
-/** Photos and health numbers travel to this address. A release refuses to send them without HTTPS. */
-const backendUrl = (process.env.BACKEND_URL ?? DEVELOPMENT_BACKEND).replace(/\/+$/, '');
+// Xcode names its configuration when it runs this file to embed the result in the app.
+const isRelease = !(process.env.CONFIGURATION ?? 'Debug').includes('Debug');
+
+/** Photos and health figures travel to this address, so a release is not built without HTTPS. */
+function backendUrl(): string {
+  const address = process.env.BACKEND_URL || (isRelease ? '' : DEVELOPMENT_BACKEND);
+  const shape = isRelease ? /^https:\/\/[^?#\s]+$/ : /^https?:\/\/[^?#\s]+$/;
+  if (shape.test(address) && URL.canParse(address)) return address.replace(/\/+$/, '');
+  // Xcode shows a line that starts with "error:" as the reason for a failed build.
+  throw new Error(
+    `\nerror: BACKEND_URL is ${address ? `"${address}"` : 'not set'}. Set it to the backend's address, such as ` +
+      'https://api.example.com, in the environment or in app/.env. A release build needs HTTPS.',
+  );
+}
 
 const config: ExpoConfig = {
   name: 'Health Trends',
@@ -18,10 +30,28 @@ const config: ExpoConfig = {
     bundleIdentifier: process.env.IOS_BUNDLE_ID ?? 'app.healthtrends.iphone',
     supportsTablet: false,
     config: { usesNonExemptEncryption: false },
+    // The library would keep the settings out of backups, and a new phone would lose the user's targets.
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+    // CocoaPods adds the libraries' own reasons for the system APIs that they call.
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      // The backend counts requests by install ID for a day. It keeps no photo and no figure.
+      NSPrivacyCollectedDataTypes: [
+        {
+          NSPrivacyCollectedDataType: 'NSPrivacyCollectedDataTypeDeviceID',
+          NSPrivacyCollectedDataTypeLinked: false,
+          NSPrivacyCollectedDataTypeTracking: false,
+          NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+        },
+      ],
+    },
   },
-  extra: { backendUrl },
+  updates: { enabled: false },
+  extra: { backendUrl: backendUrl() },
   web: { favicon: './assets/icon.png', output: 'single' },
   plugins: [
+    // An app that Xcode 27 builds without the scene life cycle is stopped at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       '@kingstinct/react-native-healthkit',
       {

@@ -3,10 +3,8 @@ import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import * as z from 'zod';
 import type { Network } from './network.types';
 
-function backendUrl(): string {
-  const address = z.url({ protocol: __DEV__ ? /^https?$/ : /^https$/ });
-  return z.object({ backendUrl: address }).parse(Constants.expoConfig?.extra).backendUrl;
-}
+/** app.config.ts has checked the address while the app was built. */
+const backendUrl = () => z.object({ backendUrl: z.string() }).parse(Constants.expoConfig?.extra).backendUrl;
 
 export const iphoneNetwork: Network = {
   isOnline: async () => (await getNetworkStateAsync()).isConnected !== false,
