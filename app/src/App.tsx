@@ -10,11 +10,13 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { Later } from '@/components/Later';
 import { PromptHost } from '@/components/prompt/ask';
 import { ToastHost } from '@/components/toast';
 import type { Devices } from '@/device/devices.types';
 import { Navigation } from '@/navigation/Navigation';
 import { followDevice, launch, useLaunch } from '@/stores/lifecycle.store';
+import { PaletteProvider } from '@/theme/colors';
 import { FONTS } from '@/theme/fonts';
 
 const HERO_UI = { devInfo: { stylingPrinciples: false } };
@@ -27,7 +29,6 @@ function Launched() {
 function Content({ devices }: { devices: Devices }) {
   const [hasFonts, fontError] = useFonts(FONTS);
   const state = useLaunch();
-  useEffect(() => void launch(devices), [devices]);
 
   if (state.phase === 'opening' || !(hasFonts || fontError)) return null;
   if (state.phase === 'ready') return <Launched />;
@@ -44,17 +45,22 @@ function Content({ devices }: { devices: Devices }) {
   );
 }
 
+/** Shows what `launch` opens. Calling that first lets storage open while the screen is being built. */
 export function App({ devices }: { devices: Devices }) {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <HeroUINativeProviderRaw config={HERO_UI}>
-            <View className="flex-1 bg-background">
-              <Content devices={devices} />
-              <ToastHost />
-              <PromptHost />
-            </View>
+            <PaletteProvider>
+              <View className="flex-1 bg-background">
+                <Content devices={devices} />
+                <Later>
+                  <ToastHost />
+                  <PromptHost />
+                </Later>
+              </View>
+            </PaletteProvider>
             <StatusBar style="auto" />
           </HeroUINativeProviderRaw>
         </KeyboardProvider>

@@ -6,6 +6,7 @@ import { Alert, AppState } from 'react-native';
 import { App } from '@/App';
 import { createLocalDevices } from '@/device/localDevices';
 import { resetStores } from '@/stores/createStore';
+import { launch as launchApp } from '@/stores/lifecycle.store';
 import { context, openRuntime } from '@/stores/runtime';
 import { resetSettings, updateSettings } from '@/stores/settings.store';
 import { sendAsIphone } from './iphoneFetch';
@@ -60,6 +61,7 @@ export function createPhone({
   setNow(now);
 
   async function launch() {
+    void launchApp(devices);
     render(<App devices={devices} />);
     await settle();
   }

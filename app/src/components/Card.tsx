@@ -1,4 +1,3 @@
-import { Surface } from 'heroui-native/surface';
 import { cn } from 'heroui-native/utils';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
@@ -6,8 +5,17 @@ import { View, type ViewProps } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-export function Card({ className, ...props }: ViewProps) {
-  return <Surface className={cn('gap-3', className)} {...props} />;
+const IOS_CORNERS = { borderCurve: 'continuous' } as const;
+
+/** HeroUI's surface as one view. Its own component looks the theme up again on every render. */
+export function Card({ className, ...props }: Omit<ViewProps, 'style'>) {
+  return (
+    <View
+      className={cn('gap-3 overflow-hidden rounded-3xl bg-surface p-4 shadow-surface', className)}
+      style={IOS_CORNERS}
+      {...props}
+    />
+  );
 }
 
 interface CardHeadingProps {

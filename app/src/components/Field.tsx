@@ -20,7 +20,7 @@ export function Field({ label, unit, error, className, ...input }: FieldProps) {
       </Text>
       <View
         className={cn(
-          'flex-row items-center rounded-xl border bg-fill',
+          'flex-row items-center rounded-xl border bg-fill outline-accent-ink web:focus-within:outline-2',
           error ? 'border-danger' : 'border-transparent',
         )}
       >
@@ -28,7 +28,8 @@ export function Field({ label, unit, error, className, ...input }: FieldProps) {
           aria-label={label}
           placeholderTextColor={useColor('muted')}
           maxFontSizeMultiplier={2}
-          className="min-h-11 w-0 flex-1 rounded-xl px-3 py-2 font-normal text-base text-foreground"
+          // `text-base` would set a line height, which pushes typed text off centre on an iPhone.
+          className="min-h-11 w-0 flex-1 px-3 py-2 font-normal text-(length:--text-base) text-foreground web:outline-none"
           {...input}
         />
         {unit && (

@@ -1,5 +1,6 @@
 import { cn } from 'heroui-native/utils';
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { TONES, useColor, type ColorName, type Tone } from '@/theme/colors';
 
@@ -10,13 +11,18 @@ interface IconProps {
   strokeWidth?: number;
 }
 
-export function Icon({ icon: Glyph, color = 'foreground', size = 20, strokeWidth = 2 }: IconProps) {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  color = 'foreground',
+  size = 20,
+  strokeWidth = 2,
+}: IconProps) {
   return (
     <View aria-hidden>
       <Glyph color={useColor(color)} size={size} strokeWidth={strokeWidth} />
     </View>
   );
-}
+});
 
 interface IconDiscProps {
   icon: LucideIcon;

@@ -8,6 +8,7 @@ import { Card, Divider } from './Card';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
+import { useIsTextLarge } from './useIsTextLarge';
 
 interface ListSectionProps {
   heading?: string;
@@ -47,9 +48,10 @@ interface RowContent {
 const ROW = 'flex-row items-center gap-3 p-4';
 
 function RowLabel({ title, description, icon, tone }: RowContent) {
+  const isTextLarge = useIsTextLarge();
   return (
     <>
-      {icon && <Icon icon={icon} color={tone ? TONES[tone].ink : 'foreground'} />}
+      {icon && !isTextLarge && <Icon icon={icon} color={tone ? TONES[tone].ink : 'foreground'} />}
       <View className="flex-1">
         <Text variant="strong" tone={tone}>
           {title}

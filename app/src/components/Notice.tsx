@@ -7,6 +7,7 @@ import { TONES, type Tone } from '@/theme/colors';
 import { IconButton, LinkButton } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useIsTextLarge } from './useIsTextLarge';
 
 interface NoticeProps {
   title: string;
@@ -18,12 +19,13 @@ interface NoticeProps {
 }
 
 export function Notice({ title, message, tone = 'accent', icon = Info, action, onDismiss }: NoticeProps) {
+  const isTextLarge = useIsTextLarge();
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
       className={cn('flex-row gap-3 rounded-2xl p-3.5', TONES[tone].ground)}
     >
-      <Icon icon={icon} color={TONES[tone].ink} />
+      {!isTextLarge && <Icon icon={icon} color={TONES[tone].ink} />}
       <View className="flex-1 gap-0.5">
         <Text variant="secondary" className="font-semibold text-foreground">
           {title}

@@ -1,24 +1,30 @@
 import type { ReactNode } from 'react';
-import { RefreshControl, View } from 'react-native';
+import { RefreshControl, ScrollView, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 interface PageProps {
   children: ReactNode;
+  /** Keeps the focused field above the keyboard. */
+  hasFields?: boolean;
   refresh?: { isRefreshing: boolean; onRefresh: () => void };
 }
 
 const ABOVE_KEYBOARD = 96;
 
-/** A scrolling column of cards that keeps the focused field above the keyboard. */
-export function Page({ children, refresh }: PageProps) {
+const FieldScroller = (props: ScrollViewProps) => (
+  <KeyboardAwareScrollView bottomOffset={ABOVE_KEYBOARD} {...props} />
+);
+
+/** A scrolling column of cards. */
+export function Page({ children, hasFields = false, refresh }: PageProps) {
+  const Scroller = hasFields ? FieldScroller : ScrollView;
   const { bottom } = useSafeAreaInsets();
   return (
-    <KeyboardAwareScrollView
+    <Scroller
       style={{ flex: 1 }}
       // So that a keyboard can scroll a page that has no controls.
       tabIndex={0}
-      bottomOffset={ABOVE_KEYBOARD}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
       showsVerticalScrollIndicator={false}
@@ -29,6 +35,6 @@ export function Page({ children, refresh }: PageProps) {
       <View className="gap-4 p-4" style={{ paddingBottom: Math.max(bottom, 32) }}>
         {children}
       </View>
-    </KeyboardAwareScrollView>
+    </Scroller>
   );
 }

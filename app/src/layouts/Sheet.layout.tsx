@@ -29,7 +29,7 @@ export function Sheet({ title, onClose, children, footer, hasOwnScroll = false }
         </Text>
         <IconButton icon={X} label="Close" onPress={onClose} />
       </View>
-      {hasOwnScroll ? children : <Page>{children}</Page>}
+      {hasOwnScroll ? children : <Page hasFields>{children}</Page>}
       {footer && (
         <KeyboardStickyView offset={{ opened: bottom }}>
           <View

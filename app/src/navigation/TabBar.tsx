@@ -5,11 +5,13 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
 import Sun from 'lucide-react-native/icons/sun';
 import Utensils from 'lucide-react-native/icons/utensils';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import type { TabRoutes } from '@/routes';
+import { useWarmTabs } from './useWarmTabs';
 
 const ICONS: Record<keyof TabRoutes, LucideIcon> = {
   Today: Sun,
@@ -18,33 +20,39 @@ const ICONS: Record<keyof TabRoutes, LucideIcon> = {
   Reports: FileText,
 };
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
-  const tab = (name: keyof TabRoutes) => {
-    const isActive = state.routes[state.index]?.name === name;
-    return (
-      <Tappable
-        aria-label={name}
-        aria-current={isActive ? 'page' : undefined}
-        accessibilityState={{ selected: isActive }}
-        onPress={() => navigation.navigate(name)}
-        className="flex-1 items-center justify-center gap-0.5"
+type TabProps = Pick<BottomTabBarProps, 'navigation'> & { name: keyof TabRoutes; isActive: boolean };
+
+const Tab = memo(function Tab({ name, isActive, navigation }: TabProps) {
+  return (
+    <Tappable
+      aria-label={name}
+      aria-current={isActive ? 'page' : undefined}
+      accessibilityState={{ selected: isActive }}
+      onPress={() => navigation.navigate(name)}
+      className="flex-1 items-center justify-center gap-0.5"
+    >
+      <Icon
+        icon={ICONS[name]}
+        size={26}
+        color={isActive ? 'foreground' : 'muted'}
+        strokeWidth={isActive ? 2.4 : 1.8}
+      />
+      <Text
+        variant="caption"
+        allowFontScaling={false}
+        className={isActive ? 'font-semibold text-[12px] text-foreground' : 'text-[12px]'}
       >
-        <Icon
-          icon={ICONS[name]}
-          size={26}
-          color={isActive ? 'foreground' : 'muted'}
-          strokeWidth={isActive ? 2.4 : 1.8}
-        />
-        <Text
-          variant="caption"
-          allowFontScaling={false}
-          className={isActive ? 'font-semibold text-[12px] text-foreground' : 'text-[12px]'}
-        >
-          {name}
-        </Text>
-      </Tappable>
-    );
-  };
+        {name}
+      </Text>
+    </Tappable>
+  );
+});
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  useWarmTabs(navigation);
+  const tab = (name: keyof TabRoutes) => (
+    <Tab name={name} isActive={state.routes[state.index]?.name === name} navigation={navigation} />
+  );
 
   return (
     <View role="navigation" className="bg-background">

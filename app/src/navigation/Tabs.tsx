@@ -1,8 +1,9 @@
 import { createBottomTabNavigator, type BottomTabHeaderProps } from '@react-navigation/bottom-tabs';
 import Settings from 'lucide-react-native/icons/settings';
+import { memo } from 'react';
 import { IconButton } from '@/components/Button';
 import { Header } from '@/layouts/Header.layout';
-import type { TabRoutes } from '@/routes';
+import { useRootNavigation, type TabRoutes } from '@/routes';
 import { LogScreen } from '@/screens/meals/Log.screen';
 import { ReportsScreen } from '@/screens/reports/Reports.screen';
 import { TodayScreen } from '@/screens/today/Today.screen';
@@ -12,11 +13,16 @@ import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
-const header = ({ route, navigation }: BottomTabHeaderProps) => (
-  <Header title={route.name}>
-    <IconButton icon={Settings} label="Settings" onPress={() => navigation.navigate('Settings')} />
-  </Header>
-);
+const TabHeader = memo(function TabHeader({ title }: { title: string }) {
+  const navigation = useRootNavigation();
+  return (
+    <Header title={title}>
+      <IconButton icon={Settings} label="Settings" onPress={() => navigation.navigate('Settings')} />
+    </Header>
+  );
+});
+
+const header = ({ route }: BottomTabHeaderProps) => <TabHeader title={route.name} />;
 
 export function Tabs() {
   return (

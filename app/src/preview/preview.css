@@ -1,4 +1,20 @@
 /* Plain CSS, since Tailwind classes used here would reach the iPhone's stylesheet too. */
+@layer reset {
+  :is(.pv aside, .pv-message) *,
+  .pv-phone input[type='datetime-local'] {
+    box-sizing: border-box;
+    margin: 0;
+    padding: 0;
+    border: 0 solid;
+  }
+
+  .pv aside :is(button, input, select) {
+    background: none;
+    color: inherit;
+    font: inherit;
+  }
+}
+
 .pv {
   color-scheme: light dark;
   --pv-desk: light-dark(#e7e8ec, #141417);
@@ -142,4 +158,17 @@
   .pv .pv-close {
     display: none;
   }
+}
+
+/*
+ * The navigators' screens. On an iPhone a covered screen keeps its layout and costs nothing. In a browser it
+ * would be restyled whole on each change of tab, laid out again on the way back, and reached by the Tab key.
+ */
+.pv-phone [style*='z-index'] > [style*='background-color'] {
+  pointer-events: auto !important;
+}
+
+.pv-phone [aria-hidden='true'][style*='background-color'] {
+  display: flex !important;
+  content-visibility: hidden;
 }

@@ -1,4 +1,5 @@
-import { readExport, sampleHistory, type HistoryKind } from '@health-trends/core/localHealth';
+import { sampleHistory, type HistoryKind } from '@health-trends/core/localHealth';
+import { readExport } from '@health-trends/core/localHealth/export';
 import { addDays, zoneCalendar, type LocalDate } from '@health-trends/core/time';
 import { expose } from 'comlink';
 

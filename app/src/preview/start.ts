@@ -1,6 +1,7 @@
 import { create } from 'zustand';
+import { launch } from '@/stores/lifecycle.store';
 import { previewApi } from './api';
-import { restoreDevices } from './devices';
+import { devices, restoreDevices } from './devices';
 import { restoreLibrary } from './library';
 import { loadExportInAddress } from './loadSamples';
 import { finishReinstall } from './storage';
@@ -51,6 +52,7 @@ export function startPreview(): void {
     await finishReinstall();
     restoreDevices();
     await restoreLibrary();
+    void launch(devices);
     useStart.setState({ isRunning: true });
     void loadExportInAddress();
   }).catch(() => useStart.setState({ obstacle: NO_STORAGE }));

@@ -17,11 +17,7 @@ type Launch = { phase: 'opening' } | { phase: 'ready' } | { phase: 'failed'; cau
 
 export const useLaunch = createStore<Launch>({ phase: 'opening' });
 
-/** Reads what is stored. Screens open from this, and never wait for Health or the network. */
-export async function loadStores(): Promise<void> {
-  tick();
-  await Promise.all([loadHealth(), loadPlan(), loadMeals(), loadReports(), loadScan()]);
-}
+const afterNextFrame = () => new Promise((resolve) => setTimeout(resolve));
 
 /** Catches up with the world outside the app. Each store shows its own failure, and none stops another. */
 export async function resume(): Promise<void> {
@@ -30,12 +26,17 @@ export async function resume(): Promise<void> {
   await Promise.allSettled([refreshHealth(), resumeMeals(), scanOncePermitted]);
 }
 
+/** Reads what is stored, Today's part first. Screens open from this, and never wait for Health or the network. */
 export async function launch(devices: Devices): Promise<void> {
   useLaunch.setState({ phase: 'opening' }, true);
   try {
     await Promise.all([loadSettings(), openRuntime(devices)]);
     await finishErase(context(), forgetSettings);
-    await loadStores();
+    tick();
+    await Promise.all([loadHealth(), loadPlan()]);
+    useLaunch.setState({ phase: 'ready' }, true);
+    await afterNextFrame();
+    await Promise.all([loadMeals(), loadReports(), loadScan()]);
   } catch (error) {
     useLaunch.setState(
       { phase: 'failed', cause: error instanceof Error ? error.message : String(error) },
@@ -43,7 +44,6 @@ export async function launch(devices: Devices): Promise<void> {
     );
     return;
   }
-  useLaunch.setState({ phase: 'ready' }, true);
   await resume();
 }
 

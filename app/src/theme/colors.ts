@@ -1,27 +1,7 @@
-import { useCSSVariable } from 'uniwind';
+import type { ColorName } from './colorNames';
 
-export type ColorName =
-  | 'background'
-  | 'surface'
-  | 'surface-secondary'
-  | 'foreground'
-  | 'muted'
-  | 'border'
-  | 'accent'
-  | 'accent-foreground'
-  | 'accent-ink'
-  | 'success'
-  | 'success-ink'
-  | 'warning'
-  | 'warning-ink'
-  | 'danger'
-  | 'danger-ink'
-  | 'protein'
-  | 'carbs'
-  | 'fat';
-
-/** A theme colour for what takes no class name: icons and SVG. */
-export const useColor = (name: ColorName): string => String(useCSSVariable(`--color-${name}`));
+export type { ColorName };
+export { PaletteProvider, useColor } from './palette';
 
 export type Tone = 'neutral' | 'accent' | 'success' | 'warning' | 'danger';
 

@@ -1,4 +1,7 @@
-@import 'tailwindcss';
+/* Without Tailwind's reset: native views need none, and in a browser it triples the cost of styling. */
+@layer theme, base, components, utilities;
+@import 'tailwindcss/theme.css' layer(theme);
+@import 'tailwindcss/utilities.css' layer(utilities);
 @import 'uniwind';
 @import 'heroui-native/styles';
 

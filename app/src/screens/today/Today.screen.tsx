@@ -1,6 +1,7 @@
 import { dayOn, loadCardDay } from '@health-trends/core/scores';
 import { addDays } from '@health-trends/core/time';
 import { useState } from 'react';
+import { Later } from '@/components/Later';
 import { Text } from '@/components/Text';
 import { formatDate } from '@/format/dates';
 import { Page } from '@/layouts/Page.layout';
@@ -39,8 +40,10 @@ export function TodayScreen() {
       <MissingInputBanner today={today} />
       {leadsWithRecovery ? recovery : <ActivityCard day={today} />}
       <LoadCard today={today} shown={loadCardDay(today, yesterday)} />
-      {!leadsWithRecovery && recovery}
-      <StressCard day={today} />
+      <Later>
+        {!leadsWithRecovery && recovery}
+        <StressCard day={today} />
+      </Later>
     </Page>
   );
 }

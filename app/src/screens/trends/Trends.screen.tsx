@@ -1,45 +1,47 @@
-import { useDeferredValue } from 'react';
 import { View } from 'react-native';
+import { Later } from '@/components/Later';
 import { Page } from '@/layouts/Page.layout';
-import { useWindow } from '@/stores/window.store';
 import { CardioCapacityCard } from './components/CardioCapacityCard';
 import { MetricList } from './components/MetricList';
 import { ScoreTile } from './components/ScoreTile';
 import { WindowChoice } from './components/WindowChoice';
 import { InsightList } from './insights/InsightList';
+import { useWindows } from './useWindows';
 
 const SCORES = ['activityScore', 'heartScore', 'sleepScore', 'nutritionScore'] as const;
 
+const LISTS = [
+  { heading: 'Heart and sleep', metrics: ['hrv', 'restingHr', 'vo2max', 'sleepMinutes', 'sleepEfficiency'] },
+  { heading: 'Activity', metrics: ['steps', 'activeKcal', 'workoutMinutes'] },
+  { heading: 'Food', metrics: ['dietKcal', 'protein', 'carbs', 'fat'] },
+] as const;
+
 function ScoreTiles() {
-  const windowDays = useWindow();
+  const { top } = useWindows();
   return (
     <View className="flex-row flex-wrap gap-3">
       {SCORES.map((score) => (
-        <ScoreTile key={score} score={score} windowDays={windowDays} />
+        <ScoreTile key={score} score={score} windowDays={top} />
       ))}
     </View>
   );
 }
 
+function MetricLists() {
+  const { below } = useWindows();
+  return LISTS.map((list) => <MetricList key={list.heading} {...list} windowDays={below} />);
+}
+
 export function TrendsScreen() {
-  // The lists lie below the first screenful, so the tiles are drawn without waiting for them.
-  const showsLists = useDeferredValue(true, false);
   return (
     <Page>
       <WindowChoice />
       <ScoreTiles />
       <CardioCapacityCard />
-      {showsLists && (
-        <>
-          <InsightList />
-          <MetricList
-            heading="Heart and sleep"
-            metrics={['hrv', 'restingHr', 'vo2max', 'sleepMinutes', 'sleepEfficiency']}
-          />
-          <MetricList heading="Activity" metrics={['steps', 'activeKcal', 'workoutMinutes']} />
-          <MetricList heading="Food" metrics={['dietKcal', 'protein', 'carbs', 'fat']} />
-        </>
-      )}
+      <Later>
+        <InsightList />
+        <MetricLists />
+      </Later>
     </Page>
   );
 }

@@ -1,4 +1,5 @@
-import { METRICS, type MetricId, type Series } from '@health-trends/core/scores';
+import { METRICS, type MetricId } from '@health-trends/core/scores';
+import { memo } from 'react';
 import { Button } from '@/components/Button';
 import { Card, Divider } from '@/components/Card';
 import { Legend } from '@/components/charts/Legend';
@@ -10,6 +11,7 @@ import { Text } from '@/components/Text';
 import { METRIC_WORDING, formatSources } from '@/format/metrics';
 import { useRootNavigation } from '@/routes';
 import { useToday } from '@/stores/clock.store';
+import { useSeries } from '@/stores/days.store';
 import { allowHealthAccess } from '@/stores/health.store';
 import { useUsualRange } from '@/stores/insights.store';
 import { formatRange } from '../insights/wording';
@@ -35,7 +37,13 @@ function NoData({ metric }: { metric: MetricId }) {
   );
 }
 
-export function HistoryCard({ metric, series }: { metric: MetricId; series: Series }) {
+interface HistoryCardProps {
+  metric: MetricId;
+  windowDays: number;
+}
+
+export const HistoryCard = memo(function HistoryCard({ metric, windowDays }: HistoryCardProps) {
+  const series = useSeries(metric, windowDays);
   const today = useToday();
   const usual = useUsualRange(metric);
   const { points, summary, sources } = series;
@@ -74,4 +82,4 @@ export function HistoryCard({ metric, series }: { metric: MetricId; series: Seri
       </Text>
     </Card>
   );
-}
+});

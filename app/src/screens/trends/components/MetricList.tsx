@@ -1,15 +1,14 @@
 import type { MetricId } from '@health-trends/core/scores';
-import { useDeferredValue } from 'react';
+import { memo } from 'react';
 import { ListRow, ListSection } from '@/components/List';
 import { METRIC_ICONS } from '@/components/metricIcons';
 import { METRIC_WORDING, formatMetric } from '@/format/metrics';
 import { useRootNavigation } from '@/routes';
 import { useSeries } from '@/stores/days.store';
-import { useWindow } from '@/stores/window.store';
 
-function MetricRow({ metric }: { metric: MetricId }) {
+function MetricRow({ metric, windowDays }: { metric: MetricId; windowDays: number }) {
   const navigation = useRootNavigation();
-  const { summary } = useSeries(metric, useDeferredValue(useWindow()));
+  const { summary } = useSeries(metric, windowDays);
   const average =
     summary && `${formatMetric(metric, summary.average)} ${summary.isSoFar ? 'so far today' : 'on average'}`;
   return (
@@ -22,13 +21,19 @@ function MetricRow({ metric }: { metric: MetricId }) {
   );
 }
 
+interface MetricListProps {
+  heading: string;
+  metrics: readonly MetricId[];
+  windowDays: number;
+}
+
 /** Metrics with their average over the window, each leading to its chart. */
-export function MetricList({ heading, metrics }: { heading: string; metrics: readonly MetricId[] }) {
+export const MetricList = memo(function MetricList({ heading, metrics, windowDays }: MetricListProps) {
   return (
     <ListSection heading={heading}>
       {metrics.map((metric) => (
-        <MetricRow key={metric} metric={metric} />
+        <MetricRow key={metric} metric={metric} windowDays={windowDays} />
       ))}
     </ListSection>
   );
-}
+});

@@ -1,4 +1,5 @@
 import { BASELINE } from '@health-trends/core/scores';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Sparkline } from '@/components/charts/Sparkline';
@@ -24,7 +25,12 @@ const TILES = {
 
 const SCORE_SPREAD = 30;
 
-export function ScoreTile({ score, windowDays }: { score: keyof typeof TILES; windowDays: number }) {
+interface ScoreTileProps {
+  score: keyof typeof TILES;
+  windowDays: number;
+}
+
+export const ScoreTile = memo(function ScoreTile({ score, windowDays }: ScoreTileProps) {
   const navigation = useRootNavigation();
   const series = useSeries(score, windowDays);
   const isTextLarge = useTextScale() > 1.1;
@@ -55,4 +61,4 @@ export function ScoreTile({ score, windowDays }: { score: keyof typeof TILES; wi
       <MethodButton score={score} title={title} />
     </Card>
   );
-}
+});

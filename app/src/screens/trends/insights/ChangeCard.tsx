@@ -1,4 +1,5 @@
 import type { Change, ComparedWindows } from '@health-trends/core/insights';
+import type { WindowDays } from '@health-trends/core/model';
 import { METRICS, type MetricId } from '@health-trends/core/scores';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
@@ -9,7 +10,7 @@ import { Columns, Statistic } from '@/components/Columns';
 import { Text } from '@/components/Text';
 import { countOf } from '@/format/numbers';
 import { useChange } from '@/stores/insights.store';
-import { useWindow } from '@/stores/window.store';
+
 import { VariationBar } from './charts/VariationBar';
 import { differenceWording, verdictOf } from './wording';
 
@@ -61,8 +62,7 @@ function Compared({
 }
 
 /** The window against the one before it. Without Pro there is no card. */
-export function ChangeCard({ metric }: { metric: MetricId }) {
-  const windowDays = useWindow();
+export function ChangeCard({ metric, windowDays }: { metric: MetricId; windowDays: WindowDays }) {
   const change = useChange(metric, windowDays);
   if (!change) return null;
   return (

@@ -1,15 +1,16 @@
 import type { Change } from '@health-trends/core/insights';
 import type { WindowDays } from '@health-trends/core/model';
 import type { MetricId } from '@health-trends/core/scores';
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { ListRow, ListSection } from '@/components/List';
 import { METRIC_ICONS } from '@/components/metricIcons';
 import { Notice } from '@/components/Notice';
 import { METRIC_WORDING } from '@/format/metrics';
 import { useRootNavigation } from '@/routes';
 import { useChanges, useUsualRange } from '@/stores/insights.store';
-import { useWindow } from '@/stores/window.store';
+
 import { WindowChoice } from '../components/WindowChoice';
+import { useWindows } from '../useWindows';
 import { ChangeBadge } from './ChangeCard';
 import { differenceWording, formatRange, needsDays } from './wording';
 
@@ -87,12 +88,10 @@ const Verdicts = memo(function Verdicts({ windowDays }: { windowDays: WindowDays
 });
 
 export function Changes() {
-  // The pills answer at once, and the dozen comparisons follow.
-  const windowDays = useDeferredValue(useWindow());
   return (
     <>
       <WindowChoice />
-      <Verdicts windowDays={windowDays} />
+      <Verdicts windowDays={useWindows().below} />
     </>
   );
 }

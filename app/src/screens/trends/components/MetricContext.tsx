@@ -1,0 +1,42 @@
+import type { WindowDays } from '@health-trends/core/model';
+import { METRICS, type MetricId, type ScoreId } from '@health-trends/core/scores';
+import { memo } from 'react';
+import { Button } from '@/components/Button';
+import { useRootNavigation } from '@/routes';
+import { useSeries } from '@/stores/days.store';
+import { ChangeCard } from '../insights/ChangeCard';
+import { InsightList } from '../insights/InsightList';
+import { CardioCapacityCard } from './CardioCapacityCard';
+import { LatestBreakdown } from './LatestBreakdown';
+import { MetricList } from './MetricList';
+
+const isScore = (metric: MetricId): metric is ScoreId => METRICS[metric].inputs.length > 0;
+
+interface MetricContextProps {
+  metric: MetricId;
+  windowDays: WindowDays;
+}
+
+/** What stands below a metric's chart: its change, its inputs and the insights that concern it. */
+export const MetricContext = memo(function MetricContext({ metric, windowDays }: MetricContextProps) {
+  const navigation = useRootNavigation();
+  const { summary } = useSeries(metric, windowDays);
+  return (
+    <>
+      {metric === 'vo2max' && <CardioCapacityCard />}
+      {summary && <ChangeCard metric={metric} windowDays={windowDays} />}
+      {isScore(metric) && (
+        <>
+          {summary && <LatestBreakdown score={metric} date={summary.latest.date} />}
+          <MetricList heading="Its inputs" metrics={METRICS[metric].inputs} windowDays={windowDays} />
+          <Button
+            label="How this is calculated"
+            variant="tertiary"
+            onPress={() => navigation.navigate('Method', { score: metric })}
+          />
+        </>
+      )}
+      <InsightList metric={metric} />
+    </>
+  );
+});

@@ -1,0 +1,17 @@
+export const COLOR_NAMES = [
+  'background',
+  'surface',
+  'foreground',
+  'muted',
+  'border',
+  'accent',
+  'accent-foreground',
+  'accent-ink',
+  'success',
+  'success-ink',
+  'warning',
+  'warning-ink',
+  'danger-ink',
+] as const;
+
+export type ColorName = (typeof COLOR_NAMES)[number];
