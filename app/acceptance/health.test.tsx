@@ -102,6 +102,21 @@ test('Recovery shows each input against the usual, with points that add up to th
   expect(screen.getByText(/Source: Watch/)).toBeOnTheScreen();
 });
 
+test('a usual value that rounds to the reading shows the decimal that explains the points', async () => {
+  const nights = span(1, 28).flatMap((daysAgo) => night(daysAgo, 50, daysAgo % 4 ? 60 : 59));
+  await launchWith([...nights, ...night(0, 50, 60)]);
+  expect(await control('Resting HR 60 bpm, usual 59.8: −4')).toBeOnTheScreen();
+  expect(await control('HRV 50 ms, usual 50: 0')).toBeOnTheScreen();
+});
+
+test('after midnight the night is still to come, and is not reported as missed', async () => {
+  const phone = await launchWith(usualNights);
+  expect(screen.getByText(/^Last night has no HRV reading/)).toBeOnTheScreen();
+  phone.setNow(`${TODAY}T00:30`);
+  await phone.foreground();
+  expect(screen.getByText('Today’s Recovery comes after you have slept.')).toBeOnTheScreen();
+});
+
 test('a baseline that is still building says how far it is', async () => {
   await launchWith(span(0, 4).flatMap((daysAgo) => night(daysAgo, 50, 60)));
   expect(await control(/^Recovery: Needs more data.*4 of 7 nights/)).toBeOnTheScreen();

@@ -37,3 +37,5 @@ jest.mock('expo-crypto', () => {
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
   jest.requireActual<object>('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
 );
+// Its timers would change the screens at a different moment on each run. The browser tests cover it.
+jest.mock('@/navigation/useWarmTabs', () => ({ useWarmTabs: () => undefined }));

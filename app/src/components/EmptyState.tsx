@@ -16,7 +16,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps) 
   return (
     <View className="items-center gap-2 px-4 py-8">
       <IconDisc icon={icon} isLarge />
-      <Text variant="cardTitle" className="mt-1 text-center">
+      <Text variant="cardTitle" role="heading" className="mt-1 text-center">
         {title}
       </Text>
       <Text variant="secondary" className="text-center">

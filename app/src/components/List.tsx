@@ -1,6 +1,7 @@
 import { cn } from 'heroui-native/utils';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Lock from 'lucide-react-native/icons/lock';
 import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { TONES, type Tone } from '@/theme/colors';
@@ -64,11 +65,13 @@ function RowLabel({ title, description, icon, tone }: RowContent) {
 
 interface ListRowProps extends RowContent {
   onPress?: () => void;
+  /** A lock stands in place of the chevron. */
+  isLocked?: boolean;
   /** Shown at the right, before the chevron of a row that can be tapped. */
   children?: ReactNode;
 }
 
-export function ListRow({ onPress, children, ...content }: ListRowProps) {
+export function ListRow({ onPress, isLocked = false, children, ...content }: ListRowProps) {
   const body = (
     <>
       <RowLabel {...content} />
@@ -77,9 +80,17 @@ export function ListRow({ onPress, children, ...content }: ListRowProps) {
   );
   if (!onPress) return <View className={ROW}>{body}</View>;
   return (
-    <Tappable onPress={() => onPress()} className={ROW}>
+    <Tappable
+      accessibilityHint={isLocked ? 'Needs Pro' : undefined}
+      onPress={() => onPress()}
+      className={ROW}
+    >
       {body}
-      <Icon icon={ChevronRight} color="muted" />
+      {isLocked ? (
+        <Icon icon={Lock} color="accent-ink" size={18} />
+      ) : (
+        <Icon icon={ChevronRight} color="muted" />
+      )}
     </Tappable>
   );
 }

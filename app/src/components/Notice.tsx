@@ -4,6 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 import { TONES, type Tone } from '@/theme/colors';
+import { Announcement } from './Announcement';
 import { IconButton, LinkButton } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -25,6 +26,7 @@ export function Notice({ title, message, tone = 'accent', icon = Info, action, o
       role={tone === 'danger' ? 'alert' : undefined}
       className={cn('flex-row gap-3 rounded-2xl p-3.5', TONES[tone].ground)}
     >
+      {tone === 'danger' && <Announcement message={[title, message].join('. ')} />}
       {!isTextLarge && <Icon icon={icon} color={TONES[tone].ink} />}
       <View className="flex-1 gap-0.5">
         <Text variant="secondary" className="font-semibold text-foreground">

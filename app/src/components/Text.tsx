@@ -1,6 +1,7 @@
 import { cn } from 'heroui-native/utils';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { TONES, type Tone } from '@/theme/colors';
+import { Announcement } from './Announcement';
 
 // Type that is already large grows less with the system's text size, as in Apple's own styles.
 const VARIANTS = {
@@ -24,11 +25,18 @@ interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', tone, className, ...props }: TextProps) {
   const { classes, maxScale } = VARIANTS[variant];
-  return (
+  const text = (
     <NativeText
       className={cn('text-foreground', classes, tone && TONES[tone].text, className)}
       maxFontSizeMultiplier={maxScale}
       {...props}
     />
+  );
+  if (props.role !== 'alert' || typeof props.children !== 'string') return text;
+  return (
+    <>
+      {text}
+      <Announcement message={props.children} />
+    </>
   );
 }

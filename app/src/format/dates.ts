@@ -1,6 +1,7 @@
 import { daysBetween, type Calendar, type Instant, type LocalDate } from '@health-trends/core/time';
 import { format } from 'date-fns/format';
 import { getCalendars } from 'expo-localization';
+import { NO_BREAK } from './numbers';
 
 const MINUTES_IN_DAY = 24 * 60;
 
@@ -25,7 +26,7 @@ export function formatTime(minute: number): string {
   const hour = Math.floor(inDay / 60);
   const minutes = String(inDay % 60).padStart(2, '0');
   if (uses24Hours) return `${String(hour).padStart(2, '0')}:${minutes}`;
-  return `${hour % 12 || 12}:${minutes}\u00a0${hour < 12 ? 'AM' : 'PM'}`;
+  return `${hour % 12 || 12}:${minutes}${NO_BREAK}${hour < 12 ? 'AM' : 'PM'}`;
 }
 
 /** "07:42" for today, else "Yesterday, 07:42". */

@@ -18,7 +18,12 @@ test('a value that rounds to zero has no sign', () => {
 });
 
 test('durations carry into the hour', () => {
-  expect([45, 59.6, 419.7, 441].map(formatDuration)).toEqual(['45m', '1h 00m', '7h 00m', '7h 21m']);
+  expect([45, 59.6, 419.7, 441].map(formatDuration)).toEqual([
+    '45m',
+    '1h\u00a000m',
+    '7h\u00a000m',
+    '7h\u00a021m',
+  ]);
 });
 
 test('times before midnight and days near today read naturally', () => {

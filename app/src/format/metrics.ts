@@ -1,6 +1,6 @@
 import type { SourceKind } from '@health-trends/core/model';
 import type { MetricId } from '@health-trends/core/scores';
-import { UNKNOWN, formatDuration, formatNumber, formatSigned } from './numbers';
+import { NO_BREAK, UNKNOWN, formatDuration, formatNumber, formatSigned } from './numbers';
 
 interface MetricWording {
   name: string;
@@ -45,7 +45,7 @@ export const shortNameOf = (id: MetricId): string => METRIC_WORDING[id].shortNam
 export function formatMetric(id: MetricId, value: number | null): string {
   const { figure, unit } = METRIC_WORDING[id];
   if (value === null) return UNKNOWN;
-  return unit ? `${figure(value)} ${unit}` : figure(value);
+  return unit ? `${figure(value)}${NO_BREAK}${unit}` : figure(value);
 }
 
 const SOURCE_NAMES: Record<SourceKind, string> = {

@@ -2,6 +2,9 @@ import { roundTo } from '@health-trends/core/numbers';
 
 const MINUS = '\u2212';
 
+/** A space that keeps a figure and its unit on one line. */
+export const NO_BREAK = '\u00a0';
+
 /** What stands in place of a value that is not known. */
 export const UNKNOWN = '\u2013';
 
@@ -20,7 +23,9 @@ export function formatSigned(value: number, decimals = 0): string {
 /** "7h 21m", or "45m". */
 export function formatDuration(minutes: number): string {
   const whole = Math.round(minutes);
-  return whole < 60 ? `${whole}m` : `${Math.floor(whole / 60)}h ${String(whole % 60).padStart(2, '0')}m`;
+  return whole < 60
+    ? `${whole}m`
+    : `${Math.floor(whole / 60)}h${NO_BREAK}${String(whole % 60).padStart(2, '0')}m`;
 }
 
 /** "1 day", "3 days". */

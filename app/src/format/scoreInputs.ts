@@ -12,7 +12,7 @@ import {
   type SourceMetricId,
 } from '@health-trends/core/scores';
 import { METRIC_WORDING, formatMetric } from './metrics';
-import { formatSigned } from './numbers';
+import { formatNumber, formatSigned } from './numbers';
 
 /** One input of a score, in words. */
 export interface ScoreInput {
@@ -23,12 +23,16 @@ export interface ScoreInput {
   points: number | null;
 }
 
+/** With a decimal where it would otherwise look the same as a reading that gains or loses points against it. */
+const usualFigure = (usual: number, reading: number) =>
+  formatNumber(usual, usual !== reading && formatNumber(usual) === formatNumber(reading) ? 1 : 0);
+
 function againstUsual(day: ScoredDay, metric: 'hrv' | 'restingHr'): string {
   const comparison = day[metric];
   const isNightly = metric === 'hrv' && day.metrics.hrvTiming !== 'daytime';
   switch (comparison.status) {
     case 'compared':
-      return `usual ${METRIC_WORDING[metric].figure(comparison.usual.mean)}`;
+      return `usual ${usualFigure(comparison.usual.mean, comparison.value)}`;
     case 'building':
       return `${comparison.baselineDays} of ${BASELINE.minDays} ${isNightly ? 'nights' : 'days'}`;
     case 'artefact':

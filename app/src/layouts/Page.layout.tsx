@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { RefreshControl, ScrollView, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,10 +10,13 @@ interface PageProps {
   refresh?: { isRefreshing: boolean; onRefresh: () => void };
 }
 
-const ABOVE_KEYBOARD = 96;
+const FIELD_MARGIN = 16;
+
+/** The height of what rides on the keyboard, and would cover a field. */
+export const FooterHeight = createContext(0);
 
 const FieldScroller = (props: ScrollViewProps) => (
-  <KeyboardAwareScrollView bottomOffset={ABOVE_KEYBOARD} {...props} />
+  <KeyboardAwareScrollView bottomOffset={use(FooterHeight) + FIELD_MARGIN} {...props} />
 );
 
 /** A scrolling column of cards. */

@@ -1,11 +1,11 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/Button';
 import { Text } from '@/components/Text';
-import { Page } from './Page.layout';
+import { FooterHeight, Page } from './Page.layout';
 
 interface SheetProps {
   title: string;
@@ -20,6 +20,7 @@ interface SheetProps {
 /** The body of a screen that is presented as a modal. */
 export function Sheet({ title, onClose, children, footer, hasOwnScroll = false }: SheetProps) {
   const { bottom } = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
   return (
     <View className="flex-1 bg-background">
       <View className="mt-2 h-1 w-9 self-center rounded-full bg-separator" />
@@ -29,12 +30,15 @@ export function Sheet({ title, onClose, children, footer, hasOwnScroll = false }
         </Text>
         <IconButton icon={X} label="Close" onPress={onClose} />
       </View>
-      {hasOwnScroll ? children : <Page hasFields>{children}</Page>}
+      <FooterHeight value={footer ? footerHeight : 0}>
+        {hasOwnScroll ? children : <Page hasFields>{children}</Page>}
+      </FooterHeight>
       {footer && (
         <KeyboardStickyView offset={{ opened: bottom }}>
           <View
             className="gap-2 rounded-t-3xl bg-surface p-4 shadow-surface"
             style={{ paddingBottom: bottom + 16 }}
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height - bottom)}
           >
             {footer}
           </View>

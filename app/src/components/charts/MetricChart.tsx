@@ -94,8 +94,8 @@ export function MetricChart({
         >
           {touched >= 0 && (
             <View
-              className="absolute w-0.5 rounded-full bg-separator"
-              style={{ height, left: slot * (touched + 0.5) - 1 }}
+              className="absolute rounded-lg bg-foreground/10"
+              style={{ height, width: slot, left: slot * touched }}
             />
           )}
           <Plot metric={metric} points={points} width={width} height={height} band={band} line={line} />

@@ -1,8 +1,9 @@
 import type { MetricId, SeriesPoint } from '@health-trends/core/scores';
 import { memo } from 'react';
-import Svg, { Path, Rect } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import { useColor } from '@/theme/colors';
 import { AxisValues } from './Axes';
+import { Band } from './Band';
 import { barsAt, curveThrough, dotsAt, scaleOf, spanOf, ticksFor, type Point, type Span } from './geometry';
 import { plotStyleOf } from './plotStyle';
 
@@ -23,7 +24,7 @@ export interface PlotProps {
 
 /** The marks, line and axis of a chart. It is not redrawn while a finger moves over it. */
 export const Plot = memo(function Plot({ metric, points, width, height, band, line }: PlotProps) {
-  const [ink, muted, border] = [useColor('foreground'), useColor('muted'), useColor('border')];
+  const [ink, border] = [useColor('foreground'), useColor('border')];
   const [accent, surface] = [useColor('accent'), useColor('surface')];
   const { mark, includes, grain, tickLabel } = plotStyleOf(metric);
   const values = points.flatMap((point) => [point.value, line === 'average' ? point.average : null]);
@@ -47,15 +48,7 @@ export const Plot = memo(function Plot({ metric, points, width, height, band, li
   return (
     <>
       <Svg width={plotWidth + MARGIN} height={height} fill="none" strokeLinecap="round">
-        {band && (
-          <Rect
-            y={yOf(band.high)}
-            width={plotWidth}
-            height={yOf(band.low) - yOf(band.high)}
-            fill={muted}
-            fillOpacity={0.14}
-          />
-        )}
+        {band && <Band band={band} width={plotWidth} yOf={yOf} />}
         <Path
           d={ticks.map((tick) => `M0 ${yOf(tick)}H${plotWidth}`).join('')}
           stroke={border}

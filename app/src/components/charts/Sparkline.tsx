@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
 import { chartSummary } from '@/format/chartSummary';
 import { useColor } from '@/theme/colors';
-import { curveThrough, dotsAt, scaleOf, spanOf } from './geometry';
+import { Band } from './Band';
+import { curveThrough, dotsAt, scaleOf, spanOf, type Span } from './geometry';
 import { useWidth } from './useWidth';
 
 const HEIGHT = 52;
@@ -15,18 +16,24 @@ interface SparklineProps {
   series: Series;
   /** The least range of values that fills the height, so that a small wobble does not look like a cliff. */
   minSpread: number;
+  /** A range to shade behind the days. */
+  band?: Span | null;
 }
 
 /**
  * A line of the days around their dashed average. Over more than a week, the days fade behind their
  * 7-day average. Today's unfinished value is a hollow dot.
  */
-export function Sparkline({ metric, series, minSpread }: SparklineProps) {
+export function Sparkline({ metric, series, minSpread, band }: SparklineProps) {
   const { width, onLayout } = useWidth(140);
   const [ink, muted, accent] = [useColor('foreground'), useColor('muted'), useColor('accent')];
   const { points, summary } = series;
   const isLong = points.length > WEEK;
-  const { low, high } = spanOf(points.flatMap(({ value, average }) => (isLong ? [value, average] : [value])));
+  const { low, high } = spanOf([
+    ...points.flatMap(({ value, average }) => (isLong ? [value, average] : [value])),
+    band?.low,
+    band?.high,
+  ]);
   const slack = Math.max(0, minSpread - (high - low)) / 2;
   const xOf = scaleOf({ low: 0, high: points.length - 1 }, MARGIN, width - MARGIN);
   const yOf = scaleOf({ low: low - slack, high: high + slack }, HEIGHT - MARGIN, MARGIN);
@@ -49,6 +56,7 @@ export function Sparkline({ metric, series, minSpread }: SparklineProps) {
       className="overflow-hidden"
     >
       <Svg width={width} height={HEIGHT} fill="none" strokeLinecap="round">
+        {band && <Band band={band} width={width} yOf={yOf} />}
         <Line
           x1={0}
           x2={width}

@@ -63,8 +63,8 @@ export function describeStress({ stress, hrv, restingHr }: ScoredDay): string {
 /** Food is in no formula on Today. It is context. */
 export function describeIntake({ dietKcal, protein }: DailyMetrics, targets: Targets): string | null {
   const parts = present([
-    dietKcal !== null && `${formatNumber(dietKcal)} of ${formatNumber(targets.kcalTarget)} kcal`,
-    protein !== null && `${formatNumber(protein)} of ${formatNumber(targets.proteinTarget)} g protein`,
+    dietKcal !== null && `${formatNumber(dietKcal)}/${formatNumber(targets.kcalTarget)} kcal`,
+    protein !== null && `${formatNumber(protein)}/${formatNumber(targets.proteinTarget)} g protein`,
   ]);
-  return parts.length > 0 ? `For context, yesterday’s logged food: ${parts.join(', ')}.` : null;
+  return parts.length > 0 ? `Logged yesterday: ${parts.join(', ')}` : null;
 }

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { Later } from '@/components/Later';
 import { Page } from '@/layouts/Page.layout';
+import { useHasInsights } from '@/stores/insights.store';
 import { CardioCapacityCard } from './components/CardioCapacityCard';
 import { MetricList } from './components/MetricList';
 import { ScoreTile } from './components/ScoreTile';
@@ -33,14 +34,17 @@ function MetricLists() {
 }
 
 export function TrendsScreen() {
+  // What the user can open comes before what is locked.
+  const hasInsights = useHasInsights();
   return (
     <Page>
       <WindowChoice />
       <ScoreTiles />
       <CardioCapacityCard />
       <Later>
-        <InsightList />
+        {hasInsights && <InsightList />}
         <MetricLists />
+        {!hasInsights && <InsightList />}
       </Later>
     </Page>
   );

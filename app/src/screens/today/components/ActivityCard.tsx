@@ -1,16 +1,21 @@
-import { ACTIVITY, type ScoredDay } from '@health-trends/core/scores';
+import { ACTIVITY, wholePoints, type ScoredDay } from '@health-trends/core/scores';
 import { Ring } from '@/components/charts/Ring';
 import { Columns, Statistic } from '@/components/Columns';
 import { Text } from '@/components/Text';
 import { formatMetric } from '@/format/metrics';
-import { formatNumber } from '@/format/numbers';
-import { describeInput, scoreInputs } from '@/format/scoreInputs';
-import { useSeries, useTargets } from '@/stores/days.store';
-import { NEEDS_DATA, NeedsData } from './NeedsData';
+import { countOf, formatNumber } from '@/format/numbers';
+
+import { useSeries } from '@/stores/days.store';
+import { NeedsData } from './NeedsData';
 import { ScoreCard } from './ScoreCard';
 
 const WEEK = 7;
-const NO_STEPS = 'No steps yet today. Your iPhone counts them while you carry it.';
+const NO_STEPS = { title: 'No steps yet today', reason: 'Your iPhone counts them while you carry it.' };
+
+function describePoints({ activity, metrics }: ScoredDay): string {
+  const workouts = `${metrics.workoutMinutes} of ${ACTIVITY.workoutMinutes} workout minutes`;
+  return `Your steps add ${countOf(wholePoints(activity, 'steps') ?? 0, 'point')} to the score, and ${workouts} add ${wholePoints(activity, 'workoutMinutes') ?? 0}.`;
+}
 
 function Steps({ steps }: { steps: number }) {
   const goal = `of ${formatNumber(ACTIVITY.steps)}`;
@@ -31,15 +36,14 @@ function Steps({ steps }: { steps: number }) {
 export function ActivityCard({ day }: { day: ScoredDay }) {
   const { steps } = day.metrics;
   const { points, summary } = useSeries('steps', WEEK);
-  const inputs = scoreInputs('activityScore', day, useTargets());
 
   return (
     <ScoreCard
       score="activityScore"
       title="Activity"
       caption="Today so far"
-      result={steps === null ? <NeedsData reason={NO_STEPS} /> : <Steps steps={steps} />}
-      spokenResult={steps === null ? `${NEEDS_DATA}. ${NO_STEPS}` : `${formatNumber(steps)} steps so far`}
+      result={steps === null ? <NeedsData {...NO_STEPS} /> : <Steps steps={steps} />}
+      spokenResult={steps === null ? NO_STEPS.title : `${formatNumber(steps)} steps so far`}
     >
       {summary && (
         <Columns>
@@ -56,7 +60,7 @@ export function ActivityCard({ day }: { day: ScoredDay }) {
           <Statistic figure={formatMetric('activityScore', day.activity.score)} label="Score" note="so far" />
         </Columns>
       )}
-      {steps !== null && <Text variant="secondary">{inputs.map(describeInput).join('. ')}.</Text>}
+      {steps !== null && <Text variant="secondary">{describePoints(day)}</Text>}
     </ScoreCard>
   );
 }

@@ -17,7 +17,11 @@ const coverage = (known: number, days: number) =>
 function describeToday({ load: { day }, metrics }: ScoredDay): string {
   if (!day) return 'No activity recorded yet today.';
   const energy = `${loadFigure(day.energyPoints)} for ${formatNumber(day.kcal)} active kcal`;
-  return `Today’s load: ${energy}, plus ${countOf(metrics.workoutMinutes, 'workout minute')}.`;
+  const workouts =
+    metrics.workoutMinutes > 0
+      ? `plus ${countOf(metrics.workoutMinutes, 'workout minute')}`
+      : 'and no workout yet';
+  return `Today’s load: ${energy}, ${workouts}.`;
 }
 
 interface LoadCardProps {

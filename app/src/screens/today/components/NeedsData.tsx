@@ -5,10 +5,10 @@ import { allowHealthAccess } from '@/stores/health.store';
 
 export const NEEDS_DATA = 'Needs more data';
 
-export function NeedsData({ reason }: { reason: string }) {
+export function NeedsData({ title = NEEDS_DATA, reason }: { title?: string; reason: string }) {
   return (
     <View className="gap-0.5">
-      <Text variant="figure">{NEEDS_DATA}</Text>
+      <Text variant="figure">{title}</Text>
       <Text variant="secondary">{reason}</Text>
     </View>
   );

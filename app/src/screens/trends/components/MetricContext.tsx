@@ -1,5 +1,5 @@
 import type { WindowDays } from '@health-trends/core/model';
-import { METRICS, type MetricId, type ScoreId } from '@health-trends/core/scores';
+import { CARDIO_CAPACITY_DAYS, METRICS, type MetricId, type ScoreId } from '@health-trends/core/scores';
 import { memo } from 'react';
 import { Button } from '@/components/Button';
 import { useRootNavigation } from '@/routes';
@@ -23,7 +23,7 @@ export const MetricContext = memo(function MetricContext({ metric, windowDays }:
   const { summary } = useSeries(metric, windowDays);
   return (
     <>
-      {metric === 'vo2max' && <CardioCapacityCard />}
+      {metric === 'vo2max' && !(summary && windowDays === CARDIO_CAPACITY_DAYS) && <CardioCapacityCard />}
       {summary && <ChangeCard metric={metric} windowDays={windowDays} />}
       {isScore(metric) && (
         <>

@@ -10,6 +10,7 @@ import { formatMetric, shortNameOf } from '@/format/metrics';
 import { countOf } from '@/format/numbers';
 import { useRootNavigation } from '@/routes';
 import { useSeries } from '@/stores/days.store';
+import { useUsualRange } from '@/stores/insights.store';
 import { useTextScale } from '@/theme/textScale';
 import { MethodButton } from './MethodButton';
 
@@ -34,6 +35,7 @@ export const ScoreTile = memo(function ScoreTile({ score, windowDays }: ScoreTil
   const navigation = useRootNavigation();
   const series = useSeries(score, windowDays);
   const isTextLarge = useTextScale() > 1.1;
+  const usual = useUsualRange(score);
   const { summary } = series;
   const title = shortNameOf(score);
   const { basis, needs } = TILES[score];
@@ -54,7 +56,7 @@ export const ScoreTile = memo(function ScoreTile({ score, windowDays }: ScoreTil
             <Text variant="statistic">{formatMetric(score, summary?.average ?? null)}</Text>
             <Text variant="caption">{period ?? 'No data in this window'}</Text>
           </View>
-          <Sparkline metric={score} series={series} minSpread={SCORE_SPREAD} />
+          <Sparkline metric={score} series={series} minSpread={SCORE_SPREAD} band={usual} />
           <Text variant="caption">{summary ? basis : needs}</Text>
         </View>
       </Tappable>

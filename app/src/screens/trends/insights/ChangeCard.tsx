@@ -1,6 +1,6 @@
 import type { Change, ComparedWindows } from '@health-trends/core/insights';
 import type { WindowDays } from '@health-trends/core/model';
-import { METRICS, type MetricId } from '@health-trends/core/scores';
+import type { MetricId } from '@health-trends/core/scores';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { View } from 'react-native';
@@ -12,14 +12,14 @@ import { countOf } from '@/format/numbers';
 import { useChange } from '@/stores/insights.store';
 
 import { VariationBar } from './charts/VariationBar';
-import { differenceWording, verdictOf } from './wording';
+import { differenceWording, nounOf, verdictOf } from './wording';
 
 const ARROWS = { higher: ArrowUp, lower: ArrowDown };
 
 /** Up is not good or bad in itself, so both directions share a colour. */
-export function ChangeBadge({ change }: { change: Change }) {
+export function ChangeBadge({ metric, change }: { metric: MetricId; change: Change }) {
   const arrow = change.status === 'higher' || change.status === 'lower' ? ARROWS[change.status] : undefined;
-  return <Badge label={verdictOf(change)} icon={arrow} tone={arrow ? 'accent' : 'neutral'} />;
+  return <Badge label={verdictOf(metric, change)} icon={arrow} tone={arrow ? 'accent' : 'neutral'} />;
 }
 
 function Compared({
@@ -33,11 +33,7 @@ function Compared({
 }) {
   const { previous, current, difference, margin, status } = change;
   const { average, signedWithUnit, size } = differenceWording(metric);
-  const noun = METRICS[metric].groups.includes('diet')
-    ? 'fully logged day'
-    : metric === 'hrv'
-      ? 'reading'
-      : 'day';
+  const noun = nounOf(metric);
   return (
     <>
       <Columns>
@@ -71,7 +67,7 @@ export function ChangeCard({ metric, windowDays }: { metric: MetricId; windowDay
         <Text variant="cardTitle" role="heading">
           Has it changed?
         </Text>
-        <ChangeBadge change={change} />
+        <ChangeBadge metric={metric} change={change} />
       </View>
       {change.status === 'needsDays' ? (
         <Text variant="secondary">

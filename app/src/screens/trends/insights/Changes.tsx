@@ -12,7 +12,7 @@ import { useChanges, useUsualRange } from '@/stores/insights.store';
 import { WindowChoice } from '../components/WindowChoice';
 import { useWindows } from '../useWindows';
 import { ChangeBadge } from './ChangeCard';
-import { differenceWording, formatRange, needsDays } from './wording';
+import { differenceWording, formatRange, verdictOf } from './wording';
 
 const WATCHED: MetricId[] = [
   'hrv',
@@ -40,7 +40,7 @@ function ChangeRow({ metric, change }: Row) {
   const { average } = differenceWording(metric);
   const lines = [
     change.status === 'needsDays'
-      ? needsDays(change.missingDays)
+      ? verdictOf(metric, change)
       : `${average(change.current.average)}, was ${average(change.previous.average)}`,
     usual && `Usual ${formatRange(metric, usual)}`,
   ];
@@ -51,7 +51,9 @@ function ChangeRow({ metric, change }: Row) {
       description={lines.filter(Boolean).join('\n')}
       onPress={() => navigation.push('MetricDetail', { metric })}
     >
-      {(change.status === 'higher' || change.status === 'lower') && <ChangeBadge change={change} />}
+      {(change.status === 'higher' || change.status === 'lower') && (
+        <ChangeBadge metric={metric} change={change} />
+      )}
     </ListRow>
   );
 }

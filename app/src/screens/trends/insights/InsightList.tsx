@@ -1,6 +1,5 @@
 import type { MetricId } from '@health-trends/core/scores';
-import Lock from 'lucide-react-native/icons/lock';
-import { Badge } from '@/components/Badge';
+
 import { ListRow, ListSection } from '@/components/List';
 import { useRootNavigation } from '@/routes';
 import type { InsightId } from '@/routes/health.routes';
@@ -17,7 +16,7 @@ export function InsightList({ metric }: { metric?: MetricId }) {
   const offered = ORDER.filter((insight) => !metric || INSIGHTS[insight].concerns(metric));
 
   return (
-    <ListSection heading="Advanced trends">
+    <ListSection heading={hasInsights ? 'Advanced trends' : 'Advanced trends, with Pro'}>
       {offered.map((insight) => {
         const { icon, title, purpose } = INSIGHTS[insight];
         const open = () => navigation.push('Insight', { insight, metric });
@@ -28,9 +27,8 @@ export function InsightList({ metric }: { metric?: MetricId }) {
             title={title}
             description={purpose}
             onPress={() => whenAllowed(navigation, 'proTrends', open)}
-          >
-            {!hasInsights && <Badge label="Pro" icon={Lock} tone="accent" />}
-          </ListRow>
+            isLocked={!hasInsights}
+          />
         );
       })}
     </ListSection>

@@ -1,5 +1,5 @@
 import type { Change, ComparedPair, Driver, UsualRange } from '@health-trends/core/insights';
-import type { MetricId } from '@health-trends/core/scores';
+import { METRICS, type MetricId } from '@health-trends/core/scores';
 import { formatTime } from '@/format/dates';
 import { METRIC_WORDING, formatMetric } from '@/format/metrics';
 import { countOf, formatNumber, formatSigned } from '@/format/numbers';
@@ -41,8 +41,14 @@ export function differenceWording(metric: MetricId) {
   };
 }
 
-export function verdictOf(change: Change): string {
-  if (change.status === 'needsDays') return needsDays(change.missingDays);
+/** What a metric's values are called when they are counted. */
+export function nounOf(metric: MetricId): string {
+  if (METRICS[metric].groups.includes('diet')) return 'fully logged day';
+  return metric === 'hrv' || metric === 'vo2max' ? 'reading' : 'day';
+}
+
+export function verdictOf(metric: MetricId, change: Change): string {
+  if (change.status === 'needsDays') return needsDays(change.missingDays, nounOf(metric));
   return { higher: 'Higher', lower: 'Lower', steady: 'No clear change' }[change.status];
 }
 

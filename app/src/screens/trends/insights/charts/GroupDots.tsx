@@ -78,11 +78,12 @@ export function GroupDots({ groups, format }: GroupDotsProps) {
       ))}
       <View className="flex-row justify-between gap-3">
         <Text variant="caption">{format(span.low)}</Text>
-        <Text variant="caption" className="flex-1 text-center">
-          A dot for each morning
-        </Text>
+
         <Text variant="caption">{format(span.high)}</Text>
       </View>
+      <Text variant="caption" className="-mt-2 text-center">
+        A dot for each morning
+      </Text>
     </View>
   );
 }
