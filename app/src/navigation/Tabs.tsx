@@ -1,7 +1,8 @@
 import { createBottomTabNavigator, type BottomTabHeaderProps } from '@react-navigation/bottom-tabs';
 import Settings from 'lucide-react-native/icons/settings';
-import { memo } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { IconButton } from '@/components/Button';
+import { Later } from '@/components/Later';
 import { Header } from '@/layouts/Header.layout';
 import { useRootNavigation, type TabRoutes } from '@/routes';
 import { LogScreen } from '@/screens/meals/Log.screen';
@@ -24,11 +25,21 @@ const TabHeader = memo(function TabHeader({ title }: { title: string }) {
 
 const header = ({ route }: BottomTabHeaderProps) => <TabHeader title={route.name} />;
 
+/** A tab that is drawn ahead of its first visit gives way to taps meanwhile. */
+function WarmTab({ children }: { children: ReactElement }) {
+  const [isAhead] = useState(!useRootNavigation().isFocused());
+  return isAhead ? <Later>{children}</Later> : children;
+}
+
+const tabLayout = ({ children }: { children: ReactElement }) => (
+  <WarmTab>{guardScreen({ children })}</WarmTab>
+);
+
 export function Tabs() {
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
-      screenLayout={guardScreen}
+      screenLayout={tabLayout}
       screenOptions={{ header }}
     >
       <Tab.Screen name="Today" component={TodayScreen} />
