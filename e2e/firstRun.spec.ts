@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import { control, sharedData, test } from './support/app';
+import { audit } from './support/audit';
 
 const EXPORT = 'health/real/many-sources-2017';
 const expected = JSON.parse(readFileSync(sharedData(`${EXPORT}.expected.json`), 'utf8')) as {
@@ -10,10 +11,26 @@ const expected = JSON.parse(readFileSync(sharedData(`${EXPORT}.expected.json`), 
 
 test.use({ timezoneId: expected.zone, viewport: { width: 1280, height: 900 } });
 
-test('a fresh install goes through onboarding and a real export to Metric Detail', async ({ page }) => {
+test('onboarding stays on the disclaimer until it is accepted', async ({ page }) => {
   await page.goto('/');
   await control(page, 'Decline').click();
   await expect(page.getByText('The app can be used only once you accept this.')).toBeVisible();
+  await audit(page, 'Onboarding, declined');
+  await control(page, 'Accept and continue').click();
+  await expect(control(page, 'Continue')).toBeInViewport({ ratio: 1 });
+  await audit(page, 'Onboarding, watch');
+  await control(page, 'Continue').click();
+  await expect(control(page, 'Connect Health')).toBeInViewport({ ratio: 1 });
+  await audit(page, 'Onboarding, Health');
+
+  await page.mouse.wheel(-2000, 0);
+  await expect(control(page, 'Decline')).toBeInViewport({ ratio: 1 });
+  await control(page, 'Decline').click();
+  await expect(control(page, 'Connect Health')).toHaveCount(0);
+});
+
+test('a fresh install goes through onboarding and a real export to Metric Detail', async ({ page }) => {
+  await page.goto('/');
   await control(page, 'Accept and continue').click();
   await control(page, 'Continue').click();
   await control(page, 'Connect Health').click();

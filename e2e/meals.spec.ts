@@ -2,17 +2,12 @@ import { UPLOAD_LONG_EDGE_PX } from '@health-trends/core/contract';
 import { expect, type Page } from '@playwright/test';
 import sharp from 'sharp';
 import { control, openOnboarded, sharedData, test } from './support/app';
+import { audit } from './support/audit';
+import { chooseFromLibrary, logFood, mealPhoto } from './support/meals';
 
 const PIZZA = sharedData('meal-photos/dishes/pizza_11297.jpg');
 const HAVE_ENOUGH_DATA = 4;
 const SECRET = 'Taken at home';
-
-async function chooseFromLibrary(page: Page, buffer: Buffer) {
-  await control(page, 'Capture a meal').click();
-  const chooser = page.waitForEvent('filechooser');
-  await control(page, 'Library').click();
-  await (await chooser).setFiles({ name: 'meal.jpg', mimeType: 'image/jpeg', buffer });
-}
 
 /** Counts from now on, whatever is tapped. */
 async function countTaps(page: Page): Promise<() => Promise<number>> {
@@ -85,6 +80,7 @@ test('a camera photo waits through a reload, is logged by hand, and is swiped aw
   await control(page, 'Capture a meal').click();
   await control(page, 'Camera').click();
   await expect(page.locator('video')).toHaveJSProperty('readyState', HAVE_ENOUGH_DATA);
+  await audit(page, 'Camera');
   await control(page, 'Take photo').click();
   await expect(control(page, 'Analyse')).toBeVisible();
 
@@ -107,16 +103,78 @@ test('a camera photo waits through a reload, is logged by hand, and is swiped aw
   await page.mouse.up();
   await expect(page.getByText('No meals yet')).toBeVisible();
   await expect.poll(() => sampleCount(page)).toBe(0);
+  await audit(page, 'Log, empty, with Undo');
   await control(page, 'Undo').click();
   await expect(mealRows(page)).toHaveCount(1);
 });
 
-test('a file that is no photo is refused, and leaves no draft', async ({ page }) => {
-  await openOnboarded(page);
-  await chooseFromLibrary(page, Buffer.from('not a photo'));
-  await expect(page.getByText('That photo could not be opened')).toBeVisible();
-  await control(page, 'Close').click();
+test('a wrong estimate is corrected, and a bad number is refused beside its field', async ({ page }) => {
+  await openOnboarded(page, { consents: { mealPhoto: true, autoScan: false, report: false } });
+  await chooseFromLibrary(page, mealPhoto('restaurant/img101.jpg'));
+  await control(page, 'Analyse').click();
+  await expect(control(page, /^Save/)).toBeVisible();
+  await audit(page, 'Review, photo');
+
+  await control(page, /^Change .* by search$/)
+    .first()
+    .click();
+  await page.getByLabel('Search foods').fill('banan');
+  await expect(control(page, /^Banana, /)).toBeVisible();
+  await audit(page, 'Food search');
+  await control(page, /^Banana, /).click();
+  while ((await control(page, /^Remove /).count()) > 1)
+    await control(page, /^Remove /)
+      .last()
+      .click();
+
+  await page.getByLabel('Grams of Banana').fill('9000');
+  await control(page, /^Banana, /).click();
+  await page.getByLabel('Protein', { exact: true }).fill('-2');
+  await control(page, /^Save/).click();
+  await expect(page.getByRole('alert')).toHaveText([
+    'At most 2000 g',
+    'Cannot be negative',
+    'Not saved yet. Check Banana.',
+  ]);
+  await audit(page, 'Review, errors');
+
+  await page.getByLabel('Protein', { exact: true }).fill('2');
+  await page.getByLabel('Grams of Banana').fill('200');
+  await control(page, 'Save · 194 kcal').click();
   await control(page, 'Log').click();
-  await expect(page.getByText('No meals yet')).toBeVisible();
-  await expect(page.getByText('Photos to finish')).toHaveCount(0);
+  await control(page, /194 kcal, Saved to Health$/).click();
+  await expect(page.getByLabel('Grams of Banana')).toHaveValue('200');
+  await audit(page, 'Review, edit');
+});
+
+test('meals of several days keep their dates and times through a flight', async ({ page }) => {
+  await openOnboarded(page);
+  await page.evaluate('preview.setNow("2026-05-11T19:30")');
+  await control(page, 'Log').click();
+  await control(page, 'Add a meal').click();
+  await audit(page, 'Food search, first meal');
+  await page.getByLabel('Search foods').fill('Zwetschgenknödel');
+  await expect(page.getByText(/^No food matches/)).toBeVisible();
+  await audit(page, 'Food search, no match');
+  await control(page, /^Enter by hand/).click();
+  await page.getByLabel('Calories', { exact: true }).fill('2150');
+  await audit(page, 'Review, by hand');
+  await control(page, /^Save/).click();
+
+  await page.evaluate('preview.setNow("2026-05-12T07:10")');
+  await logFood(page, 'Banana');
+  await expect(mealRows(page)).toHaveCount(2);
+  await page.evaluate('preview.change({ zone: "America/Los_Angeles", deniedWrites: ["fat"] })');
+  await logFood(page, 'Cheeseburger');
+  await expect(control(page, /^Tomorrow\s*122 of/, 'heading')).toBeVisible();
+await expect(control(page, /^Today\s*2,801 of/, 'heading')).toBeVisible();
+  await expect(control(page, /^Banana, Breakfast · 07:10/)).toBeVisible();
+  await expect(control(page, /^Cheeseburger, Snack · 22:1\d, .*Partly in Health/)).toBeVisible();
+
+  await page.evaluate('preview.devices.health.set({ failingWrites: 100 })');
+  await control(page, 'Capture a meal').click();
+  await audit(page, 'Capture, recent meals');
+  await control(page, 'Log again: Banana').click();
+  await expect(page.getByText('Health sync failed')).toBeVisible();
+  await audit(page, 'Log');
 });

@@ -1,40 +1,29 @@
 import { CANNED_REPORT } from '@health-trends/server/fake';
 import { expect, type Page } from '@playwright/test';
 import { control, openOnboarded, test } from './support/app';
+import { audit } from './support/audit';
+import { logFood } from './support/meals';
 
 const radio = (page: Page, name: string) => control(page, name, 'radio');
-
-async function logBanana(page: Page) {
-  await control(page, 'Log').click();
-  await control(page, 'Add a meal').click();
-  await control(page, 'Search foods', 'textbox')
-    .or(control(page, 'Search foods', 'searchbox'))
-    .fill('banana');
-  await control(page, /^Banana\b/)
-    .first()
-    .click();
-  await control(page, /^Save/).click();
-  await expect(control(page, /^Banana, /)).toBeVisible();
-}
-
-// Wide enough for the preview's controls to stand beside the phone.
-test.use({ viewport: { width: 1280, height: 900 } });
 
 test('free, lock, purchase, unlocked, expiry and free again, with nothing lost', async ({ page }) => {
   // What is tried here is the plan, so the report needs no model.
   await page.route('**/api/**', (route) => route.fulfill({ json: CANNED_REPORT }));
   await openOnboarded(page, { consents: { mealPhoto: false, autoScan: false, report: true } });
-  await page.locator('summary', { hasText: 'Clock' }).click();
-  await page.getByLabel('Date and time').fill('2026-05-12T09:00');
-  await control(page, 'Sample: Watch wearer').click();
-  await expect(page.getByText(/invented data/)).toBeAttached();
-  await logBanana(page);
+  await page.evaluate('preview.setNow("2026-05-12T09:00").then(() => preview.loadSample("watch"))');
+  await logFood(page, 'Banana');
 
   await test.step('a lock leads through the Paywall to what was asked for', async () => {
     await control(page, 'Trends').click();
     await radio(page, '90 days, needs Pro').click();
     await expect(page.getByText('The 90-day window needs Pro')).toBeVisible();
-    await control(page, 'Subscribe').click();
+    await audit(page, 'Paywall');
+    await page.evaluate('preview.devices.billing.setPurchaseOutcome("failed")');
+    await control(page, /^Subscribe/).click();
+    await expect(page.getByText(/did not go through/)).toBeVisible();
+    await audit(page, 'Paywall, failed');
+    await page.evaluate('preview.devices.billing.setPurchaseOutcome("success")');
+    await control(page, /^Subscribe/).click();
     await expect(radio(page, '90 days')).toBeChecked();
   });
 
@@ -50,8 +39,7 @@ test('free, lock, purchase, unlocked, expiry and free again, with nothing lost',
   });
 
   await test.step('expiry locks the window again', async () => {
-    await page.locator('summary', { hasText: 'Billing' }).click();
-    await control(page, 'Expire Pro').click();
+    await page.evaluate('preview.devices.billing.expire().then(preview.foreground)');
     await expect(radio(page, '7 days')).toBeChecked();
     await expect(radio(page, '90 days, needs Pro')).toBeVisible();
   });
@@ -62,7 +50,40 @@ test('free, lock, purchase, unlocked, expiry and free again, with nothing lost',
     await expect(control(page, /^Banana, /)).toBeVisible();
     await control(page, 'Reports').click();
     await expect(page.getByText('Next report on Tue 19 May')).toBeVisible();
+    await audit(page, 'Reports, after Pro');
     await control(page, /^90-day report/).click();
     await expect(control(page, 'Suggestions for reflection', 'heading')).toBeVisible();
   });
+});
+
+test('Settings changes the targets, and deletes everything but the plan', async ({ page }) => {
+  await openOnboarded(page);
+  await logFood(page, 'Banana');
+  await control(page, 'Settings').click();
+  await audit(page, 'Settings');
+  await control(page, /^Data and credits/).click();
+  await audit(page, 'About');
+  await control(page, 'Back').click();
+
+  await control(page, /^Daily targets/).click();
+  await page.getByLabel('Calories', { exact: true }).fill('90');
+  await control(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText('At least 1000 kcal');
+  await audit(page, 'Targets');
+  await page.getByLabel('Calories', { exact: true }).fill('2400');
+  await control(page, 'Save').click();
+  await expect(control(page, /^Daily targets.*2,400 kcal/)).toBeVisible();
+
+  await control(page, /^Free plan/).click();
+  await control(page, /^Subscribe/).click();
+  await control(page, 'Delete all app data').click();
+  await audit(page, 'Delete all app data');
+  await control(page, 'Delete, and remove from Health').click();
+  for (const step of ['Accept and continue', 'Continue', 'Connect Health', 'Log'])
+    await control(page, step).click();
+  await expect(page.getByText('No meals yet')).toBeVisible();
+  expect(await page.evaluate('preview.devices.health.ownSamples()')).toEqual([]);
+  await control(page, 'Settings').click();
+  await expect(page.getByText(/^Active until/)).toBeVisible();
+  await expect(control(page, /^Daily targets.*2,000 kcal/)).toBeVisible();
 });

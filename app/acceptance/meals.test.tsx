@@ -178,6 +178,17 @@ describe('Capture', () => {
     expect([meals(), await phone.devices.files.names(), analyses(phone).length]).toEqual([[], [], 1]);
   });
 
+  test('says so when an analysis fails after its sheet closed', async () => {
+    const phone = await open();
+    const held = heldReply({ status: 500 });
+    phone.server.replyOnce('/meal-analysis', held.reply);
+    await review(phone);
+    await tap('Close');
+    await held.release();
+    expectText('The analysis failed. Try again from the Log');
+    expect(button(/Analysis failed/)).toBeOnTheScreen();
+  });
+
   test('hides a denied source, and leads to Settings', async () => {
     const phone = await open({}, ({ devices }) => devices.photos.setDenied('camera', true));
     await tap('Capture a meal');
@@ -215,6 +226,35 @@ describe('Review', () => {
     expect(meals()).toMatchObject([{ name: 'Trout', items: [{ name: 'Trout', grams: 75 }] }]);
   });
 
+  test('Undo brings back a removed food in its place, with the meal’s name', async () => {
+    const phone = await open();
+    await review(phone);
+    await tap('Remove Salmon');
+    await tap('Remove White rice');
+    await tap(/^Save/);
+    expectText('Not saved yet. Add a food first.');
+    await tap('Undo the removal');
+    expect(screen.queryByText(/^Not saved yet/)).toBeNull();
+    await tap('Close');
+    await phone.answer('Discard changes');
+    expectText(/^Not logged yet/);
+
+    await tap(/Ready to review/);
+    await tap('Remove Salmon');
+    await tap('Undo the removal');
+    await tap(/^Save/);
+    expectText('Meal saved');
+    expect(meals()).toMatchObject([
+      { name: 'Salmon with rice', totalKcal: 560, items: [{ name: 'Salmon' }, { name: 'White rice' }] },
+    ]);
+  });
+
+  test('offers a newcomer eight common foods', async () => {
+    await open();
+    await tap('Add a meal');
+    expect(screen.getAllByRole('button', { name: /\d\skcal$/ })).toHaveLength(8);
+  });
+
   test('refuses a bad number beside its field, keeps the rest, and stores 13,37 as 13.37', async () => {
     await open({ units: 'imperial' });
     await tap('Add a meal');
@@ -229,6 +269,7 @@ describe('Review', () => {
       await type('Protein', text);
       await tap(/^Save/);
       expectText(message);
+      expectText('Not saved yet. Check Gran’s pie.');
     }
     expect(meals()).toEqual([]);
     await type('Protein', '13,37');
@@ -244,9 +285,9 @@ describe('Review', () => {
     await tap(/^Salmon with rice, /);
     const moveTo = (date: Date) =>
       act(async () => fireEvent(screen.getByLabelText('Eaten'), 'valueChange', {}, date));
-    await moveTo(new Date(2026, 4, 12, 19, 0));
+    await moveTo(new Date('2026-05-12T19:00+02:00'));
     expect(await screen.findByText('This time has not come yet')).toBeOnTheScreen();
-    await moveTo(new Date(2026, 4, 11, 19, 0));
+    await moveTo(new Date('2026-05-11T19:00+02:00'));
     await tap('Also save to Health', 'switch');
     await tap(/^Save/);
     expect(button('Salmon with rice, Dinner · 19:00, 560 kcal, Local')).toBeOnTheScreen();

@@ -36,7 +36,7 @@ test('check 4: a free user’s tap on the 90-day window opens the Paywall', asyn
   await meetWindowLock();
   expect(paywall()).toBeOnTheScreen();
   expectText('The 90-day window needs Pro');
-  expectText('Purchases are simulated. Nothing is charged.');
+  expectText('£4.99 a month. Purchases are simulated. Nothing is charged.');
   expect(screen.getByLabelText('Photo analyses. Free: 3 a day. Pro: 30 a day.')).toBeOnTheScreen();
 
   await tap('Close');

@@ -44,11 +44,11 @@ export async function withoutWaiting(
 }
 
 /** A reply that is held back until `release` is called. */
-export function heldReply() {
+export function heldReply(reply: FakeReply = {}) {
   let resolve: () => void;
   const until = new Promise<void>((onRelease) => (resolve = onRelease));
   return {
-    reply: { until } satisfies FakeReply,
+    reply: { ...reply, until } satisfies FakeReply,
     async release() {
       await act(async () => resolve());
       await settle();

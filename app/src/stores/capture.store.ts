@@ -32,6 +32,10 @@ export const useCapture = createStore<CaptureState>({
 export const draftById = (id: string | undefined) =>
   useCapture.getState().drafts.find((draft) => draft.id === id);
 
+/** Why this draft's last analysis gave no answer. */
+export const failureOf = ({ failure }: CaptureState, draftId: string): string | null =>
+  failure?.draftId === draftId ? failure.message : null;
+
 const changeDrafts = (change: (drafts: MealDraft[]) => MealDraft[]) =>
   useCapture.setState(({ drafts }) => ({ drafts: change(drafts) }));
 

@@ -1,5 +1,5 @@
 import { SCAN, nextScanAt } from '@health-trends/core/scan';
-import type { LibraryAccess } from '@/device/library/library.types';
+import { canSeePhotos, type LibraryAccess } from '@/device/library/library.types';
 import { scanLibrary, type ScanFailure } from '@/services/autoScan.service';
 import type { Context } from '@/services/context';
 import {
@@ -38,8 +38,6 @@ export const useScan = createStore<ScanState>({
 
 export const useInboxCount = () => useScan((state) => state.inbox.length);
 
-const canSee = (access: LibraryAccess) => access === 'all' || access === 'limited';
-
 const show = async (session: Context) => useScan.setState(await readInbox(session));
 
 export const loadScan = (): Promise<void> => show(context());
@@ -73,7 +71,7 @@ export async function runAutoScan(): Promise<void> {
   useScan.setState({ access });
   const { autoScan, consents } = session.settings();
   if (!autoScan) return;
-  if (!canSee(access) || !consents.autoScan || permissionNow('autoScan').refusal === 'needsPro')
+  if (!canSeePhotos(access) || !consents.autoScan || permissionNow('autoScan').refusal === 'needsPro')
     return passOverNewPhotos(session);
   if (useConnection.getState().isReachable && isDue(session)) await startRun(session);
 }
@@ -90,7 +88,7 @@ export async function setAutoScan(isOn: boolean): Promise<boolean> {
   if (isOn) {
     const access = await session.devices.library.requestAccess();
     useScan.setState({ access });
-    if (!canSee(access)) return false;
+    if (!canSeePhotos(access)) return false;
     if (!session.settings().autoScan) await startQueue(session);
     updateSettings({ autoScan: true });
   } else {

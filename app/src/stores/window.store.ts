@@ -1,5 +1,6 @@
 import { WINDOWS, type WindowDays } from '@health-trends/core/model';
 import { allowedWindow } from '@health-trends/core/plan';
+import { useDeferredValue } from 'react';
 import { createStore } from './createStore';
 import { whenAllowed, type PaywallOpener } from './paywall.store';
 import { useTier } from './plan.store';
@@ -12,6 +13,13 @@ export const useWindow = (): WindowDays =>
     useChoice((state) => state.chosen),
     useTier(),
   );
+
+/** `useWindow` for a screen. A change reaches the top of the one in front at once, and all else after that. */
+export function useWindows(screen: { isFocused(): boolean }): Record<'top' | 'below', WindowDays> {
+  const chosen = useWindow();
+  const below = useDeferredValue(chosen);
+  return { top: screen.isFocused() ? chosen : below, below };
+}
 
 /** A locked window opens the Paywall, and is chosen after a purchase. */
 export const chooseWindow = (navigation: PaywallOpener, chosen: WindowDays): void =>

@@ -2,6 +2,7 @@ import { MAX_NAME_LENGTH, type MealType } from '../model';
 import { logDays } from './logDays';
 import { mealOf, recentFoods, recentMeals, repeatOf, type LoggedMeal } from './meal';
 import { mealNameOf, namesMissingFood } from './mealName';
+import { MACROS, energyShare } from './totals';
 
 const named = (...names: string[]) => names.map((name) => ({ name }));
 
@@ -73,4 +74,13 @@ test('a day’s total is its meals plus other apps’ food as shown', () => {
     ['2026-05-02', 50, 0.1],
     ['2026-05-01', 250, 0.3],
   ]);
+});
+
+test.each([
+  ['a glass of wine', { kcal: 125, protein: 0, carbs: 4, fat: 0 }, [0, 13, 0]],
+  ['a day with calories typed alone', { kcal: 2923, protein: 40.2, carbs: 69.8, fat: 35.9 }, [6, 10, 11]],
+  ['macros that outweigh the calories', { kcal: 10, protein: 5, carbs: 5, fat: 0 }, [50, 50, 0]],
+  ['nothing', { kcal: 0, protein: 0, carbs: 0, fat: 0 }, [0, 0, 0]],
+])('the macros’ shares of the calories of %s', (_what, nutrition, percents) => {
+  expect(MACROS.map((macro) => Math.round(100 * energyShare(nutrition, macro)))).toEqual(percents);
 });

@@ -25,8 +25,11 @@ export type Macro = (typeof MACROS)[number];
 
 const KCAL_PER_GRAM = { protein: 4, carbs: 4, fat: 9 };
 
-/** The share of the macros' energy that one of them gives, from 0 to 1. */
+/**
+ * The share of the calories that a macro gives, from 0 to 1. The shares fall short of the whole where calories
+ * have no macros, as in wine or a figure typed alone, and never pass it.
+ */
 export function energyShare(nutrition: Nutrition, macro: Macro): number {
   const kcalFrom = (part: Macro) => nutrition[part] * KCAL_PER_GRAM[part];
-  return kcalFrom(macro) / sum(MACROS.map(kcalFrom)) || 0;
+  return kcalFrom(macro) / Math.max(nutrition.kcal, sum(MACROS.map(kcalFrom))) || 0;
 }

@@ -17,7 +17,8 @@ export const LIMITS: Record<Tier, Limits> = {
 /** Auto-scan leaves this many of the day's analyses for photos that the user chooses. */
 export const PHOTOS_KEPT_FOR_USER = 5;
 
-const DATES_IN_24_HOURS = 2;
+/** A clock change or a flight east makes the middle date short. */
+const DATES_IN_24_HOURS = 3;
 /** Room for travel, and for answers that the server counted but the phone never received. */
 const SPARE = { photos: 10, reports: 2 };
 

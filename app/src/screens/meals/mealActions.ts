@@ -6,7 +6,7 @@ import { allowHealthAccess } from '@/stores/health.store';
 import { deleteMeal, logAgain, syncMeals, undoDelete } from '@/stores/meals.store';
 
 /** Tells whether the change was stored, and says so where it was not. */
-export async function tryTo(what: string, change: () => Promise<unknown>): Promise<boolean> {
+async function tryTo(what: string, change: () => Promise<unknown>): Promise<boolean> {
   try {
     await change();
     return true;
@@ -38,6 +38,8 @@ export const repeatMeal = (meal: Meal) =>
       undo(() => deleteMeal(id)),
     );
   });
+
+export const sayPhotoWaits = () => showToast('Not logged yet. The photo is waiting in the Log');
 
 export const dropDraft = (draft: MealDraft) => tryTo('discard the photo', () => discardDraft(draft));
 

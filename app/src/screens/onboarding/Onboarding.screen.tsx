@@ -7,14 +7,20 @@ import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { refreshHealth, requestHealthAccess } from '@/stores/health.store';
 import { updateSettings, useSettings } from '@/stores/settings.store';
+import { Pager } from './components/Pager';
 import { Slide } from './components/Slide';
 
-function DisclaimerPage() {
+function DisclaimerPage({ onNext }: { onNext: () => void }) {
   const [hasDeclined, setHasDeclined] = useState(false);
+  function answer(disclaimerAccepted: boolean) {
+    updateSettings({ disclaimerAccepted });
+    setHasDeclined(!disclaimerAccepted);
+    if (disclaimerAccepted) onNext();
+  }
   return (
     <Slide
       page={1}
-      scene={{ icon: Sunrise, sky: ['#0485f7', '#f7b750'] }}
+      scene={{ icon: Sunrise, sky: ['#0485f7', '#ffb199'] }}
       title="Know your morning"
       text="Recovery, training load, stress and meals from Apple Health, with every number explained."
       extra={
@@ -24,8 +30,8 @@ function DisclaimerPage() {
         </>
       }
     >
-      <Button label="Accept and continue" onPress={() => updateSettings({ disclaimerAccepted: true })} />
-      <Button label="Decline" variant="tertiary" onPress={() => setHasDeclined(true)} />
+      <Button label="Accept and continue" onPress={() => answer(true)} />
+      <Button label="Decline" variant="tertiary" onPress={() => answer(false)} />
     </Slide>
   );
 }
@@ -91,7 +97,13 @@ function HealthPage() {
 
 export function OnboardingScreen() {
   const hasAccepted = useSettings((settings) => settings.disclaimerAccepted);
-  const [hasSeenWatch, setHasSeenWatch] = useState(false);
-  if (!hasAccepted) return <DisclaimerPage />;
-  return hasSeenWatch ? <HealthPage /> : <WatchPage onNext={() => setHasSeenWatch(true)} />;
+  const [turn, setTurn] = useState({ page: hasAccepted ? 1 : 0 });
+  // The later pages do not exist until the disclaimer is accepted, so no swipe gets past it.
+  return (
+    <Pager turn={turn}>
+      <DisclaimerPage onNext={() => setTurn({ page: 1 })} />
+      {hasAccepted && <WatchPage onNext={() => setTurn({ page: 2 })} />}
+      {hasAccepted && <HealthPage />}
+    </Pager>
+  );
 }

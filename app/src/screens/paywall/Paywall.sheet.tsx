@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { Button } from '@/components/Button';
+import { FooterError } from '@/components/FooterError';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/toast';
@@ -12,7 +13,7 @@ import { usePlan } from '@/stores/plan.store';
 import { Comparison } from './components/Comparison';
 import { ProductChoice } from './components/ProductChoice';
 import { useCheckout } from './hooks/useCheckout';
-import { describeReason } from './wording';
+import { describeReason, priceOf } from './wording';
 
 export function PaywallSheet({ navigation, route }: ScreenProps<'Paywall'>) {
   const reason = route.params?.reason;
@@ -33,15 +34,15 @@ export function PaywallSheet({ navigation, route }: ScreenProps<'Paywall'>) {
 
   const footer = (
     <>
-      {problem && <Notice tone="danger" title={problem} />}
+      {problem && <FooterError message={problem} />}
       <Button
         label="Subscribe"
         onPress={() => selected && buy(selected)}
         isDisabled={!selected || running !== null}
         isBusy={running === 'purchase'}
       />
-      <Text variant="caption" className="text-center">
-        Purchases are simulated. Nothing is charged.
+      <Text variant="caption" maxFontSizeMultiplier={1.3} className="text-center">
+        {selected && `${priceOf(selected)}. `}Purchases are simulated. Nothing is charged.
       </Text>
     </>
   );

@@ -1,5 +1,6 @@
 import { LIMITS, permissionFor, type Action, type Limits, type Standing } from '@health-trends/core/plan';
 import { describeAllowance, formatReportRate, type AllowanceWording } from '@/format/plan';
+import type { Product } from '@/stores/paywall.store';
 
 interface Feature {
   name: string;
@@ -13,6 +14,8 @@ export const FEATURES = {
   proTrends: { name: 'Advanced trends', of: (limits) => limits.proTrends },
   autoScan: { name: 'Auto-scan', of: (limits) => limits.autoScan },
 } satisfies Record<string, Feature>;
+
+export const priceOf = ({ price, period }: Product): string => `${price} a ${period}`;
 
 export const featureOf = (action: Action): keyof typeof FEATURES =>
   typeof action === 'number' ? 'window' : action;

@@ -1,4 +1,7 @@
-import { DISCLAIMER, type ReportSection } from '@health-trends/core/model';
+import { DISCLAIMER, type REPORT_SECTION_TITLES, type ReportSection } from '@health-trends/core/model';
+import type { LucideIcon } from 'lucide-react-native';
+import FileText from 'lucide-react-native/icons/file-text';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
@@ -8,7 +11,10 @@ import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
+import { IconDisc } from '@/components/Icon';
+import { METRIC_ICONS } from '@/components/metricIcons';
 import { Text } from '@/components/Text';
+import { useIsTextLarge } from '@/components/useIsTextLarge';
 import { Page } from '@/layouts/Page.layout';
 import type { ScreenProps } from '@/routes';
 import { useToday } from '@/stores/clock.store';
@@ -16,13 +22,24 @@ import { useReports, type StoredReport } from '@/stores/reports.store';
 import { confirmDelete } from './confirmDelete';
 import { reportTitle } from './reportTitle';
 
+const ICONS: Partial<Record<string, LucideIcon>> = {
+  Activity: METRIC_ICONS.activityScore,
+  Heart: METRIC_ICONS.heartScore,
+  Sleep: METRIC_ICONS.sleepScore,
+  Nutrition: METRIC_ICONS.nutritionScore,
+  'Suggestions for reflection': Lightbulb,
+} satisfies Partial<Record<(typeof REPORT_SECTION_TITLES)[number], LucideIcon>>;
+
 function SectionCard({ title, body, writtenBy }: ReportSection) {
   return (
     <Card className="gap-2">
       <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-        <Text variant="cardTitle" role="heading" className="shrink">
-          {title}
-        </Text>
+        <View className="max-w-full flex-row items-center gap-3">
+          {!useIsTextLarge() && <IconDisc icon={ICONS[title] ?? FileText} />}
+          <Text variant="cardTitle" role="heading" className="shrink">
+            {title}
+          </Text>
+        </View>
         {writtenBy === 'model' && <Badge label="AI-worded" tone="accent" icon={Sparkles} />}
       </View>
       {body.split(/\n{2,}/).map((paragraph, index) => (

@@ -5,14 +5,19 @@ const CREDITS = {
   Data: {
     'Food figures':
       'U.S. Department of Agriculture, Agricultural Research Service: Food and Nutrient Database for Dietary Studies 2021-2023. Public domain.',
+    'Portion sizes':
+      'Fitted on resized photos and labels from Nutrition5k, by Thames et al., Google Research. CC BY 4.0 (creativecommons.org).',
   },
   'The server’s default models': {
     'Meal photos': 'SigLIP, by Google. Apache License 2.0.',
     Reports: 'SmolLM2, by Hugging Face. Apache License 2.0.',
   },
   Design: {
-    Typeface: 'Inter, by the Inter Project Authors. SIL Open Font License 1.1.',
-    Icons: 'Lucide. ISC License.',
+    Typeface: 'Inter, © 2020 The Inter Project Authors. SIL Open Font License 1.1.',
+    Icons:
+      'Lucide, © Lucide Icons and Contributors. ISC License. Some come from Feather, © Cole Bemis. MIT License.',
+    Components: 'HeroUI Native. Apache License 2.0.',
+    Look: 'After the visual language of LifeMeter.',
   },
 };
 

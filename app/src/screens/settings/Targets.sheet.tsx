@@ -1,14 +1,12 @@
 import { targetsFormSchema } from '@health-trends/core/fields';
 import type { Targets } from '@health-trends/core/model';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Field } from '@/components/Field';
-import { ask } from '@/components/prompt/ask';
 import { Text } from '@/components/Text';
+import { useFormExit } from '@/components/useFormExit';
 import { Sheet } from '@/layouts/Sheet.layout';
 import type { ScreenProps } from '@/routes';
 import { updateSettings, useSettings } from '@/stores/settings.store';
@@ -25,23 +23,11 @@ export function TargetsSheet({ navigation }: ScreenProps<'Targets'>) {
     defaultValues: { kcalTarget: String(kcalTarget), proteinTarget: String(proteinTarget) },
     mode: 'onTouched',
   });
-  const isSaved = useRef(false);
-
-  usePreventRemove(formState.isDirty, async ({ data }) => {
-    if (isSaved.current) return navigation.dispatch(data.action);
-    const choice = await ask({
-      title: 'Discard your changes?',
-      choices: [{ label: 'Discard', isDestructive: true }],
-      cancelLabel: 'Keep editing',
-    });
-    if (choice) navigation.dispatch(data.action);
-  });
+  const finish = useFormExit(formState.isDirty);
 
   function save(targets: Targets) {
-    if (isSaved.current) return;
-    isSaved.current = true;
     updateSettings(targets);
-    navigation.goBack();
+    finish();
   }
 
   return (

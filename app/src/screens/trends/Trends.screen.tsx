@@ -1,13 +1,14 @@
 import { View } from 'react-native';
 import { Later } from '@/components/Later';
 import { Page } from '@/layouts/Page.layout';
+import { useRootNavigation } from '@/routes';
 import { useHasInsights } from '@/stores/insights.store';
+import { useWindows } from '@/stores/window.store';
 import { CardioCapacityCard } from './components/CardioCapacityCard';
 import { MetricList } from './components/MetricList';
 import { ScoreTile } from './components/ScoreTile';
 import { WindowChoice } from './components/WindowChoice';
 import { InsightList } from './insights/InsightList';
-import { useWindows } from './useWindows';
 
 const SCORES = ['activityScore', 'heartScore', 'sleepScore', 'nutritionScore'] as const;
 
@@ -18,7 +19,7 @@ const LISTS = [
 ] as const;
 
 function ScoreTiles() {
-  const { top } = useWindows();
+  const { top } = useWindows(useRootNavigation());
   return (
     <View className="flex-row flex-wrap gap-3">
       {SCORES.map((score) => (
@@ -29,7 +30,7 @@ function ScoreTiles() {
 }
 
 function MetricLists() {
-  const { below } = useWindows();
+  const { below } = useWindows(useRootNavigation());
   return LISTS.map((list) => <MetricList key={list.heading} {...list} windowDays={below} />);
 }
 

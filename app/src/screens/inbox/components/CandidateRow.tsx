@@ -1,3 +1,4 @@
+import { mealTimeAt } from '@health-trends/core/meals';
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -5,7 +6,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/toast';
-import { formatDay, formatTime } from '@/format/dates';
+import { formatMealTime } from '@/format/meals';
 import { useRootNavigation } from '@/routes';
 import { addScannedPhoto } from '@/stores/capture.store';
 import { useClock } from '@/stores/clock.store';
@@ -17,7 +18,7 @@ export function CandidateRow({ photo, canAccept }: { photo: InboxPhoto; canAccep
   const navigation = useRootNavigation();
   const { today, calendar } = useClock();
   const [isAccepting, setIsAccepting] = useState(false);
-  const when = `${formatDay(calendar.dateOf(photo.takenAt), today)}, ${formatTime(calendar.minuteOf(photo.takenAt))}`;
+  const when = formatMealTime(mealTimeAt(photo.takenAt, calendar), today);
 
   const dismiss = () => dismissPhoto(photo).catch(() => showToast('That could not be saved. Try again.'));
 

@@ -107,7 +107,7 @@ export function ScanStatus({ isReachable }: { isReachable: boolean }) {
       {access === 'limited' && (
         <Notice
           title="Auto-scan sees only the photos you choose"
-          message="It finds new photos by itself only with full access, which you can give in iPhone Settings."
+          message="Those are checked with its next run. It finds new photos by itself only with full access, which you can give in iPhone Settings."
           icon={Images}
           action={{ label: 'Choose photos', onPress: () => void chooseMorePhotos() }}
         />

@@ -1,5 +1,6 @@
 import type { MealDraft } from '@health-trends/core/meals';
 import { MAX_NOTE_LENGTH } from '@health-trends/core/model';
+import Lock from 'lucide-react-native/icons/lock';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { View } from 'react-native';
@@ -10,9 +11,10 @@ import { Card } from '@/components/Card';
 import { Field } from '@/components/Field';
 import { Notice } from '@/components/Notice';
 import { OfflineNotice } from '@/components/OfflineNotice';
+import { useIsTextLarge } from '@/components/useIsTextLarge';
 import { Sheet } from '@/layouts/Sheet.layout';
 import { useRootNavigation } from '@/routes';
-import { cancelAnalysis, setNote, useCapture } from '@/stores/capture.store';
+import { cancelAnalysis, failureOf, setNote, useCapture } from '@/stores/capture.store';
 import { useToday } from '@/stores/clock.store';
 import { useIsReachable } from '@/stores/connection.store';
 import { usePermission } from '@/stores/plan.store';
@@ -26,9 +28,11 @@ export function DraftStep({ draft, shouldAnalyse }: { draft: MealDraft; shouldAn
   const permission = usePermission('photo');
   const isReachable = useIsReachable(permission.isAllowed);
   const runningId = useCapture((state) => state.running?.draftId);
-  const failure = useCapture((state) => (state.failure?.draftId === draft.id ? state.failure.message : null));
+  const failure = useCapture((state) => failureOf(state, draft.id));
   // The footer rides on the keyboard, where two rows of buttons would cover the note.
   const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
+  // With large text they would fill a small screen, so there they scroll with the page.
+  const isTextLarge = useIsTextLarge();
   const start = useAnalysis(draft, shouldAnalyse);
 
   const isRunning = runningId === draft.id;
@@ -41,7 +45,7 @@ export function DraftStep({ draft, shouldAnalyse }: { draft: MealDraft; shouldAn
   ) : (
     <Button
       label={isRunning ? 'Analysing…' : failure ? 'Try again' : 'Analyse'}
-      icon={Sparkles}
+      icon={permission.isAllowed ? Sparkles : Lock}
       isBusy={isRunning}
       isDisabled={!isReachable || isUsedUp || isBehindAnother}
       onPress={start}
@@ -54,7 +58,7 @@ export function DraftStep({ draft, shouldAnalyse }: { draft: MealDraft; shouldAn
       <Button
         label="Log by hand"
         variant="tertiary"
-        className="grow basis-32"
+        className="grow"
         onPress={() => navigation.replace('Review', { draftId: draft.id })}
       />
       {!isNotFood && (
@@ -62,7 +66,7 @@ export function DraftStep({ draft, shouldAnalyse }: { draft: MealDraft; shouldAn
           label="Later"
           spokenLabel="Keep for later"
           variant="tertiary"
-          className="grow basis-32"
+          className="grow"
           onPress={navigation.goBack}
         />
       )}
@@ -76,7 +80,7 @@ export function DraftStep({ draft, shouldAnalyse }: { draft: MealDraft; shouldAn
       footer={
         <>
           {mainAction}
-          {!isTyping && otherActions}
+          {!isTyping && !isTextLarge && otherActions}
         </>
       }
     >
@@ -98,7 +102,7 @@ export function DraftStep({ draft, shouldAnalyse }: { draft: MealDraft; shouldAn
         <AllowanceNote permission={permission} today={today} onUpgrade={start} />
       )}
       <View>
-        <MealPhoto name={draft.photoUri} className="aspect-[4/3] h-auto w-full rounded-3xl" />
+        <MealPhoto name={draft.photoUri} className="aspect-[8/7] h-auto w-full rounded-3xl" />
         {!isRunning && (
           <View className="absolute right-3 top-3">
             <IconButton icon={Trash} label="Discard photo" onPress={() => void askToDiscard(draft)} />
@@ -109,7 +113,7 @@ export function DraftStep({ draft, shouldAnalyse }: { draft: MealDraft; shouldAn
         <Card>
           <Field
             label="Note (optional)"
-            placeholder="Two eggs, no dressing"
+            placeholder="Such as: half, or 200 g salmon"
             value={draft.note}
             onChangeText={(note) => setNote(draft.id, note)}
             maxLength={MAX_NOTE_LENGTH}
@@ -119,6 +123,7 @@ export function DraftStep({ draft, shouldAnalyse }: { draft: MealDraft; shouldAn
         </Card>
       )}
       {permission.isAllowed && <AllowanceNote permission={permission} today={today} />}
+      {isTextLarge && otherActions}
     </Sheet>
   );
 }

@@ -1,41 +1,20 @@
-import type { LucideIcon } from 'lucide-react-native';
-import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import Search from 'lucide-react-native/icons/search';
 import { useEffect, useState } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { AllowanceNote } from '@/components/AllowanceNote';
-import { Card } from '@/components/Card';
-import { IconDisc } from '@/components/Icon';
 import { Notice } from '@/components/Notice';
-import { Tappable } from '@/components/Tappable';
-import { Text } from '@/components/Text';
 import { Sheet } from '@/layouts/Sheet.layout';
 import { useRootNavigation } from '@/routes';
 import { checkPhotoAccess, pickPhoto, requestCamera, useCapture } from '@/stores/capture.store';
 import { useToday } from '@/stores/clock.store';
+import { useLoadedMeals } from '@/stores/meals.store';
 import { whenAllowed } from '@/stores/paywall.store';
 import { usePermission } from '@/stores/plan.store';
 import { openSystemSettings } from '@/stores/runtime';
 import { RecentMeals } from '../components/RecentMeals';
-
-interface TileProps {
-  icon: LucideIcon;
-  label: string;
-  isBusy?: boolean;
-  onPress: () => void;
-}
-
-function Tile({ icon, label, isBusy = false, onPress }: TileProps) {
-  return (
-    <Tappable aria-label={label} disabled={isBusy} onPress={() => onPress()} className="min-w-[28%] grow">
-      <Card className="items-center gap-2 px-3">
-        {isBusy ? <ActivityIndicator aria-hidden className="size-14" /> : <IconDisc icon={icon} isLarge />}
-        <Text variant="strong">{label}</Text>
-      </Card>
-    </Tappable>
-  );
-}
+import { PhotoTips } from './PhotoTips';
+import { CameraTile, Tile } from './SourceTiles';
 
 interface SourceStepProps {
   onDraft: (draftId: string) => void;
@@ -45,6 +24,7 @@ interface SourceStepProps {
 export function SourceStep({ onDraft, onCamera }: SourceStepProps) {
   const navigation = useRootNavigation();
   const access = useCapture((state) => state.access);
+  const hasMeals = useLoadedMeals().length > 0;
   const [picking, setPicking] = useState<'idle' | 'busy' | 'failed'>('idle');
   useEffect(() => void checkPhotoAccess(), []);
 
@@ -67,11 +47,7 @@ export function SourceStep({ onDraft, onCamera }: SourceStepProps) {
     <Sheet title="Log a meal" onClose={navigation.goBack}>
       <View className="flex-row flex-wrap gap-3">
         {access.camera !== 'denied' && (
-          <Tile
-            icon={Camera}
-            label="Camera"
-            onPress={() => void requestCamera().then((may) => may && onCamera())}
-          />
+          <CameraTile onPress={() => void requestCamera().then((may) => may && onCamera())} />
         )}
         {access.library !== 'denied' && (
           <Tile icon={Images} label="Library" isBusy={picking === 'busy'} onPress={() => void pick()} />
@@ -96,7 +72,7 @@ export function SourceStep({ onDraft, onCamera }: SourceStepProps) {
         today={useToday()}
         onUpgrade={() => whenAllowed(navigation, 'photo', () => undefined)}
       />
-      <RecentMeals />
+      {hasMeals ? <RecentMeals /> : <PhotoTips />}
     </Sheet>
   );
 }

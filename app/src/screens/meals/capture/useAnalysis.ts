@@ -5,12 +5,12 @@ import { Keyboard } from 'react-native';
 import { askConsent } from '@/components/askConsent';
 import { showToast } from '@/components/toast';
 import { useRootNavigation } from '@/routes';
-import { analyse, draftById } from '@/stores/capture.store';
+import { analyse, draftById, failureOf, useCapture } from '@/stores/capture.store';
 import { useConnection } from '@/stores/connection.store';
 import { ensureConsent } from '@/stores/consent.store';
 import { whenAllowed } from '@/stores/paywall.store';
 import { permissionNow } from '@/stores/plan.store';
-import { dropDraft } from '../mealActions';
+import { dropDraft, sayPhotoWaits } from '../mealActions';
 
 /** Leads a draft through the plan, the consent and the analysis to Review. Returns what starts it. */
 export function useAnalysis(draft: MealDraft, startsAtOnce: boolean): () => void {
@@ -22,8 +22,11 @@ export function useAnalysis(draft: MealDraft, startsAtOnce: boolean): () => void
     Keyboard.dismiss();
     if (!(await ensureConsent('mealPhoto', askConsent))) return;
     const analysis = await analyse(draftId);
-    if (isClosed.current && analysis?.isFood && draftById(draftId))
-      showToast('Your estimate is ready in the Log');
+    if (!isClosed.current || !draftById(draftId)) return;
+    if (analysis)
+      showToast(analysis.isFood ? 'Your estimate is ready in the Log' : 'No food found in your photo');
+    else if (failureOf(useCapture.getState(), draftId))
+      showToast('The analysis failed. Try again from the Log');
   }
 
   // A sheet cannot be presented over one that is still sliding in, so a lock waits for a tap.
@@ -46,7 +49,7 @@ export function useAnalysis(draft: MealDraft, startsAtOnce: boolean): () => void
         if (!left || data.action.type === 'REPLACE') return;
         isClosed.current = true;
         if (left.analysis?.isFood === false) void dropDraft(left);
-        else showToast('The photo is waiting in the Log');
+        else sayPhotoWaits();
       }),
     [navigation, draftId],
   );

@@ -1,6 +1,7 @@
 import { cn } from 'heroui-native/utils';
 import type { LucideIcon } from 'lucide-react-native';
-import { View } from 'react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
@@ -36,5 +37,20 @@ export function Chip({ label, spokenLabel, icon, isAccented = false, onPress }: 
         </Text>
       </View>
     </Tappable>
+  );
+}
+
+/** One line of chips that scrolls sideways, from edge to edge of its card. */
+export function ChipRow({ children }: { children: ReactNode }) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      className="-mx-4"
+      contentContainerClassName="gap-2 px-4"
+    >
+      {children}
+    </ScrollView>
   );
 }

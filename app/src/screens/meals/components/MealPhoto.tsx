@@ -2,20 +2,16 @@ import type { MealType } from '@health-trends/core/model';
 import { Image } from 'expo-image';
 import { cn } from 'heroui-native/utils';
 import type { LucideIcon } from 'lucide-react-native';
-import Apple from 'lucide-react-native/icons/apple';
-import Coffee from 'lucide-react-native/icons/coffee';
-import Sandwich from 'lucide-react-native/icons/sandwich';
-import Soup from 'lucide-react-native/icons/soup';
+import Moon from 'lucide-react-native/icons/moon';
+import Sun from 'lucide-react-native/icons/sun';
+import Sunrise from 'lucide-react-native/icons/sunrise';
+import Utensils from 'lucide-react-native/icons/utensils';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { usePhotoUri } from '@/stores/mealPhotos.store';
 
-const ICONS: Record<MealType, LucideIcon> = {
-  breakfast: Coffee,
-  lunch: Sandwich,
-  dinner: Soup,
-  snack: Apple,
-};
+// Times of day, since an apple beside a burger would look like a mistake.
+const ICONS: Record<MealType, LucideIcon> = { breakfast: Sunrise, lunch: Sun, dinner: Moon, snack: Utensils };
 
 interface MealPhotoProps {
   name: string | null;
@@ -24,7 +20,7 @@ interface MealPhotoProps {
   className?: string;
 }
 
-export function MealPhoto({ name, mealType = 'dinner', className }: MealPhotoProps) {
+export function MealPhoto({ name, mealType = 'snack', className }: MealPhotoProps) {
   const uri = usePhotoUri(name);
   return (
     <View

@@ -1,9 +1,11 @@
 import { recentMeals, type Meal } from '@health-trends/core/meals';
+import { cn } from 'heroui-native/utils';
 import { useRef } from 'react';
 import { View } from 'react-native';
 import { ListSection } from '@/components/List';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
+import { useIsTextLarge } from '@/components/useIsTextLarge';
 import { formatDay } from '@/format/dates';
 import { formatKcal } from '@/format/meals';
 import { useRootNavigation } from '@/routes';
@@ -20,6 +22,7 @@ export function RecentMeals() {
   const navigation = useRootNavigation();
   const { now, today, calendar } = useClock();
   const meals = recentMeals(useLoadedMeals(), calendar.minuteOf(now)).slice(0, MOST_SHOWN);
+  const isTextLarge = useIsTextLarge();
   const isTaken = useRef(false);
 
   async function repeat(meal: Meal) {
@@ -33,14 +36,14 @@ export function RecentMeals() {
   return (
     <ListSection heading="Recent meals">
       {meals.map((meal) => (
-        <View key={meal.name} className="flex-row flex-wrap items-center justify-end gap-2 p-3">
+        <View key={meal.name} className="flex-row flex-wrap items-center gap-2 p-3">
           <Tappable
             aria-label={`${meal.name}, ${formatKcal(meal.totalKcal)}`}
             accessibilityHint="Opens a copy to change"
             onPress={() => navigation.replace('Review', { copyOfId: meal.id })}
-            className="grow basis-40 flex-row items-center gap-3"
+            className={cn('grow flex-row items-center gap-3', isTextLarge ? 'basis-full' : 'basis-36')}
           >
-            <MealPhoto name={meal.photoUri} mealType={meal.mealType} />
+            {!isTextLarge && <MealPhoto name={meal.photoUri} mealType={meal.mealType} />}
             <View className="flex-1">
               <Text variant="strong">{meal.name}</Text>
               <Text variant="secondary">

@@ -4,6 +4,7 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { useIsTextLarge } from '@/components/useIsTextLarge';
 import { formatDay } from '@/format/dates';
 import { formatFigure, formatKcal } from '@/format/meals';
 import { useToday } from '@/stores/clock.store';
@@ -27,33 +28,32 @@ export function DayHeading({ day: { date, totals } }: { day: LogDay }) {
 export function KcalFigure({ kcal }: { kcal: number }) {
   return (
     <View className="items-end">
-      <Text variant="strong" maxFontSizeMultiplier={1.4} className="font-bold">
+      <Text variant="strong" className="font-bold">
         {formatFigure(kcal)}
       </Text>
-      <Text variant="caption" maxFontSizeMultiplier={1.4}>
-        kcal
-      </Text>
+      <Text variant="caption">kcal</Text>
     </View>
   );
 }
 
 export function ElsewhereRow({ nutrition }: { nutrition: Nutrition }) {
+  const isTextLarge = useIsTextLarge();
+  const source = `In Health · ${formatFigure(nutrition.protein)}\u00a0g protein`;
   return (
     <View
       accessible
       className="flex-row items-center gap-3 rounded-3xl border border-dashed border-border p-3 pr-11"
     >
-      <View className="size-12 items-center justify-center rounded-2xl bg-fill">
-        <Icon icon={HeartPulse} color="muted" size={22} />
-      </View>
+      {!isTextLarge && (
+        <View className="size-12 items-center justify-center rounded-2xl bg-fill">
+          <Icon icon={HeartPulse} color="muted" size={22} />
+        </View>
+      )}
       <View className="flex-1">
         <Text variant="strong">From other apps</Text>
-        <Text variant="secondary">
-          In Health · {formatFigure(nutrition.protein)}
-          {'\u00a0'}g protein
-        </Text>
+        <Text variant="secondary">{isTextLarge ? `${source}\n${formatKcal(nutrition.kcal)}` : source}</Text>
       </View>
-      <KcalFigure kcal={nutrition.kcal} />
+      {!isTextLarge && <KcalFigure kcal={nutrition.kcal} />}
     </View>
   );
 }

@@ -7,9 +7,9 @@ import { Icon } from '@/components/Icon';
 import { ListSection } from '@/components/List';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
-import { formatDay, formatTime } from '@/format/dates';
+import { formatMealTime } from '@/format/meals';
 import { useRootNavigation } from '@/routes';
-import { useCapture } from '@/stores/capture.store';
+import { failureOf, useCapture } from '@/stores/capture.store';
 import { useToday } from '@/stores/clock.store';
 import { MealPhoto } from '../components/MealPhoto';
 
@@ -17,7 +17,10 @@ const AT_A_TIME = 5;
 
 function DraftRow({ draft }: { draft: MealDraft }) {
   const navigation = useRootNavigation();
-  const isRunning = useCapture((state) => state.running?.draftId === draft.id);
+  const progress = useCapture((state) => {
+    if (state.running?.draftId === draft.id) return 'Analysing…';
+    return failureOf(state, draft.id) ? 'Analysis failed' : 'Not analysed yet';
+  });
   const { id: draftId, analysis } = draft;
   const answer = analysis && (analysis.isFood ? 'Ready to review' : 'No food found');
   return (
@@ -27,10 +30,8 @@ function DraftRow({ draft }: { draft: MealDraft }) {
     >
       <MealPhoto name={draft.photoUri} />
       <View className="flex-1">
-        <Text variant="strong">{answer ?? (isRunning ? 'Analysing…' : 'Not analysed yet')}</Text>
-        <Text variant="secondary">
-          {formatDay(draft.date, useToday())}, {formatTime(draft.minute)}
-        </Text>
+        <Text variant="strong">{answer ?? progress}</Text>
+        <Text variant="secondary">{formatMealTime(draft, useToday())}</Text>
       </View>
       <Icon icon={ChevronRight} color="muted" />
     </Tappable>

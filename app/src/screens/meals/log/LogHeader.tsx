@@ -1,13 +1,14 @@
 import Inbox from 'lucide-react-native/icons/inbox';
 import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
-import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { ListRow, ListSection } from '@/components/List';
 import { Notice } from '@/components/Notice';
+import { describeInbox } from '@/format/meals';
 import { countOf } from '@/format/numbers';
 import { useRootNavigation } from '@/routes';
 import { loadMeals, useMeals } from '@/stores/meals.store';
+import { usePermission } from '@/stores/plan.store';
 import { useInboxCount } from '@/stores/scan.store';
 import { useSettings } from '@/stores/settings.store';
 import { retryHealth } from '../mealActions';
@@ -19,6 +20,7 @@ export function LogHeader() {
   const didReadFail = useMeals((state) => state.didReadFail);
   const strandedMeals = useMeals((state) => state.strandedMeals);
   const isScanning = useSettings((settings) => settings.autoScan);
+  const hasAutoScan = usePermission('autoScan').refusal !== 'needsPro';
   const waiting = useInboxCount();
   return (
     <View className="gap-4">
@@ -45,11 +47,17 @@ export function LogHeader() {
           action={{ label: 'Retry', onPress: () => void retryHealth() }}
         />
       )}
-      {(waiting > 0 || isScanning) && (
+      {(waiting > 0 || hasAutoScan) && (
         <ListSection>
-          <ListRow icon={Inbox} title="Auto-scan Inbox" onPress={() => navigation.navigate('Inbox')}>
-            {waiting > 0 && <Badge tone="accent" label={`${waiting} waiting`} />}
-          </ListRow>
+          <ListRow
+            icon={Inbox}
+            tone={waiting > 0 ? 'accent' : undefined}
+            title="Auto-scan Inbox"
+            description={
+              waiting > 0 || isScanning ? describeInbox(waiting) : 'Switch it on to find meals in your photos'
+            }
+            onPress={() => navigation.navigate('Inbox')}
+          />
         </ListSection>
       )}
       <Drafts />

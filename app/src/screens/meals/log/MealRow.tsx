@@ -10,6 +10,7 @@ import { IconButton, LinkButton } from '@/components/Button';
 import { ask } from '@/components/prompt/ask';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
+import { useIsTextLarge } from '@/components/useIsTextLarge';
 import { formatTime } from '@/format/dates';
 import { MEAL_TYPE_NAMES, formatKcal } from '@/format/meals';
 import { useRootNavigation } from '@/routes';
@@ -38,6 +39,7 @@ export function MealRow({ meal }: { meal: LoggedMeal }) {
   const navigation = useRootNavigation();
   const when = `${MEAL_TYPE_NAMES[meal.mealType]} · ${formatTime(meal.minute)}`;
   const badge = badgeOf(meal);
+  const isTextLarge = useIsTextLarge();
   return (
     // The list recycles rows, and the next meal must not inherit a swipe.
     <SwipeToDelete key={meal.id} onDelete={() => deleteWithUndo(meal)}>
@@ -48,19 +50,19 @@ export function MealRow({ meal }: { meal: LoggedMeal }) {
               aria-label={`${meal.name}, ${when}, ${formatKcal(meal.totalKcal)}, ${badge.label}`}
               accessibilityHint="Edits the meal"
               onPress={() => isSwiping || navigation.navigate('Review', { mealId: meal.id })}
-              className="flex-1 flex-row flex-wrap items-center justify-end gap-x-3 py-3 pl-3"
+              className="flex-1 flex-row items-center gap-x-3 py-3 pl-3"
             >
-              <MealPhoto name={meal.photoUri} mealType={meal.mealType} />
-              <View className="shrink grow basis-28 items-start">
+              {!isTextLarge && <MealPhoto name={meal.photoUri} mealType={meal.mealType} />}
+              <View className="flex-1 items-start">
                 <Text variant="strong" className="max-w-full">
                   {meal.name}
                 </Text>
                 <Text variant="secondary" className="mb-1">
-                  {when}
+                  {isTextLarge ? `${when}\n${formatKcal(meal.totalKcal)}` : when}
                 </Text>
                 <Badge {...badge} />
               </View>
-              <KcalFigure kcal={meal.totalKcal} />
+              {!isTextLarge && <KcalFigure kcal={meal.totalKcal} />}
             </Tappable>
             <IconButton
               icon={EllipsisVertical}
@@ -70,7 +72,7 @@ export function MealRow({ meal }: { meal: LoggedMeal }) {
             />
           </View>
           {meal.healthSync === 'failed' && (
-            <View className="-mt-3 pl-18">
+            <View className={isTextLarge ? 'pl-3' : '-mt-3 pl-18'}>
               <LinkButton
                 label="Retry"
                 spokenLabel={`Retry Health for ${meal.name}`}

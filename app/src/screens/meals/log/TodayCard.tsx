@@ -1,7 +1,9 @@
 import { totalsOf } from '@health-trends/core/meals';
+import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Ring } from '@/components/charts/Ring';
 import { Text } from '@/components/Text';
+import { useIsTextLarge } from '@/components/useIsTextLarge';
 import { formatKcal } from '@/format/meals';
 import { formatNumber } from '@/format/numbers';
 import { useToday } from '@/stores/clock.store';
@@ -24,12 +26,13 @@ export function TodayCard() {
         share={eaten / kcalTarget}
         summary={`Today: ${formatNumber(eaten)} of ${formatKcal(kcalTarget)}, ${rest}`}
         footer={
-          <>
-            <Text variant="strong" maxFontSizeMultiplier={1.2} className="font-bold">
+          // Large text would run into the arc's ends.
+          <View className={useIsTextLarge() ? 'mt-6 items-center' : 'items-center'}>
+            <Text variant="strong" className="font-bold">
               {rest}
             </Text>
             <Text variant="caption">of {formatKcal(kcalTarget)}</Text>
-          </>
+          </View>
         }
       >
         <Text variant="hero">{formatNumber(eaten)}</Text>

@@ -12,7 +12,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { TextInput, View } from 'react-native';
 import { IconButton } from '@/components/Button';
 import { Text } from '@/components/Text';
-import { useTextScale } from '@/theme/textScale';
+import { useIsTextLarge } from '@/components/useIsTextLarge';
 import { NUMBER_PAD } from './ItemFields';
 
 interface AmountStepperProps {
@@ -30,7 +30,7 @@ export function AmountStepper({ item, name, units, hasError, onChange }: AmountS
     <View
       className={cn(
         'flex-row items-center gap-1.5',
-        useTextScale() > 1.3 ? 'basis-full' : 'max-w-56 grow basis-48',
+        useIsTextLarge() ? 'basis-full' : 'max-w-56 grow basis-44',
       )}
     >
       <IconButton icon={Minus} label={`Less ${name}`} onPress={() => step(-1)} />
@@ -47,7 +47,7 @@ export function AmountStepper({ item, name, units, hasError, onChange }: AmountS
           onFocus={() => onChange(withDensities(item))}
           onChangeText={(amount) => onChange(withAmount(item, amount, units))}
           maxFontSizeMultiplier={1.5}
-          className="min-h-11 w-0 flex-1 rounded-xl pl-3 font-semibold text-base text-foreground"
+          className="min-h-11 w-0 flex-1 rounded-xl pl-3 font-semibold text-[16px] text-foreground"
         />
         <Text variant="secondary" aria-hidden maxFontSizeMultiplier={1.5} className="pr-3">
           {WEIGHT_RULES[units].unit}

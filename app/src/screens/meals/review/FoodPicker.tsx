@@ -1,7 +1,9 @@
 import { itemOf, searchFoods } from '@health-trends/core/foods';
 import { recentFoods, totalsOf, type ItemForm } from '@health-trends/core/meals';
 import { MAX_NAME_LENGTH, type FoodItem, type Units } from '@health-trends/core/model';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
+import Plus from 'lucide-react-native/icons/plus';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { Card } from '@/components/Card';
 import { Field } from '@/components/Field';
@@ -11,6 +13,7 @@ import { Page } from '@/layouts/Page.layout';
 import { Sheet } from '@/layouts/Sheet.layout';
 import { useLoadedMeals } from '@/stores/meals.store';
 import { RecentMeals } from '../components/RecentMeals';
+import { commonFoods } from './commonFoods';
 import { FoodRow } from './FoodRow';
 
 const MOST_RECENT = { browsing: 10, searching: 3 };
@@ -30,7 +33,11 @@ export function FoodPicker({ units, replacing, isWholeMeal, onPick, onClose }: F
   const query = useDeferredValue(text).trim();
   const meals = useLoadedMeals();
   const eaten = useMemo(() => (replacing ? [] : recentFoods(meals)), [meals, replacing]);
-  const found = useMemo(() => (query ? searchFoods(query) : []), [query]);
+  const isNewcomer = !replacing && eaten.length === 0;
+  const found = useMemo(
+    () => (query ? searchFoods(query) : isNewcomer ? commonFoods() : []),
+    [query, isNewcomer],
+  );
   const recent = eaten
     .filter(({ name }) => name.toLowerCase().includes(query.toLowerCase()))
     .slice(0, query ? MOST_RECENT.searching : MOST_RECENT.browsing);
@@ -41,6 +48,7 @@ export function FoodPicker({ units, replacing, isWholeMeal, onPick, onClose }: F
       item={item}
       portion={portion}
       units={units}
+      icon={replacing ? ArrowLeftRight : Plus}
       onPress={() => onPick(item, false)}
     />
   );
@@ -75,14 +83,14 @@ export function FoodPicker({ units, replacing, isWholeMeal, onPick, onClose }: F
           returnKeyType="search"
         />
       </Card>
-      <Page>
+      <Page hasFields>
         {!query && byHand}
         {isWholeMeal && !query && <RecentMeals />}
         {recent.length > 0 && (
           <ListSection heading="Eaten lately">{recent.map((item) => row(item))}</ListSection>
         )}
         {found.length > 0 && (
-          <ListSection heading="Foods">
+          <ListSection heading={query ? 'Foods' : 'Common foods'}>
             {found.map((food) => {
               const [usual] = food.portions;
               return replacing?.grams

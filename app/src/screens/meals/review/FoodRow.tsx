@@ -1,9 +1,10 @@
 import type { FoodItem, Units } from '@health-trends/core/model';
-import Plus from 'lucide-react-native/icons/plus';
+import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 import { IconDisc } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
+import { useIsTextLarge } from '@/components/useIsTextLarge';
 import { formatKcal, formatWeight } from '@/format/meals';
 
 interface FoodRowProps {
@@ -11,10 +12,12 @@ interface FoodRowProps {
   /** Such as "1 bowl". */
   portion?: string;
   units: Units;
+  /** What a tap does. */
+  icon: LucideIcon;
   onPress: () => void;
 }
 
-export function FoodRow({ item, portion, units, onPress }: FoodRowProps) {
+export function FoodRow({ item, portion, units, icon, onPress }: FoodRowProps) {
   const facts = [portion, item.grams > 0 && formatWeight(item.grams, units), formatKcal(item.kcal)].filter(
     Boolean,
   );
@@ -28,7 +31,7 @@ export function FoodRow({ item, portion, units, onPress }: FoodRowProps) {
         <Text variant="strong">{item.name}</Text>
         <Text variant="secondary">{facts.join(' · ')}</Text>
       </View>
-      <IconDisc icon={Plus} />
+      {!useIsTextLarge() && <IconDisc icon={icon} />}
     </Tappable>
   );
 }

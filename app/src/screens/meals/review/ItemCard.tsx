@@ -8,11 +8,13 @@ import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 import { IconButton } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { Figure } from '@/components/Columns';
 import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
+import { useIsTextLarge } from '@/components/useIsTextLarge';
 import { formatFigure, formatKcal } from '@/format/meals';
-import { Chip } from '../components/Chip';
+import { Chip, ChipRow } from '../components/Chip';
 import { AmountStepper } from './AmountStepper';
 import { ItemFields, type ItemErrors } from './ItemFields';
 
@@ -43,16 +45,15 @@ export function ItemCard({
   const showsFields = isOpen || !!errors?.name || NUTRIENTS.some((nutrient) => errors?.[nutrient]);
   return (
     <Card className="gap-2 py-3">
-      <View className="-mr-3 flex-row items-start">
+      <View className="-mr-3 flex-row flex-wrap items-start justify-end">
         <Tappable
           aria-label={`${name}, ${formatKcal(kcal)}, ${macros}`}
           accessibilityHint="Edits its name and figures"
           aria-expanded={showsFields}
           onPress={() => onOpen(!isOpen)}
-          className="flex-1"
+          className={useIsTextLarge() ? 'basis-full pr-3' : 'flex-1'}
         >
-          <View className="flex-row items-center gap-1">
-            <Text variant="strong" className="shrink font-semibold">
+          <View className="flex-row items-center gap-1"> <Text variant="strong" className="shrink font-semibold">
               {name}
             </Text>
             <Icon icon={showsFields ? ChevronUp : ChevronDown} color="muted" size={16} />
@@ -70,13 +71,7 @@ export function ItemCard({
           hasError={!!errors?.amount}
           onChange={onChange}
         />
-        <Text variant="figure">
-          {formatFigure(kcal)}
-          <Text variant="secondary" className="tracking-normal">
-            {' '}
-            kcal
-          </Text>
-        </Text>
+        <Figure figure={formatFigure(kcal)} unit="kcal" />
       </View>
       {errors?.amount && (
         <Text variant="secondary" tone="danger" role="alert">
@@ -96,7 +91,7 @@ export function ItemCard({
         />
       )}
       {item.alternatives.length > 0 && (
-        <View className="-mb-1 flex-row flex-wrap gap-x-2">
+        <ChipRow>
           {item.alternatives.map((other, index) => (
             <Chip
               key={index}
@@ -106,7 +101,7 @@ export function ItemCard({
               onPress={() => onChange(swapped(item, index))}
             />
           ))}
-        </View>
+        </ChipRow>
       )}
     </Card>
   );

@@ -11,9 +11,9 @@ import { MAX_NAME_LENGTH, NUTRIENTS, type Nutrient, type Units } from '@health-t
 import { useMemo } from 'react';
 import { View, type TextInputProps } from 'react-native';
 import { Field } from '@/components/Field';
+import { useIsTextLarge } from '@/components/useIsTextLarge';
 import { NUTRIENT_NAMES, formatWeight } from '@/format/meals';
-import { useTextScale } from '@/theme/textScale';
-import { Chip } from '../components/Chip';
+import { Chip, ChipRow } from '../components/Chip';
 
 /** The decimal pad has no return key. Naming one makes iOS add a Done bar above it. */
 export const NUMBER_PAD = {
@@ -33,7 +33,7 @@ interface ItemFieldsProps {
 }
 
 export function ItemFields({ item, units, errors, onChange }: ItemFieldsProps) {
-  const isTextLarge = useTextScale() > 1.3;
+  const isTextLarge = useIsTextLarge();
   const portions = useMemo(() => matchFood(item.name)?.portions ?? [], [item.name]);
   return (
     <View className="gap-3 py-1">
@@ -60,7 +60,7 @@ export function ItemFields({ item, units, errors, onChange }: ItemFieldsProps) {
         ))}
       </View>
       {portions.length > 0 && (
-        <View className="flex-row flex-wrap gap-x-2">
+        <ChipRow>
           {portions.map(({ label, grams }) => (
             <Chip
               key={label}
@@ -71,7 +71,7 @@ export function ItemFields({ item, units, errors, onChange }: ItemFieldsProps) {
               }
             />
           ))}
-        </View>
+        </ChipRow>
       )}
     </View>
   );

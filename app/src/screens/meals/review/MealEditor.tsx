@@ -1,10 +1,8 @@
-import { figuresOf, scaled, totalsOf } from '@health-trends/core/meals';
+import { figuresOf, mealNameOf, scaled, totalsOf } from '@health-trends/core/meals';
 import Plus from 'lucide-react-native/icons/plus';
 import { useFormState, useWatch } from 'react-hook-form';
 import { Button } from '@/components/Button';
-import { Text } from '@/components/Text';
-import { formatDay } from '@/format/dates';
-import { formatKcal } from '@/format/meals';
+import { MEAL_TYPE_NAMES, formatMealTime } from '@/format/meals';
 import { Sheet } from '@/layouts/Sheet.layout';
 import { useRootNavigation } from '@/routes';
 import { useToday } from '@/stores/clock.store';
@@ -12,6 +10,7 @@ import { ItemCard } from './ItemCard';
 import { MealDetails } from './MealDetails';
 import { MealSummary } from './MealSummary';
 import type { ReviewStart } from './reviewStart';
+import { SaveBar } from './SaveBar';
 import type { MealFormState } from './useMealForm';
 
 interface MealEditorProps {
@@ -25,32 +24,23 @@ interface MealEditorProps {
 export function MealEditor({ start, meal, openItem, onOpenItem, onSearch }: MealEditorProps) {
   const navigation = useRootNavigation();
   const { form, items, setItems } = meal;
-  const { errors, isSubmitted, isSubmitting } = useFormState({ control: form.control });
-  const { date } = useWatch({ control: form.control, name: 'time' });
+  const { errors } = useFormState({ control: form.control });
+  const [name, mealType, time] = useWatch({ control: form.control, name: ['name', 'mealType', 'time'] });
   const today = useToday();
   const totals = totalsOf(items.map(figuresOf));
-  const hasFieldErrors = Object.keys(errors).some((field) => field !== 'root');
-  const problem = hasFieldErrors
-    ? isSubmitted && 'Not saved yet. Check what is marked in red.'
-    : errors.root?.message;
-
-  const footer = (
-    <>
-      {problem && (
-        <Text variant="secondary" tone="danger" role="alert" className="text-center">
-          {problem}
-        </Text>
-      )}
-      <Button label={`Save · ${formatKcal(totals.kcal)}`} isBusy={isSubmitting} onPress={meal.save} />
-    </>
-  );
 
   return (
-    <Sheet title={start.saved ? 'Edit meal' : 'Review meal'} onClose={navigation.goBack} footer={footer}>
+    <Sheet
+      title={start.saved ? 'Edit meal' : 'Review meal'}
+      onClose={navigation.goBack}
+      footer={<SaveBar meal={meal} kcal={totals.kcal} />}
+    >
       <MealSummary
         start={start}
         totals={totals}
-        otherDay={date === today ? null : formatDay(date, today)}
+        name={name.trim() || mealNameOf(items)}
+        when={`${MEAL_TYPE_NAMES[mealType]} · ${formatMealTime(time, today)}`}
+        isToday={time.date === today}
         onScale={(factor) => setItems(items.map((item) => scaled(item, factor, start.units)))}
       />
       {items.map((item, index) => (
@@ -65,15 +55,10 @@ export function MealEditor({ start, meal, openItem, onOpenItem, onSearch }: Meal
           onSearch={() => onSearch(index)}
           onRemove={() => {
             onOpenItem(null);
-            setItems(items.filter((_, place) => place !== index));
+            meal.removeItem(index);
           }}
         />
       ))}
-      {items.length === 0 && (
-        <Text variant="secondary" tone="danger" role="alert" className="text-center">
-          {errors.items?.message ?? errors.items?.root?.message}
-        </Text>
-      )}
       <Button label="Add food" icon={Plus} variant="tertiary" onPress={() => onSearch(items.length)} />
       <MealDetails meal={meal} />
       <Button label={start.saved ? 'Delete meal' : 'Discard'} variant="danger-soft" onPress={meal.discard} />

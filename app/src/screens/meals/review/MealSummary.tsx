@@ -1,11 +1,13 @@
 import { confidenceLevel } from '@health-trends/core/meals';
 import type { Nutrition } from '@health-trends/core/model';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { useState } from 'react';
 import { View } from 'react-native';
-import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { Figure } from '@/components/Columns';
+import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
+import { useIsTextLarge } from '@/components/useIsTextLarge';
 import { formatFigure } from '@/format/meals';
 import { formatNumber } from '@/format/numbers';
 import { MacroBars } from '../components/MacroBars';
@@ -20,43 +22,64 @@ const CONFIDENCE = {
 
 const SCALES = { Halve: 0.5, Double: 2 };
 
+function Confidence({ start: { identity, estimate } }: { start: ReviewStart }) {
+  if (identity.aiConfidence === null) return null;
+  const { label, tone, advice } = CONFIDENCE[confidenceLevel(identity.aiConfidence)];
+  const range = estimate?.kcalRange;
+  const likely =
+    range && `From the photo, likely ${formatNumber(range.low)} to ${formatNumber(range.high)}\u00a0kcal. `;
+  return (
+    <Text variant="secondary">
+      <Text variant="secondary" tone={tone} className="font-semibold">
+        {label}
+      </Text>
+      {estimate ? ` · ${likely ?? ''}${advice}` : ' in the photo’s estimate.'}
+    </Text>
+  );
+}
+
+/** Portions are judged by eye, so a tap shows the photo across the card. */
+function Photo({ name }: { name: string }) {
+  const [isLarge, setLarge] = useState(false);
+  return (
+    <Tappable
+      aria-label={isLarge ? 'Shrink the photo' : 'Enlarge the photo'}
+      onPress={() => setLarge(!isLarge)}
+      className={isLarge ? 'w-full' : undefined}
+    >
+      <MealPhoto name={name} className={isLarge ? 'aspect-square h-auto w-full' : 'size-22'} />
+    </Tappable>
+  );
+}
+
 interface MealSummaryProps {
   start: ReviewStart;
+  name: string;
+  /** Such as "Lunch · Today, 12:30". */
+  when: string;
+  /** Another day is picked out, since an older photo is easily taken for today's meal. */
+  isToday: boolean;
   totals: Nutrition;
-  /** Named where the meal is not today's, as with an older photo. */
-  otherDay: string | null;
   onScale: (factor: number) => void;
 }
 
-export function MealSummary({ start: { identity, estimate }, totals, otherDay, onScale }: MealSummaryProps) {
-  const { photoUri, aiConfidence } = identity;
-  const confidence = aiConfidence === null ? null : CONFIDENCE[confidenceLevel(aiConfidence)];
-  const range = estimate?.kcalRange;
+export function MealSummary({ start, name, when, isToday, totals, onScale }: MealSummaryProps) {
+  const { photoUri } = start.identity;
   return (
     <Card>
-      <View className="flex-row flex-wrap items-center gap-x-4 gap-y-2">
-        {photoUri && <MealPhoto name={photoUri} className="size-20" />}
-        <View className="shrink grow basis-36 items-start gap-1">
-          <Text variant="header">
-            {formatFigure(totals.kcal)}
-            <Text variant="secondary" className="tracking-normal">
-              {' '}
-              kcal
-            </Text>
+      <View className="flex-row flex-wrap items-center gap-x-4 gap-y-3">
+        {photoUri && <Photo name={photoUri} />}
+        <View className={useIsTextLarge() ? 'basis-full' : 'shrink grow basis-36'}>
+          <Text variant="strong" className="font-semibold">
+            {name || 'New meal'}
           </Text>
-          <View className="max-w-full flex-row flex-wrap gap-1">
-            {confidence && <Badge label={confidence.label} tone={confidence.tone} />}
-            {otherDay && <Badge label={otherDay} icon={CalendarDays} />}
-          </View>
+          <Text variant="secondary" tone={isToday ? undefined : 'accent'}>
+            {when}
+          </Text>
+          <Figure variant="statistic" figure={formatFigure(totals.kcal)} unit="kcal" />
         </View>
       </View>
-      {estimate && (
-        <Text variant="secondary">
-          {range &&
-            `From the photo, likely ${formatNumber(range.low)} to ${formatNumber(range.high)}\u00a0kcal. `}
-          {confidence?.advice}
-        </Text>
-      )}
+      <Confidence start={start} />
       <MacroBars nutrition={totals} />
       <View className="flex-row flex-wrap gap-2">
         {Object.entries(SCALES).map(([label, factor]) => (

@@ -8,26 +8,26 @@ import {
   type MealFormValues,
 } from '@health-trends/core/meals';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm, useWatch, type Resolver } from 'react-hook-form';
-import { ask } from '@/components/prompt/ask';
 import { showToast } from '@/components/toast';
+import { useFormExit } from '@/components/useFormExit';
 import { formatDay } from '@/format/dates';
 import { useRootNavigation } from '@/routes';
+import { draftById } from '@/stores/capture.store';
 import { mealTimeNow, saveMeal } from '@/stores/meals.store';
-import { askToDiscard, deleteWithUndo } from '../mealActions';
+import { askToDiscard, deleteWithUndo, sayPhotoWaits } from '../mealActions';
 import type { ReviewStart } from './reviewStart';
 
 const EDIT = { shouldDirty: true, shouldValidate: true };
 
-const confirmLeaving = ({ draft }: ReviewStart) =>
-  ask({
-    title: 'Discard your changes?',
-    message: draft && 'The photo stays in the Log, without them.',
-    choices: [{ label: 'Discard changes', isDestructive: true }],
-    cancelLabel: 'Keep editing',
-  });
+/** The food that was just removed, with what it takes to bring it back. */
+interface Removal {
+  food: string;
+  items: ItemForm[];
+  nameBefore: string;
+  nameAfter: string;
+}
 
 export function useMealForm(start: ReviewStart) {
   const navigation = useRootNavigation();
@@ -38,19 +38,14 @@ export function useMealForm(start: ReviewStart) {
   };
   const form = useForm({ defaultValues: start.values, resolver, mode: 'onChange' });
   const items = useWatch({ control: form.control, name: 'items' });
-  const isFinished = useRef(false);
+  const [removal, setRemoval] = useState<Removal | null>(null);
+  const finish = useFormExit(
+    form.formState.isDirty,
+    start.draft && 'The photo stays in the Log, without them.',
+  );
 
-  // On iPhone this also holds the sheet against a swipe down.
-  usePreventRemove(form.formState.isDirty, ({ data }) => {
-    if (isFinished.current) return navigation.dispatch(data.action);
-    void confirmLeaving(start).then((choice) => choice && navigation.dispatch(data.action));
-  });
-
-  function finish() {
-    if (isFinished.current) return;
-    isFinished.current = true;
-    if (navigation.isFocused()) navigation.goBack();
-  }
+  // Closing an estimate is easily taken for saving it.
+  useEffect(() => () => void (draftById(start.draft?.id) && sayPhotoWaits()), [start]);
 
   /** A name that nobody typed follows the foods. */
   function setItems(next: ItemForm[]) {
@@ -60,6 +55,20 @@ export function useMealForm(start: ReviewStart) {
       form.setValue('name', mealNameOf(next), EDIT);
     }
     form.setValue('items', next, EDIT);
+    setRemoval(null);
+  }
+
+  function removeItem(index: number) {
+    const nameBefore = form.getValues('name');
+    setItems(items.filter((_, place) => place !== index));
+    setRemoval({ food: items[index]?.name ?? '', items, nameBefore, nameAfter: form.getValues('name') });
+  }
+
+  function undoRemoval() {
+    if (!removal) return;
+    if (form.getValues('name') === removal.nameAfter) form.setValue('name', removal.nameBefore, EDIT);
+    form.setValue('items', removal.items, EDIT);
+    setRemoval(null);
   }
 
   async function store(values: MealFormValues) {
@@ -86,6 +95,9 @@ export function useMealForm(start: ReviewStart) {
     form,
     items,
     setItems,
+    removal,
+    removeItem,
+    undoRemoval,
     save: () => void form.handleSubmit(store)(),
     discard: () => void discard(),
   };

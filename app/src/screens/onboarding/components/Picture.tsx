@@ -15,20 +15,21 @@ const HILLS = [
 
 /** A drawn landscape whose hills are trend lines. Its colours are a picture's, the same in light and dark. */
 export function Picture({ icon, sky: [top, bottom] }: Scene) {
+  const skyId = `sky${top.slice(1)}`;
   return (
     <View
       aria-hidden
-      className="max-h-96 min-h-44 grow-[3] items-center justify-center overflow-hidden rounded-3xl"
+      className="max-h-96 min-h-28 grow-[3] items-center justify-center overflow-hidden rounded-3xl"
     >
       <View className="absolute inset-0">
         <Svg width="100%" height="100%" viewBox="0 10 100 80" preserveAspectRatio="xMidYMid slice">
           <Defs>
-            <LinearGradient id="sky" x1="0" y1="0" x2="0" y2="1">
+            <LinearGradient id={skyId} x1="0" y1="0" x2="0" y2="1">
               <Stop offset="0" stopColor={top} />
               <Stop offset="1" stopColor={bottom} />
             </LinearGradient>
           </Defs>
-          <Rect width={100} height={100} fill="url(#sky)" />
+          <Rect width={100} height={100} fill={`url(#${skyId})`} />
           {[17, 26, 36].map((radius) => (
             <Circle key={radius} cx={50} cy={50} r={radius} fill="white" fillOpacity={0.09} />
           ))}

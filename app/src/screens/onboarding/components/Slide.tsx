@@ -1,11 +1,13 @@
 import { cn } from 'heroui-native/utils';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '@/components/Text';
 import { Picture, type Scene } from './Picture';
 
 const PAGES = [1, 2, 3];
+/** On a shorter screen the picture would push the buttons out of view. */
+const HEIGHT_FOR_PICTURE = 640;
 
 interface SlideProps {
   page: number;
@@ -19,10 +21,11 @@ interface SlideProps {
 
 export function Slide({ page, scene, title, text, extra, children }: SlideProps) {
   const { top, bottom } = useSafeAreaInsets();
+  const hasPicture = useSafeAreaFrame().height >= HEIGHT_FOR_PICTURE;
   return (
     <View className="flex-1" style={{ paddingTop: top, paddingBottom: bottom }}>
-      <ScrollView contentContainerClassName="grow gap-5 p-5">
-        <Picture {...scene} />
+      <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow gap-5 p-5">
+        {hasPicture && <Picture {...scene} />}
         <View className="grow justify-center gap-4">
           <Text variant="statistic" role="heading" className="text-center">
             {title}

@@ -7,11 +7,10 @@ import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { ListSection } from '@/components/List';
 import { Text } from '@/components/Text';
+import { useIsTextLarge } from '@/components/useIsTextLarge';
 import { FEATURES, featureOf } from '../wording';
 
-// A name that does not fit beside its values goes above them.
 const ROW = 'flex-row flex-wrap content-center items-center justify-end gap-y-1 px-4 py-3';
-const VALUES = 'w-3/5 flex-row items-center gap-2';
 
 const spoken = (value: string | boolean) =>
   typeof value === 'string' ? value : value ? 'included' : 'not included';
@@ -33,10 +32,12 @@ function Cell({ value, tier }: { value: string | boolean; tier: Tier }) {
 
 /** The two plans side by side, with the row of the lock that was met picked out. */
 export function Comparison({ reason }: { reason?: Action }) {
+  // With large text a name stands above its values.
+  const values = cn('flex-row items-center', useIsTextLarge() ? 'w-full' : 'w-[64%]');
   return (
     <ListSection>
       <View aria-hidden className={ROW}>
-        <View className={VALUES}>
+        <View className={values}>
           <Text variant="label" className="flex-1 text-center">
             Free
           </Text>
@@ -53,10 +54,10 @@ export function Comparison({ reason }: { reason?: Action }) {
           aria-label={`${name}. Free: ${spoken(of(LIMITS.free))}. Pro: ${spoken(of(LIMITS.pro))}.`}
           className={cn(ROW, 'min-h-12', reason && id === featureOf(reason) && 'bg-accent/10')}
         >
-          <Text variant="secondary" className="max-w-full grow font-medium text-foreground">
+          <Text variant="secondary" className="grow basis-1/3 font-medium text-foreground">
             {name}
           </Text>
-          <View className={VALUES}>
+          <View className={values}>
             <Cell value={of(LIMITS.free)} tier="free" />
             <Cell value={of(LIMITS.pro)} tier="pro" />
           </View>

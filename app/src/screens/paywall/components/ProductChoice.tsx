@@ -6,6 +6,7 @@ import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import type { Product } from '@/stores/paywall.store';
+import { priceOf } from '../wording';
 
 const NAMES: Record<Product['period'], string> = { month: 'Monthly', year: 'Yearly' };
 
@@ -20,7 +21,7 @@ export function ProductChoice({ products, selected, onSelect }: ProductChoicePro
     <View role="radiogroup" aria-label="Subscription" className="flex-row flex-wrap gap-3">
       {products.map((product) => {
         const isSelected = product.id === selected.id;
-        const price = `${product.price} a ${product.period}`;
+        const price = priceOf(product);
         return (
           <Tappable
             key={product.id}

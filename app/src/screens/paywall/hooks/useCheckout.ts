@@ -4,8 +4,8 @@ import { buyPro, fetchProducts, restorePro, type Product } from '@/stores/paywal
 type Task = 'purchase' | 'restore';
 
 const PROBLEMS = {
-  purchaseFailed: 'The purchase did not go through. Nothing was charged. Please try again.',
-  restoreFailed: 'The store could not be reached. Check your connection and try again.',
+  purchaseFailed: 'The purchase did not go through. Nothing was charged.',
+  restoreFailed: 'The store could not be reached. Check your connection.',
   nothingFound: 'No active subscription was found.',
 };
 

@@ -2,6 +2,7 @@ import type { WindowDays } from '@health-trends/core/model';
 import { hasEnoughDays } from '@health-trends/core/reports';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import { memo } from 'react';
 import { AllowanceNote } from '@/components/AllowanceNote';
 import { Button } from '@/components/Button';
 import { Card, CardHeading } from '@/components/Card';
@@ -15,16 +16,20 @@ import { allowHealthAccess } from '@/stores/health.store';
 import { whenAllowed } from '@/stores/paywall.store';
 import { usePermission } from '@/stores/plan.store';
 import { TOO_FEW_DAYS, useReportDays, useReports } from '@/stores/reports.store';
-import { chooseWindow, useWindow } from '@/stores/window.store';
+import { chooseWindow, useWindows } from '@/stores/window.store';
 
 interface GenerateCardProps {
   isReachable: boolean;
   onGenerate: (windowDays: WindowDays) => void;
 }
 
-export function GenerateCard({ isReachable, onGenerate }: GenerateCardProps) {
+const CardFor = memo(function CardFor({
+  windowDays,
+  isReachable,
+  onGenerate,
+}: GenerateCardProps & { windowDays: WindowDays }) {
   const navigation = useRootNavigation();
-  const windowDays = useWindow();
+
   const days = useReportDays(windowDays);
   const permission = usePermission('report');
   const isWriting = useReports((state) => state.isWriting);
@@ -65,4 +70,9 @@ export function GenerateCard({ isReachable, onGenerate }: GenerateCardProps) {
       />
     </Card>
   );
+});
+
+/** Trends shares the window, and a change there does not wait for this card. */
+export function GenerateCard(props: GenerateCardProps) {
+  return <CardFor {...props} windowDays={useWindows(useRootNavigation()).top} />;
 }

@@ -4,6 +4,7 @@ import { Button } from '@/components/Button';
 import { Card, CardHeading } from '@/components/Card';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
+import { useIsTextLarge } from '@/components/useIsTextLarge';
 import { useRootNavigation } from '@/routes';
 import { useToday } from '@/stores/clock.store';
 import type { StoredReport } from '@/stores/reports.store';
@@ -19,7 +20,7 @@ interface ReportRowProps {
 
 function Progress() {
   return (
-    <Card aria-live="polite" className="flex-row items-center">
+    <Card className="flex-row items-center">
       <ActivityIndicator aria-label="Writing" color={useColor('accent-ink')} />
       <View className="flex-1">
         <Text variant="strong">Writing your report…</Text>
@@ -33,6 +34,8 @@ export function ReportRow({ report, canRetry, onRetry }: ReportRowProps) {
   const navigation = useRootNavigation();
   const title = reportTitle(report, useToday());
   const caption = `${report.windowDays}-day report`;
+  // Two lines of large text would hold only a few words.
+  const hasPreview = !useIsTextLarge();
 
   if (report.status === 'pending') return <Progress />;
   if (report.status === 'failed') {
@@ -41,9 +44,7 @@ export function ReportRow({ report, canRetry, onRetry }: ReportRowProps) {
         <CardHeading title={title} caption={caption}>
           <Badge label="Failed" tone="danger" />
         </CardHeading>
-        <Text variant="secondary" role="alert">
-          {report.error}
-        </Text>
+        <Text variant="secondary">{report.error}</Text>
         <View className="flex-row flex-wrap gap-2">
           <Button
             label="Retry"
@@ -70,9 +71,11 @@ export function ReportRow({ report, canRetry, onRetry }: ReportRowProps) {
     >
       <Card className="gap-2">
         <CardHeading title={title} caption={caption} hasChevron />
-        <Text variant="secondary" numberOfLines={2} className="text-foreground">
-          {report.sections[0]?.body}
-        </Text>
+        {hasPreview && (
+          <Text variant="secondary" numberOfLines={2} className="text-foreground">
+            {report.sections[0]?.body}
+          </Text>
+        )}
       </Card>
     </Tappable>
   );

@@ -1,4 +1,5 @@
 import type { WindowDays } from '@health-trends/core/model';
+import { AccessibilityInfo } from 'react-native';
 import { askConsent } from '@/components/askConsent';
 import { showToast } from '@/components/toast';
 import { useRootNavigation } from '@/routes';
@@ -19,7 +20,9 @@ export function useGenerate(): (windowDays: WindowDays) => void {
       else showToast('Your report is ready.', { label: 'Read', onPress: open });
     } else if (outcome) {
       const isInList = useReports.getState().reports[0]?.error === outcome.message;
-      if (!isInList || !navigation.isFocused()) showToast(`Report failed. ${outcome.message}`);
+      const message = `Report failed. ${outcome.message}`;
+      if (isInList && navigation.isFocused()) AccessibilityInfo.announceForAccessibility(message);
+      else showToast(message);
     }
   }
 

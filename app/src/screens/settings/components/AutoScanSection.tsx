@@ -5,7 +5,7 @@ import ScanSearch from 'lucide-react-native/icons/scan-search';
 import { askConsent } from '@/components/askConsent';
 import { ListRow, ListSection, SwitchRow } from '@/components/List';
 import { showToast } from '@/components/toast';
-import { countOf } from '@/format/numbers';
+import { describeInbox } from '@/format/meals';
 import { describeAllowance } from '@/format/plan';
 import { useRootNavigation } from '@/routes';
 import { useToday } from '@/stores/clock.store';
@@ -56,7 +56,7 @@ export function AutoScanSection() {
       <ListRow
         icon={Inbox}
         title="Inbox"
-        description={waiting > 0 ? `${countOf(waiting, 'photo')} waiting` : 'Nothing waiting'}
+        description={describeInbox(waiting)}
         onPress={() => navigation.navigate('Inbox')}
       />
     </ListSection>

@@ -9,8 +9,9 @@ import { METRIC_WORDING } from '@/format/metrics';
 import { useRootNavigation } from '@/routes';
 import { useChanges, useUsualRange } from '@/stores/insights.store';
 
+import { useWindows } from '@/stores/window.store';
 import { WindowChoice } from '../components/WindowChoice';
-import { useWindows } from '../useWindows';
+
 import { ChangeBadge } from './ChangeCard';
 import { differenceWording, formatRange, verdictOf } from './wording';
 
@@ -93,7 +94,7 @@ export function Changes() {
   return (
     <>
       <WindowChoice />
-      <Verdicts windowDays={useWindows().below} />
+      <Verdicts windowDays={useWindows(useRootNavigation()).below} />
     </>
   );
 }
