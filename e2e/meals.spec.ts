@@ -115,6 +115,10 @@ test('a wrong estimate is corrected, and a bad number is refused beside its fiel
   await expect(control(page, /^Save/)).toBeVisible();
   await audit(page, 'Review, photo');
 
+  await control(page, 'Add food').click();
+  await control(page, /^Enter by hand/).click();
+  await expect(page.getByLabel('Food name')).toBeInViewport();
+
   await control(page, /^Change .* by search$/)
     .first()
     .click();
@@ -167,7 +171,7 @@ test('meals of several days keep their dates and times through a flight', async 
   await page.evaluate('preview.change({ zone: "America/Los_Angeles", deniedWrites: ["fat"] })');
   await logFood(page, 'Cheeseburger');
   await expect(control(page, /^Tomorrow\s*122 of/, 'heading')).toBeVisible();
-await expect(control(page, /^Today\s*2,801 of/, 'heading')).toBeVisible();
+  await expect(control(page, /^Today\s*2,801 of/, 'heading')).toBeVisible();
   await expect(control(page, /^Banana, Breakfast · 07:10/)).toBeVisible();
   await expect(control(page, /^Cheeseburger, Snack · 22:1\d, .*Partly in Health/)).toBeVisible();
 

@@ -6,7 +6,10 @@ export function smallControls(phone: HTMLElement): string[] {
   const roles = ['button', 'link', 'radio', 'switch', 'checkbox', 'slider', 'tab'];
   const controls = ['a', 'button', 'input', 'textarea', ...roles.map((role) => `[role=${role}]`)].join();
   return [...phone.querySelectorAll<HTMLElement>(controls)]
-    .filter((control) => control.checkVisibility() && !control.closest('[aria-hidden=true]'))
+    .filter(
+      (control) =>
+        control.checkVisibility({ visibilityProperty: true }) && !control.closest('[aria-hidden=true]'),
+    )
     .filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < THUMB)
     .map((control) => `too small: ${control.ariaLabel ?? control.innerText}`);
 }
@@ -19,7 +22,8 @@ export function clippedText(phone: HTMLElement): string[] {
   const texts = document.createTreeWalker(phone, NodeFilter.SHOW_TEXT);
   for (let text = texts.nextNode(); text; text = texts.nextNode()) {
     const parent = text.parentElement;
-    if (!parent?.checkVisibility() || parent.closest('[aria-hidden=true]')) continue;
+    if (!parent?.checkVisibility({ visibilityProperty: true }) || parent.closest('[aria-hidden=true]'))
+      continue;
     for (const { 0: word, index } of (text.textContent ?? '').matchAll(/[\p{L}\p{N},.’]+/gu)) {
       const range = new Range();
       range.setStart(text, index);

@@ -17,6 +17,8 @@ export function showToast(message: string, action?: ToastAction): void {
   Toast.show({ type: 'plain', text1: message, props: { action }, visibilityTime: action ? 6000 : 3500 });
 }
 
+export const hideToast = (): void => Toast.hide();
+
 function ToastBody({
   text1,
   props: { action },

@@ -1,8 +1,7 @@
 import { createBottomTabNavigator, type BottomTabHeaderProps } from '@react-navigation/bottom-tabs';
 import Settings from 'lucide-react-native/icons/settings';
-import { memo, useState, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { IconButton } from '@/components/Button';
-import { Later } from '@/components/Later';
 import { Header } from '@/layouts/Header.layout';
 import { useRootNavigation, type TabRoutes } from '@/routes';
 import { LogScreen } from '@/screens/meals/Log.screen';
@@ -11,6 +10,7 @@ import { TodayScreen } from '@/screens/today/Today.screen';
 import { TrendsScreen } from '@/screens/trends/Trends.screen';
 import { guardScreen } from './guardScreen';
 import { TabBar } from './TabBar';
+import { TabScene } from './TabScene';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -25,14 +25,8 @@ const TabHeader = memo(function TabHeader({ title }: { title: string }) {
 
 const header = ({ route }: BottomTabHeaderProps) => <TabHeader title={route.name} />;
 
-/** A tab that is drawn ahead of its first visit gives way to taps meanwhile. */
-function WarmTab({ children }: { children: ReactElement }) {
-  const [isAhead] = useState(!useRootNavigation().isFocused());
-  return isAhead ? <Later>{children}</Later> : children;
-}
-
 const tabLayout = ({ children }: { children: ReactElement }) => (
-  <WarmTab>{guardScreen({ children })}</WarmTab>
+  <TabScene>{guardScreen({ children })}</TabScene>
 );
 
 export function Tabs() {

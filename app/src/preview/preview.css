@@ -160,15 +160,12 @@
   }
 }
 
-/*
- * The navigators' screens. On an iPhone a covered screen keeps its layout and costs nothing. In a browser it
- * would be restyled whole on each change of tab, laid out again on the way back, and reached by the Tab key.
- */
-.pv-phone [style*='z-index'] > [style*='background-color'] {
-  pointer-events: auto !important;
+/* On an iPhone a covered screen keeps its layout, and neither a finger nor a key can reach it. */
+.pv-phone [style*='z-index: -1'] > [aria-hidden='true'] {
+  visibility: hidden;
 }
 
-.pv-phone [aria-hidden='true'][style*='background-color'] {
+.pv-phone [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
   content-visibility: hidden;
 }

@@ -36,7 +36,7 @@ export function AmountStepper({ item, name, units, hasError, onChange }: AmountS
       <IconButton icon={Minus} label={`Less ${name}`} onPress={() => step(-1)} />
       <View
         className={cn(
-          'flex-1 flex-row items-center rounded-xl border bg-fill',
+          'flex-1 flex-row items-center rounded-xl border bg-fill outline-accent-ink web:focus-within:outline-2',
           hasError ? 'border-danger' : 'border-transparent',
         )}
       >
@@ -47,7 +47,7 @@ export function AmountStepper({ item, name, units, hasError, onChange }: AmountS
           onFocus={() => onChange(withDensities(item))}
           onChangeText={(amount) => onChange(withAmount(item, amount, units))}
           maxFontSizeMultiplier={1.5}
-          className="min-h-11 w-0 flex-1 rounded-xl pl-3 font-semibold text-[16px] text-foreground"
+          className="min-h-11 w-0 flex-1 rounded-xl pl-3 font-semibold text-(length:--text-base) text-foreground web:outline-none"
         />
         <Text variant="secondary" aria-hidden maxFontSizeMultiplier={1.5} className="pr-3">
           {WEIGHT_RULES[units].unit}

@@ -53,7 +53,8 @@ export function ItemCard({
           onPress={() => onOpen(!isOpen)}
           className={useIsTextLarge() ? 'basis-full pr-3' : 'flex-1'}
         >
-          <View className="flex-row items-center gap-1"> <Text variant="strong" className="shrink font-semibold">
+          <View className="flex-row items-center gap-1">
+            <Text variant="strong" className="min-w-0 shrink font-semibold">
               {name}
             </Text>
             <Icon icon={showsFields ? ChevronUp : ChevronDown} color="muted" size={16} />

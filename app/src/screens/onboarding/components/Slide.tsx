@@ -1,7 +1,7 @@
 import { cn } from 'heroui-native/utils';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollView, View, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '@/components/Text';
 import { Picture, type Scene } from './Picture';
 
@@ -21,7 +21,7 @@ interface SlideProps {
 
 export function Slide({ page, scene, title, text, extra, children }: SlideProps) {
   const { top, bottom } = useSafeAreaInsets();
-  const hasPicture = useSafeAreaFrame().height >= HEIGHT_FOR_PICTURE;
+  const hasPicture = useWindowDimensions().height >= HEIGHT_FOR_PICTURE;
   return (
     <View className="flex-1" style={{ paddingTop: top, paddingBottom: bottom }}>
       <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow gap-5 p-5">
