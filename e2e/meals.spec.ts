@@ -4,6 +4,7 @@ import sharp from 'sharp';
 import { control, openOnboarded, sharedData, test } from './support/app';
 import { audit } from './support/audit';
 import { chooseFromLibrary, logFood, mealPhoto } from './support/meals';
+import { setNow } from './support/preview';
 
 const PIZZA = sharedData('meal-photos/dishes/pizza_11297.jpg');
 const HAVE_ENOUGH_DATA = 4;
@@ -153,7 +154,7 @@ test('a wrong estimate is corrected, and a bad number is refused beside its fiel
 
 test('meals of several days keep their dates and times through a flight', async ({ page }) => {
   await openOnboarded(page);
-  await page.evaluate('preview.setNow("2026-05-11T19:30")');
+  await setNow(page, '2026-05-11T19:30');
   await control(page, 'Log').click();
   await control(page, 'Add a meal').click();
   await audit(page, 'Food search, first meal');
@@ -165,7 +166,7 @@ test('meals of several days keep their dates and times through a flight', async 
   await audit(page, 'Review, by hand');
   await control(page, /^Save/).click();
 
-  await page.evaluate('preview.setNow("2026-05-12T07:10")');
+  await setNow(page, '2026-05-12T07:10');
   await logFood(page, 'Banana');
   await expect(mealRows(page)).toHaveCount(2);
   await page.evaluate('preview.change({ zone: "America/Los_Angeles", deniedWrites: ["fat"] })');

@@ -3,6 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import { control, openOnboarded, test } from './support/app';
 import { audit } from './support/audit';
 import { logFood } from './support/meals';
+import { loadSample } from './support/preview';
 
 const radio = (page: Page, name: string) => control(page, name, 'radio');
 
@@ -10,7 +11,7 @@ test('free, lock, purchase, unlocked, expiry and free again, with nothing lost',
   // What is tried here is the plan, so the report needs no model.
   await page.route('**/api/**', (route) => route.fulfill({ json: CANNED_REPORT }));
   await openOnboarded(page, { consents: { mealPhoto: false, autoScan: false, report: true } });
-  await page.evaluate('preview.setNow("2026-05-12T09:00").then(() => preview.loadSample("watch"))');
+  await loadSample(page, 'watch', '2026-05-12T09:00');
   await logFood(page, 'Banana');
 
   await test.step('a lock leads through the Paywall to what was asked for', async () => {

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { control, openOnboarded, test } from './support/app';
 import { audit } from './support/audit';
-import { buyPro, loadSample } from './support/preview';
+import { buyPro, loadSample, setNow } from './support/preview';
 
 const TODAY = '2026-05-12T15:00';
 const INSIGHTS = [
@@ -68,7 +68,7 @@ test('Pro opens long windows and every insight, until it expires', async ({ page
 test('insights say how many days they still need', async ({ page }) => {
   await openTrends(page, 'new');
   await buyPro(page);
-  await page.evaluate(`preview.setNow('2026-05-09T15:00')`);
+  await setNow(page, '2026-05-09T15:00');
   for (const title of INSIGHTS) {
     await row(page, title).click();
     await expect(page.getByText(/Needs (\d+ )?more (day|night)/).first()).toBeVisible();

@@ -1,52 +1,24 @@
 import { sampleSetOf } from '@health-trends/core/localHealth';
 import { CANNED_NOT_FOOD } from '@health-trends/server/fake';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { useHealth } from '@/stores/health.store';
-import { useMeals } from '@/stores/meals.store';
 import { heldReply, withoutWaiting } from '../testing/failures';
-import { createPhone, settle, tap } from '../testing/phone';
-import { databaseFile } from '../testing/sqlite';
+import {
+  SALMON,
+  analyses,
+  button,
+  expectText,
+  inHealth,
+  logSalmon,
+  meals,
+  open,
+  pick,
+  review,
+  type,
+} from '../testing/meals';
+import { settle, tap } from '../testing/phone';
 
 jest.setTimeout(60_000);
-
-const CONSENTS = { mealPhoto: true, autoScan: false, report: false };
-
-async function open(settings = {}, prepare = (_phone: ReturnType<typeof createPhone>) => {}) {
-  const phone = createPhone({ now: '2026-05-12T13:00', settings: { consents: CONSENTS, ...settings } });
-  prepare(phone);
-  await phone.launch();
-  await tap('Log');
-  return phone;
-}
-
-async function pick(phone, exif?: object) {
-  phone.devices.photos.pickNext({ uri: 'file:///lunch.heic', exif });
-  await tap('Capture a meal');
-  await tap('Library');
-}
-
-async function review(phone, exif?: object) {
-  await pick(phone, exif);
-  await tap('Analyse');
-}
-
-async function logSalmon(phone) {
-  await review(phone);
-  await tap(/^Save/);
-}
-
-async function type(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await settle();
-}
-
-const meals = () => useMeals.getState().days.flatMap((day) => day.meals);
-const inHealth = (phone) =>
-  phone.devices.health.ownSamples().map(({ nutrient, value }) => `${nutrient} ${value}`);
-const analyses = (phone) => phone.server.callsTo('/meal-analysis');
-const button = (name: string | RegExp) => screen.queryByRole('button', { name });
-const expectText = (text: string | RegExp) => expect(screen.getByText(text)).toBeOnTheScreen();
-const SALMON = ['kcal 560', 'protein 38', 'carbs 56', 'fat 19'];
 
 test('check 7: a photo’s estimate, with edited grams, is saved to the log and to Health', async () => {
   const phone = await open();
@@ -107,7 +79,7 @@ test('check 9: a free user’s fourth analysis is blocked with an upgrade prompt
 
 describe('Capture', () => {
   test('asks before the first upload, then sends the photo and the note', async () => {
-    const phone = await open({ consents: { ...CONSENTS, mealPhoto: false } });
+    const phone = await open({ consents: { mealPhoto: false, autoScan: false, report: false } });
     await pick(phone);
     await type('Note (optional)', 'no butter');
     await tap('Analyse');
@@ -180,7 +152,7 @@ describe('Capture', () => {
 
   test('says so when an analysis fails after its sheet closed', async () => {
     const phone = await open();
-    const held = heldReply({ status: 500 });
+    const held = heldReply({ malformed: true });
     phone.server.replyOnce('/meal-analysis', held.reply);
     await review(phone);
     await tap('Close');
@@ -209,100 +181,6 @@ describe('Capture', () => {
     await settle();
     expect(meals().map(({ origin }) => origin)).toEqual(['manual', 'photo']);
     expect([inHealth(phone), analyses(phone).length]).toEqual([[...SALMON, ...SALMON], 1]);
-  });
-});
-
-describe('Review', () => {
-  test('halves, swaps and removes in a tap each, renames the meal, and asks before leaving', async () => {
-    const phone = await open();
-    await review(phone);
-    await tap('Halve the meal');
-    expect(button('Save · 280 kcal')).toBeOnTheScreen();
-    await tap('Swap Salmon for Trout');
-    await tap('Remove White rice');
-    await tap('Close');
-    await phone.answer('Keep editing');
-    await tap('Save · 125 kcal');
-    expect(meals()).toMatchObject([{ name: 'Trout', items: [{ name: 'Trout', grams: 75 }] }]);
-  });
-
-  test('Undo brings back a removed food in its place, with the meal’s name', async () => {
-    const phone = await open();
-    await review(phone);
-    await tap('Remove Salmon');
-    await tap('Remove White rice');
-    await tap(/^Save/);
-    expectText('Not saved yet. Add a food first.');
-    await tap('Undo the removal');
-    expect(screen.queryByText(/^Not saved yet/)).toBeNull();
-    await tap('Close');
-    await phone.answer('Discard changes');
-    expectText(/^Not logged yet/);
-
-    await tap(/Ready to review/);
-    await tap('Remove Salmon');
-    await tap('Undo the removal');
-    await tap(/^Save/);
-    expectText('Meal saved');
-    expect(meals()).toMatchObject([
-      { name: 'Salmon with rice', totalKcal: 560, items: [{ name: 'Salmon' }, { name: 'White rice' }] },
-    ]);
-  });
-
-  test('offers a newcomer eight common foods', async () => {
-    await open();
-    await tap('Add a meal');
-    expect(screen.getAllByRole('button', { name: /\d\skcal$/ })).toHaveLength(8);
-  });
-
-  test('refuses a bad number beside its field, keeps the rest, and stores 13,37 as 13.37', async () => {
-    await open({ units: 'imperial' });
-    await tap('Add a meal');
-    await tap(/^Enter by hand/);
-    await type('Food name', 'Gran’s pie');
-    await type('Ounces of Gran’s pie', '4');
-    for (const [text, message] of [
-      ['', 'Enter a number'],
-      ['-5', 'Cannot be negative'],
-      ['99999', 'At most 500 g'],
-    ] as const) {
-      await type('Protein', text);
-      await tap(/^Save/);
-      expectText(message);
-      expectText('Not saved yet. Check Gran’s pie.');
-    }
-    expect(meals()).toEqual([]);
-    await type('Protein', '13,37');
-    await tap(/^Save/);
-    expect(meals()).toMatchObject([
-      { name: 'Gran’s pie', protein: 13.37, items: [{ grams: 113.4, protein: 13.37 }] },
-    ]);
-  });
-
-  test('moves a meal to another day but not into the future, and switching Health off removes its samples', async () => {
-    const phone = await open();
-    await logSalmon(phone);
-    await tap(/^Salmon with rice, /);
-    const moveTo = (date: Date) =>
-      act(async () => fireEvent(screen.getByLabelText('Eaten'), 'valueChange', {}, date));
-    await moveTo(new Date('2026-05-12T19:00+02:00'));
-    expect(await screen.findByText('This time has not come yet')).toBeOnTheScreen();
-    await moveTo(new Date('2026-05-11T19:00+02:00'));
-    await tap('Also save to Health', 'switch');
-    await tap(/^Save/);
-    expect(button('Salmon with rice, Dinner · 19:00, 560 kcal, Local')).toBeOnTheScreen();
-    expect([meals()[0]?.date, inHealth(phone)]).toEqual(['2026-05-11', []]);
-  });
-
-  test('shows a save that failed, and keeps the form for another try', async () => {
-    const phone = await open();
-    await review(phone);
-    databaseFile().pragma('query_only = ON');
-    await tap(/^Save/);
-    expectText(/could not be saved/);
-    databaseFile().pragma('query_only = OFF');
-    await tap(/^Save/);
-    expect(inHealth(phone)).toEqual(SALMON);
   });
 });
 

@@ -1,4 +1,5 @@
-import { readFileSync } from 'node:fs';
+import { copyFileSync, existsSync, mkdtempSync, readFileSync, readdirSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
@@ -13,17 +14,27 @@ import { databaseFile, replaceDatabaseFile } from '../testing/sqlite';
 
 jest.setTimeout(60_000);
 
-// Release 1.0.0 wrote these files, and they never change: a later release adds a folder of its own.
-const released = (name: string) => readFileSync(join(__dirname, '../testing/releases/1.0.0', name));
-const STORAGE: Record<'settings' | 'billing', string> = JSON.parse(released('asyncStorage.json').toString());
+let mockCache = ':memory:';
+jest.mock('@/device/files/cachePath', () => ({ cachePathOf: () => mockCache }));
+const caches = mkdtempSync(join(tmpdir(), 'caches-'));
+afterAll(() => rmSync(caches, { recursive: true }));
+
+// Each release wrote its folder's files, and they never change: a later one adds a folder of its own.
+const RELEASES = join(__dirname, '../testing/releases');
+const storageOf = (release: string) =>
+  JSON.parse(readFileSync(join(RELEASES, release, 'asyncStorage.json'), 'utf8'));
+const STORAGE = storageOf('1.0.0');
 const SETTINGS = JSON.parse(STORAGE.settings);
 
 /** A phone that holds what the release stored, and nothing in memory. */
-async function releasedPhone(storage: Partial<typeof STORAGE> = {}) {
+async function releasedPhone(storage = {}, release = '1.0.0') {
   const phone = createPhone({ now: '2026-05-12T14:00' });
   resetSettings();
-  replaceDatabaseFile(released('health-trends.db'));
-  await AsyncStorage.multiSet(Object.entries({ ...STORAGE, ...storage }));
+  replaceDatabaseFile(readFileSync(join(RELEASES, release, 'health-trends.db')));
+  const cache = join(RELEASES, release, 'health-days.db');
+  mockCache = existsSync(cache) ? join(caches, release) : ':memory:';
+  if (existsSync(cache)) copyFileSync(cache, mockCache);
+  await AsyncStorage.multiSet(Object.entries({ ...storageOf(release), ...storage }));
   // With Health locked, the days can come from nowhere but the file.
   phone.devices.health.set({ isLocked: true });
   return phone;
@@ -43,44 +54,47 @@ async function expectMealsInLog() {
   }
 }
 
-test('the days, meals, report, usage, plan and settings of release 1.0.0 all open', async () => {
-  const phone = await releasedPhone();
-  await phone.launch();
-  expect(pragma('user_version')).toBe(MIGRATIONS.length);
-  expect(useSettings.getState()).toMatchObject(SETTINGS.state);
+test.each(readdirSync(RELEASES))(
+  'the days, meals, report, usage, plan and settings of release %s all open',
+  async (release) => {
+    const phone = await releasedPhone({}, release);
+    await phone.launch();
+    expect(pragma('user_version')).toBe(MIGRATIONS.length);
+    expect(useSettings.getState()).toMatchObject(SETTINGS.state);
 
-  const days = useHealth.getState().days.filter(({ metrics }) => metrics.steps !== null);
-  expect(days).toHaveLength(21);
-  expect(days.at(-1)?.metrics).toMatchObject({
-    date: '2026-05-12',
-    steps: 3767,
-    hrvMs: 56.15,
-    sleepMinutes: 426,
-  });
+    const days = useHealth.getState().days.filter(({ metrics }) => metrics.steps !== null);
+    expect(days).toHaveLength(21);
+    expect(days.at(-1)?.metrics).toMatchObject({
+      date: '2026-05-12',
+      steps: 3767,
+      hrvMs: 56.15,
+      sleepMinutes: 426,
+    });
 
-  await expectMealsInLog();
-  expect(useMeals.getState().days.flatMap(({ meals }) => meals)).toMatchObject([
-    { origin: 'manual', items: [{ name: 'Banana', grams: 126 }] },
-    {
-      origin: 'photo',
-      photoUri: 'd1cb5e4b-6d55-492b-a845-71391f487a89.jpg',
-      items: [
-        { name: 'Salmon', grams: 150 },
-        { name: 'White rice', grams: 200 },
-      ],
-    },
-  ]);
+    await expectMealsInLog();
+    expect(useMeals.getState().days.flatMap(({ meals }) => meals)).toMatchObject([
+      { origin: 'manual', items: [{ name: 'Banana', grams: 126 }] },
+      {
+        origin: 'photo',
+        photoUri: 'd1cb5e4b-6d55-492b-a845-71391f487a89.jpg',
+        items: [
+          { name: 'Salmon', grams: 150 },
+          { name: 'White rice', grams: 200 },
+        ],
+      },
+    ]);
 
-  await tap('Reports');
-  await tap('7-day report, 6 May – 12 May');
-  expectText('Canned words under Suggestions for reflection.');
-  await tap('Back');
+    await tap('Reports');
+    await tap('7-day report, 6 May – 12 May');
+    expectText('Canned words under Suggestions for reflection.');
+    await tap('Back');
 
-  await tap('Settings');
-  expectText(/Active until 12 May 2027/);
-  expectText('29 of 30 photo analyses left today');
-  expectText('2,400 kcal, 130 g of protein');
-});
+    await tap('Settings');
+    expectText(/Active until 12 May 2027/);
+    expectText('29 of 30 photo analyses left today');
+    expectText('2,400 kcal, 130 g of protein');
+  },
+);
 
 test('a migration that fails halfway changes nothing, and the app says so', async () => {
   const phone = await releasedPhone();

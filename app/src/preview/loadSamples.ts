@@ -1,6 +1,7 @@
 import { datesOf, type HistoryKind, type SampleSet } from '@health-trends/core/localHealth';
 import { proxy, wrap, type Remote } from 'comlink';
 import { clearDays } from '@/data/days.repo';
+import { inTurn } from '@/data/inTurn';
 import { tick } from '@/stores/clock.store';
 import { loadHealth, stopRefresh } from '@/stores/health.store';
 import { context } from '@/stores/runtime';
@@ -42,11 +43,9 @@ async function install({ samples, ...changes }: Loaded): Promise<void> {
   await foreground();
 }
 
-let lastLoad: Promise<unknown> = Promise.resolve();
-
 /** Loads take turns. One that fails shows why, and leaves the earlier data in place. */
 function load(label: string, job: (work: Remote<SampleWork>) => Promise<Loaded>): Promise<void> {
-  const turn = lastLoad.then(async () => {
+  return inTurn(devices, async () => {
     usePanel.setState({ loading: { label, share: null }, error: null });
     try {
       await install(await inWorker(job));
@@ -56,8 +55,6 @@ function load(label: string, job: (work: Remote<SampleWork>) => Promise<Loaded>)
       usePanel.setState({ loading: null, error: message, isOpen: true });
     }
   });
-  lastLoad = turn;
-  return turn;
 }
 
 function loadExportFrom(name: string, open: () => Promise<Blob>): Promise<void> {

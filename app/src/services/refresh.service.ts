@@ -4,6 +4,7 @@ import { addDays, type Calendar, type DateRange, type LocalDate } from '@health-
 import type { Sql } from '@/data/database';
 import { healthSync, replaceDays, saveFullReadStamp, saveSync } from '@/data/days.repo';
 import type { Context } from './context';
+import { letScreenUpdate } from './letScreenUpdate';
 
 /** A year, and the baseline of its first day. */
 export const CACHED_DAYS = 400;
@@ -37,8 +38,6 @@ interface RefreshOptions {
  */
 const stampOf = (today: LocalDate, calendar: Calendar, olderVo2max: QuantitySample | null) =>
   JSON.stringify([calendar.startOf(today), calendar.startOf(addDays(today, -182)), olderVo2max]);
-
-const letScreenUpdate = () => new Promise((resolve) => setTimeout(resolve));
 
 /**
  * Re-reads whole days into the cache. Every day that a chart can show is read each time. Older days are read

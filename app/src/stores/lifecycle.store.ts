@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@health-trends/core/time';
 import { AppState } from 'react-native';
 import type { Devices } from '@/device/devices.types';
 import { finishErase } from '@/services/erase.service';
+import { letScreenUpdate } from '@/services/letScreenUpdate';
 import { tick, useClock } from './clock.store';
 import { checkConnection } from './connection.store';
 import { createStore } from './createStore';
@@ -16,8 +17,6 @@ import { forgetSettings, loadSettings } from './settings.store';
 type Launch = { phase: 'opening' } | { phase: 'ready' } | { phase: 'failed'; cause: string };
 
 export const useLaunch = createStore<Launch>({ phase: 'opening' });
-
-const afterNextFrame = () => new Promise((resolve) => setTimeout(resolve));
 
 /** Catches up with the world outside the app. Each store shows its own failure, and none stops another. */
 export async function resume(): Promise<void> {
@@ -35,7 +34,7 @@ export async function launch(devices: Devices): Promise<void> {
     tick();
     await Promise.all([loadHealth(), loadPlan()]);
     useLaunch.setState({ phase: 'ready' }, true);
-    await afterNextFrame();
+    await letScreenUpdate();
     await Promise.all([loadMeals(), loadReports(), loadScan()]);
   } catch (error) {
     useLaunch.setState(
