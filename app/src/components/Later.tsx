@@ -1,4 +1,10 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import { createContext, use, useDeferredValue, type ReactNode } from 'react';
 
-/** For what is out of sight at first. It follows the first frame, and a tap can interrupt its rendering. */
-export const Later = ({ children }: { children: ReactNode }) => useDeferredValue(true, false) && children;
+/** True within a screen that is drawn ahead of its first visit. */
+export const AwaitsVisit = createContext(false);
+
+/** False until the screen's first frame has been seen. A tap can interrupt the rendering that follows. */
+export const useIsLater = (): boolean => useDeferredValue(!use(AwaitsVisit), false);
+
+/** For what is out of sight at first. */
+export const Later = ({ children }: { children: ReactNode }) => useIsLater() && children;

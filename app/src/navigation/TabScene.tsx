@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Later } from '@/components/Later';
+import { AwaitsVisit, Later } from '@/components/Later';
 
 /** A tab's content. Where it is drawn ahead of its first visit, it gives way to taps meanwhile. */
 export function TabScene({ children }: { children: ReactNode }) {
@@ -9,10 +9,11 @@ export function TabScene({ children }: { children: ReactNode }) {
   const [isDrawnAhead] = useState(!isFocused);
   const [wasVisited, setVisited] = useState(isFocused);
   if (isFocused && !wasVisited) setVisited(true);
+  const content = <AwaitsVisit value={!wasVisited}>{children}</AwaitsVisit>;
   return (
     // A browser would otherwise restyle all of a tab that is being left.
     <View className={wasVisited && !isFocused ? 'flex-1 web:[content-visibility:hidden]' : 'flex-1'}>
-      {isDrawnAhead ? <Later>{children}</Later> : children}
+      {isDrawnAhead ? <Later>{content}</Later> : content}
     </View>
   );
 }

@@ -3,12 +3,15 @@ import Utensils from 'lucide-react-native/icons/utensils';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
+import { useIsLater } from '@/components/Later';
 import { showOlderDays, useMeals } from '@/stores/meals.store';
 import { DayHeading, ElsewhereRow } from './log/DayRows';
 import { LogHeader } from './log/LogHeader';
 import { logRows, type LogRow } from './log/logRows';
 import { MealRow } from './log/MealRow';
 
+/** A day's heading and two meals fit below the header. */
+const ROWS_IN_SIGHT = 3;
 const PADDING = { padding: 16, paddingBottom: 40 };
 // The list would otherwise hold its first row still, and scroll away from a meal added above it.
 const FROM_THE_TOP = { disabled: true };
@@ -34,7 +37,8 @@ function NoMeals() {
 
 export function LogScreen() {
   const days = useMeals((state) => state.days);
-  const rows = useMemo(() => logRows(days), [days]);
+  const isLater = useIsLater();
+  const rows = useMemo(() => logRows(days).slice(0, isLater ? undefined : ROWS_IN_SIGHT), [days, isLater]);
   return (
     <FlashList
       data={rows}
@@ -43,7 +47,7 @@ export function LogScreen() {
       getItemType={(row) => row.kind}
       ListHeaderComponent={LogHeader}
       ListEmptyComponent={NoMeals}
-      onEndReached={showOlderDays}
+      onEndReached={isLater ? showOlderDays : undefined}
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={FROM_THE_TOP}
       contentContainerStyle={PADDING}
