@@ -3,7 +3,8 @@ import { join } from 'node:path';
 import { DEFAULT_TARGETS } from '../model';
 import { scoreDays } from '../scores';
 import { zoneCalendar } from '../time';
-import { daysOf, readExport } from '.';
+import { daysOf } from '.';
+import { readExport } from './export';
 
 const FIXTURES = join(__dirname, '../../fixtures');
 const SUFFIX = '.expected.json';

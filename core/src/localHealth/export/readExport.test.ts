@@ -1,7 +1,8 @@
 import { BlobReader, BlobWriter, ZipWriter } from '@zip.js/zip.js';
 import fc from 'fast-check';
 import { zoneCalendar } from '../../time';
-import { ExportError, daysOf, readExport } from '..';
+import { ExportError, readExport } from '.';
+import { daysOf } from '..';
 
 const UTC = zoneCalendar('UTC');
 const NOON = '2026-05-12 12:00:00 +0000';
