@@ -108,7 +108,8 @@ test('a migration that fails halfway changes nothing, and the app says so', asyn
   await phone.launch();
   opening.mockRestore();
   expectText('Your data could not be opened');
-  expectText(/^Nothing has been deleted\..*no such table: missing/);
+  expectText(/^Nothing has been deleted\./);
+  expectText(/no such table: missing/);
   expect([pragma('user_version'), storedMeals()]).toEqual(before);
 
   await tap('Try again');

@@ -9,11 +9,11 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
 import { Later } from '@/components/Later';
 import { PromptHost } from '@/components/prompt/ask';
 import { ToastHost } from '@/components/toast';
 import type { Devices } from '@/device/devices.types';
+import { Failure } from '@/layouts/Failure.layout';
 import { Navigation } from '@/navigation/Navigation';
 import { followDevice, launch, useLaunch } from '@/stores/lifecycle.store';
 import { PaletteProvider } from '@/theme/colors';
@@ -33,15 +33,14 @@ function Content({ devices }: { devices: Devices }) {
   if (state.phase === 'opening' || !(hasFonts || fontError)) return null;
   if (state.phase === 'ready') return <Launched />;
   return (
-    <View className="flex-1 justify-center p-4">
-      <EmptyState
-        icon={Database}
-        title="Your data could not be opened"
-        message={`Nothing has been deleted. ${state.cause}`}
-      >
-        <Button label="Try again" onPress={() => void launch(devices)} />
-      </EmptyState>
-    </View>
+    <Failure
+      icon={Database}
+      title="Your data could not be opened"
+      message="Nothing has been deleted. Check that your iPhone has free space and the newest version of the app. Removing the app would delete your meals."
+      cause={state.cause}
+    >
+      <Button label="Try again" onPress={() => void launch(devices)} />
+    </Failure>
   );
 }
 
