@@ -7,7 +7,6 @@ import {
   SALMON,
   analyses,
   button,
-  expectText,
   inHealth,
   logSalmon,
   meals,
@@ -16,7 +15,7 @@ import {
   review,
   type,
 } from '../testing/meals';
-import { settle, tap } from '../testing/phone';
+import { expectText, settle, tap } from '../testing/phone';
 
 jest.setTimeout(60_000);
 

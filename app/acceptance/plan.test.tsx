@@ -2,7 +2,7 @@ import { sampleHistory } from '@health-trends/core/localHealth';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { tick } from '@/stores/clock.store';
 import { useSettings } from '@/stores/settings.store';
-import { createPhone, settle, tap } from '../testing/phone';
+import { createPhone, expectText, settle, tap } from '../testing/phone';
 import { databaseFile } from '../testing/sqlite';
 
 type Phone = ReturnType<typeof createPhone>;
@@ -30,7 +30,6 @@ async function meetWindowLock() {
 
 const paywall = () => screen.queryByRole('heading', { name: 'Get Pro' });
 const chosenWindow = () => screen.getByRole('radio', { name: /days/, checked: true });
-const expectText = (text: string | RegExp) => expect(screen.getByText(text)).toBeOnTheScreen();
 
 test('check 4: a free user’s tap on the 90-day window opens the Paywall', async () => {
   await meetWindowLock();

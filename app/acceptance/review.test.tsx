@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { SALMON, button, expectText, inHealth, logSalmon, meals, open, review, type } from '../testing/meals';
-import { tap } from '../testing/phone';
+import { SALMON, button, inHealth, logSalmon, meals, open, review, type } from '../testing/meals';
+import { expectText, tap } from '../testing/phone';
 import { databaseFile } from '../testing/sqlite';
 
 jest.setTimeout(60_000);

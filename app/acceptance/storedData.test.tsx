@@ -9,7 +9,7 @@ import * as planSection from '@/screens/settings/components/PlanSection';
 import { useHealth } from '@/stores/health.store';
 import { useMeals } from '@/stores/meals.store';
 import { resetSettings, useSettings } from '@/stores/settings.store';
-import { createPhone, tap } from '../testing/phone';
+import { createPhone, expectText, tap } from '../testing/phone';
 import { databaseFile, replaceDatabaseFile } from '../testing/sqlite';
 
 jest.setTimeout(60_000);
@@ -42,7 +42,6 @@ async function releasedPhone(storage = {}, release = '1.0.0') {
 
 const pragma = (name: string) => databaseFile().pragma(name, { simple: true });
 const storedMeals = () => databaseFile().prepare('SELECT * FROM meals ORDER BY rowid').all();
-const expectText = (text: string | RegExp) => expect(screen.getByText(text)).toBeOnTheScreen();
 
 async function expectMealsInLog() {
   await tap('Log');

@@ -40,5 +40,4 @@ export const inHealth = (phone: Phone) =>
   phone.devices.health.ownSamples().map(({ nutrient, value }) => `${nutrient} ${value}`);
 export const analyses = (phone: Phone) => phone.server.callsTo('/meal-analysis');
 export const button = (name: string | RegExp) => screen.queryByRole('button', { name });
-export const expectText = (text: string | RegExp) => expect(screen.getByText(text)).toBeOnTheScreen();
 export const SALMON = ['kcal 560', 'protein 38', 'carbs 56', 'fat 19'];

@@ -99,3 +99,5 @@ export function createPhone({
     },
   };
 }
+
+export const expectText = (text: string | RegExp) => expect(screen.getByText(text)).toBeOnTheScreen();

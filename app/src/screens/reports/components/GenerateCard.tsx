@@ -29,7 +29,6 @@ const CardFor = memo(function CardFor({
   onGenerate,
 }: GenerateCardProps & { windowDays: WindowDays }) {
   const navigation = useRootNavigation();
-
   const days = useReportDays(windowDays);
   const permission = usePermission('report');
   const isWriting = useReports((state) => state.isWriting);

@@ -8,10 +8,8 @@ import { Notice } from '@/components/Notice';
 import { METRIC_WORDING } from '@/format/metrics';
 import { useRootNavigation } from '@/routes';
 import { useChanges, useUsualRange } from '@/stores/insights.store';
-
 import { useWindows } from '@/stores/window.store';
 import { WindowChoice } from '../components/WindowChoice';
-
 import { ChangeBadge } from './ChangeCard';
 import { differenceWording, formatRange, verdictOf } from './wording';
 
