@@ -37,3 +37,5 @@ INSERT OR REPLACE INTO cache.health_sync (id, synced_at, last_heart_rate_at, ful
 DROP TABLE main.days;
 DROP TABLE main.health_sync;
 `;
+
+export const daysV3 = ``;

@@ -46,3 +46,5 @@ CREATE TABLE meal_drafts (
   analysis TEXT
 );
 `;
+
+export const mealsV3 = ``;

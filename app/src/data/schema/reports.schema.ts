@@ -11,3 +11,5 @@ CREATE TABLE reports (
   error TEXT
 );
 `;
+
+export const reportsV3 = ``;

@@ -13,3 +13,5 @@ CREATE TABLE scan_state (
   searchedAt INTEGER NOT NULL
 );
 `;
+
+export const scanV3 = ``;
