@@ -1,25 +1,39 @@
-import { reportAnswerSchema } from '@health-trends/core/contract';
-import type { Report, ReportSection } from '@health-trends/core/model';
-import type { LocalDate } from '@health-trends/core/time';
+import type { ReportSection } from '@health-trends/core/model';
 import type { Sql } from './database';
+import { reportFromRow, type ReportRow, type StoredReport } from './reportRows';
 
-export interface StoredReport extends Report {
-  /** The window's last date, wherever the phone travels later. */
-  lastDate: LocalDate;
+export interface ReportPage {
+  reports: StoredReport[];
+  /** Rows of the page that cannot be read. They stay stored. */
+  unreadableCount: number;
+  hasOlder: boolean;
 }
 
-type Row = Omit<StoredReport, 'sections'> & { sections: string };
-
-const fromRow = (row: Row): StoredReport => ({
-  ...row,
-  sections: reportAnswerSchema.shape.sections.safeParse(JSON.parse(row.sections)).data ?? [],
-});
-
-/** Newest first, in the order they were made, which a change of the clock does not disturb. */
-export async function newestReports(sql: Sql, count: number): Promise<StoredReport[]> {
-  return (await sql.getAllAsync<Row>('SELECT * FROM reports ORDER BY rowid DESC LIMIT ?', count)).map(
-    fromRow,
+/** Newest first. An unfinished one is the latest attempt, whatever the clock said. */
+export async function newestReports(sql: Sql, count: number): Promise<ReportPage> {
+  const rows = await sql.getAllAsync<ReportRow>(
+    `SELECT * FROM reports ORDER BY status = 'done', createdAt DESC, rowid DESC LIMIT ?`,
+    count + 1,
   );
+  const page = rows.slice(0, count);
+  const reports = page.flatMap((row) => reportFromRow(row) ?? []);
+  return { reports, unreadableCount: page.length - reports.length, hasOlder: rows.length > count };
+}
+
+export async function finishedReports(sql: Sql): Promise<StoredReport[]> {
+  const rows = await sql.getAllAsync<ReportRow>(`SELECT * FROM reports WHERE status = 'done' ORDER BY rowid`);
+  return rows.flatMap((row) => reportFromRow(row) ?? []);
+}
+
+/** Resolves to whether it was new. A finished report never changes, so one with its ID is the same. */
+export async function addFinishedReport(sql: Sql, report: StoredReport): Promise<boolean> {
+  const { id, createdAt, lastDate, windowDays, tier, inputsDigest, sections } = report;
+  const { changes } = await sql.runAsync(
+    `INSERT OR IGNORE INTO reports (id, createdAt, lastDate, windowDays, tier, inputsDigest, sections, status)
+     VALUES (?, ?, ?, ?, ?, ?, ?, 'done')`,
+    [id, createdAt, lastDate, windowDays, tier, inputsDigest, JSON.stringify(sections)],
+  );
+  return changes > 0;
 }
 
 /** A new attempt takes the place of a failed one, so only the newest report can be unfinished. */
@@ -29,9 +43,11 @@ export async function startReport(
 ): Promise<void> {
   const { id, createdAt, lastDate, windowDays, tier, inputsDigest } = report;
   await sql.runAsync(`DELETE FROM reports WHERE status != 'done'`);
+  // Never dated before an earlier report, so that setting the clock back does not disturb their order.
   await sql.runAsync(
     `INSERT INTO reports (id, createdAt, lastDate, windowDays, tier, inputsDigest, sections, status)
-     VALUES (?, ?, ?, ?, ?, ?, '[]', 'pending')`,
+     SELECT ?, max(?, coalesce(max(createdAt), 0)), ?, ?, ?, ?, '[]', 'pending'
+     FROM reports WHERE typeof(createdAt) != 'text'`,
     [id, createdAt, lastDate, windowDays, tier, inputsDigest],
   );
 }

@@ -4,11 +4,12 @@ import { MIN_REPORT_DAYS, hasEnoughDays, replaceClaims } from '@health-trends/co
 import type { LocalDate } from '@health-trends/core/time';
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import { ApiError, COST_NOTHING } from '@/api/apiError';
+import type { StoredReport } from '@/data/reportRows';
 import * as repo from '@/data/reports.repo';
 import { BlockedError, withAllowance } from './allowance.service';
 import type { Context } from './context';
 
-export type { StoredReport } from '@/data/reports.repo';
+export type { StoredReport } from '@/data/reportRows';
 
 interface ReportInputs {
   windowDays: WindowDays;
@@ -72,8 +73,8 @@ export const readReports = ({ db }: Context, count: number) =>
 /** For when no report is being written: one that is still pending will never finish. */
 export async function failUnfinished(
   context: Context,
-  reports: repo.StoredReport[],
-): Promise<repo.StoredReport[]> {
+  reports: StoredReport[],
+): Promise<StoredReport[]> {
   const [newest, ...older] = reports;
   if (newest?.status !== 'pending') return reports;
   await markFailed(context, newest.id, INTERRUPTED);

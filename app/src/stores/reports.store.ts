@@ -24,6 +24,7 @@ const PAGE_SIZE = 20;
 interface ReportsState {
   /** Newest first. */
   reports: StoredReport[];
+  unreadableCount: number;
   wantedCount: number;
   hasOlder: boolean;
   isWriting: boolean;
@@ -31,6 +32,7 @@ interface ReportsState {
 
 export const useReports = createStore<ReportsState>({
   reports: [],
+  unreadableCount: 0,
   wantedCount: PAGE_SIZE,
   hasOlder: false,
   isWriting: false,
@@ -38,9 +40,9 @@ export const useReports = createStore<ReportsState>({
 
 async function show(session: Context): Promise<void> {
   const { wantedCount, isWriting } = useReports.getState();
-  const stored = await readReports(session, wantedCount + 1);
-  const reports = isWriting ? stored : await failUnfinished(session, stored);
-  useReports.setState({ reports: reports.slice(0, wantedCount), hasOlder: reports.length > wantedCount });
+  const page = await readReports(session, wantedCount);
+  const reports = isWriting ? page.reports : await failUnfinished(session, page.reports);
+  useReports.setState({ ...page, reports });
 }
 
 export const loadReports = (): Promise<void> => show(context());

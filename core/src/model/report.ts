@@ -14,11 +14,33 @@ export const REPORT_SECTION_TITLES = [
   'Suggestions for reflection',
 ] as const;
 
+export const REPORT_CHART_METRICS = [
+  'recovery',
+  'loadRatio',
+  'steps',
+  'activeKcal',
+  'workoutMinutes',
+  'hrvMs',
+  'restingHr',
+  'sleepMinutes',
+  'dietKcal',
+  'protein',
+] as const;
+
+/** Kept with its report, so that it shows what the words were written from, whatever Health holds later. */
+export interface ReportChart {
+  metric: (typeof REPORT_CHART_METRICS)[number];
+  /** One for each date of the window. Null is a gap. */
+  values: (number | null)[];
+  guide: { kind: 'usual' | 'target'; value: number } | null;
+}
+
 export interface ReportSection {
   title: string;
   body: string;
   /** Whether a language model worded it, or it states the facts in fixed sentences. */
   writtenBy: 'model' | 'facts';
+  chart?: ReportChart | undefined;
 }
 
 export interface Report {
