@@ -23,6 +23,7 @@ module.exports = {
   moduleNameMapper: {
     '\\.css$': '<rootDir>/testing/noStyles.ts',
     '^lucide-react-native/icons/(.*)$': '<rootDir>/../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    '^\\./readTables$': '<rootDir>/testing/foodTables.ts',
     '^@/(.*)$': '<rootDir>/src/$1',
   },
 };

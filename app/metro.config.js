@@ -6,6 +6,9 @@ const config = getDefaultConfig(__dirname);
 // SQLite runs as WebAssembly in the browser preview.
 config.resolver.assetExts.push('wasm');
 
+// The food tables ship as a file, outside the JavaScript bundle.
+config.resolver.assetExts.push('txt');
+
 // Modules load on first use, so a screen that is not open costs nothing at launch.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },

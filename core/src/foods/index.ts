@@ -1,6 +1,9 @@
 export { FOODS } from './catalogue';
-export type { Food, FoodGroup, Portion } from './food.types';
-export { itemOf } from './itemOf';
+export { creditOf } from './credit';
+export * from './first/api';
+export type { Catalogue, Food, FoodGroup, FoodSource, OfferedItem, Portion, UserFoods } from './food.types';
+export { itemOf, withoutState } from './itemOf';
 export { matchFood } from './matchFood';
+export { openCatalogue } from './openCatalogue';
 export { searchFoods } from './search';
 export { stemsOf } from './words';

@@ -7,6 +7,7 @@ const named = (name) => FOODS.find((food) => food.name === name);
 test('scales and rounds as shown', () => {
   const food = { ...named('Apple'), per100g: { kcal: 61, protein: 0.17, carbs: 14.8, fat: 0.15 } };
   expect(itemOf(food, 149.6)).toEqual({
+    foodId: 'plain:apple',
     name: 'Apple',
     grams: 150,
     kcal: 92,

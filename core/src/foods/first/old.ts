@@ -1,0 +1,3 @@
+export { FOODS } from '../catalogue';
+export type { Food, FoodGroup } from '../food.types';
+export { stemsOf } from '../words';
