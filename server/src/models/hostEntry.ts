@@ -1,19 +1,16 @@
-import { existsSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { join } from 'node:path';
-
-/** What `fork` or `new Worker` needs to start a model's host. */
-interface HostEntry {
-  file: string;
-  execArgv: string[];
-}
+import { extname, join } from 'node:path';
 
 /**
- * `folder` is the caller's `__dirname`. From source, `NAME.host.ts` lies there and runs through tsx.
- * In a bundle that is the bundle's own folder, where the build puts `NAME.host.cjs`.
+ * Where a model host's entry point is, and the Node options that run it in a worker or a child process.
+ * From source it is `folder/NAME.host.ts`. A build bundles each such file to `NAME.host.cjs` beside its main
+ * bundle, which is where every module's `__dirname` then points.
  */
-export function findHost(folder: string, name: string): HostEntry {
-  const source = join(folder, `${name}.host.ts`);
-  if (!existsSync(source)) return { file: join(folder, `${name}.host.cjs`), execArgv: [] };
-  return { file: source, execArgv: ['--require', createRequire(source).resolve('tsx/cjs')] };
+export function hostEntry(folder: string, name: string): { path: string; execArgv: string[] } {
+  return extname(__filename) === '.ts'
+    ? {
+        path: join(folder, `${name}.host.ts`),
+        execArgv: ['--require', createRequire(__filename).resolve('tsx/cjs')],
+      }
+    : { path: join(folder, `${name}.host.cjs`), execArgv: [] };
 }
