@@ -9,10 +9,14 @@ export const modelStateSchema = z.object({
 });
 type ModelState = z.infer<typeof modelStateSchema>;
 
+/** Says that a model which had loaded is damaged or gone. Its slot stops the source and loads it again. */
+export type OnLost = (cause: unknown) => void;
+
 export interface ModelSource<Model> {
-  load(onProgress: (share: number) => void): Promise<Model>;
-  /** The wait after a failed attempt. */
+  load(onProgress: (share: number) => void, onLost: OnLost): Promise<Model>;
+  /** The least time from a failed attempt, or from one reload, to the next. */
   retrySeconds: number;
+  /** Frees what `load` started. `load` may be called again afterwards. */
   stop?(): void;
 }
 
@@ -26,7 +30,7 @@ export interface ModelSlot<Model> {
   close(): void;
 }
 
-/** Holds a model that may be slow to arrive or never come. Without a source it is switched off. */
+/** Holds a model that may be slow to arrive, never come, or be lost. Without a source it is switched off. */
 export function createModelSlot<Model>(
   name: string,
   source: ModelSource<Model> | null,
@@ -35,7 +39,8 @@ export function createModelSlot<Model>(
   let model: Model | null = null;
   let state: ModelState = { status: source ? 'loading' : 'off' };
   let retry: NodeJS.Timeout | undefined;
-  let lastCause = '';
+  let loggedCause = '';
+  let lastLostAt = -Infinity;
   let isClosed = false;
 
   function showProgress(share: number): void {
@@ -44,19 +49,41 @@ export function createModelSlot<Model>(
     state = { status: 'loading', detail };
   }
 
+  function retryAfter(ms: number, error: unknown): void {
+    const cause = messageOf(error);
+    if (cause !== loggedCause) log(`The ${name} is unavailable, and will be tried again: ${cause}`);
+    loggedCause = cause;
+    model = null;
+    state = { status: 'unavailable', detail: cause };
+    retry = setTimeout(() => void attempt(), ms).unref();
+  }
+
   async function attempt(): Promise<void> {
     if (!source || isClosed) return;
+    const retryMs = source.retrySeconds * 1000;
+    // An attempt fails once. Whatever it reports after that must not disturb its successor.
+    let hasFailed = false;
+    const isOver = () => hasFailed || isClosed;
+
+    const onLost: OnLost = (cause) => {
+      if (isOver()) return;
+      hasFailed = true;
+      // The first reload is at once, but a model that is lost after every load must not spin.
+      retryAfter(performance.now() - lastLostAt < retryMs ? retryMs : 0, cause);
+      lastLostAt = performance.now();
+      source.stop?.();
+    };
+
     try {
-      model = await source.load(showProgress);
+      const loaded = await source.load((share) => !isOver() && showProgress(share), onLost);
+      if (isOver()) return;
+      model = loaded;
       state = { status: 'ready' };
+      loggedCause = '';
       log(`The ${name} is ready.`);
     } catch (error) {
-      const cause = messageOf(error);
-      if (cause !== lastCause && !isClosed)
-        log(`The ${name} is unavailable, and will be tried again: ${cause}`);
-      lastCause = cause;
-      state = { status: 'unavailable', detail: cause };
-      if (!isClosed) retry = setTimeout(() => void attempt(), source.retrySeconds * 1000).unref();
+      if (!isOver()) retryAfter(retryMs, error);
+      hasFailed = true;
     }
   }
 
