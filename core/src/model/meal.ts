@@ -18,6 +18,10 @@ export const foodItemSchema = z.object({
   protein: upTo(ITEM_LIMITS.protein),
   carbs: upTo(ITEM_LIMITS.carbs),
   fat: upTo(ITEM_LIMITS.fat),
+  /** The catalogue's food, or the user's own, that the figures came from. */
+  foodId: z.string().optional(),
+  /** The amount as it was said, such as 3 of "slice". The unit is singular. */
+  measure: z.object({ count: z.number().positive(), unit: z.string() }).optional(),
 });
 export type FoodItem = z.infer<typeof foodItemSchema>;
 

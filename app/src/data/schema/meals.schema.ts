@@ -47,4 +47,44 @@ CREATE TABLE meal_drafts (
 );
 `;
 
-export const mealsV3 = ``;
+export const mealsV3 = `
+-- The photo's ID in the library, so that auto-scan does not offer it again.
+ALTER TABLE meals ADD COLUMN assetId TEXT;
+ALTER TABLE meal_drafts ADD COLUMN assetId TEXT;
+CREATE INDEX meals_by_asset ON meals (assetId) WHERE assetId IS NOT NULL;
+
+-- Local only because Health allowed no writes, as is likely of all meals before the first one for Health.
+ALTER TABLE meals ADD COLUMN isHeldBack INTEGER NOT NULL DEFAULT 0;
+UPDATE meals SET isHeldBack = 1
+  WHERE NOT isForHealth AND updatedAt < (SELECT IFNULL(MIN(updatedAt), 9e15) FROM meals WHERE isForHealth);
+CREATE INDEX meals_held_back ON meals (id) WHERE isHeldBack AND deletedAt IS NULL;
+
+-- The server applied these notes, so the phone must not apply them again.
+ALTER TABLE meal_drafts ADD COLUMN isNoteInAnalysis INTEGER NOT NULL DEFAULT 0;
+UPDATE meal_drafts SET isNoteInAnalysis = 1 WHERE analysis IS NOT NULL AND note <> '';
+
+-- What a saved meal's photo looked like, and what was estimated from it.
+CREATE TABLE meal_memories (
+  mealId TEXT PRIMARY KEY,
+  model TEXT NOT NULL,
+  fingerprint TEXT NOT NULL,
+  estimate TEXT NOT NULL
+);
+CREATE TRIGGER forget_purged_meal AFTER DELETE ON meals
+  BEGIN DELETE FROM meal_memories WHERE mealId = old.id; END;
+
+-- Foods from their labels, recipes and favourite meals.
+CREATE TABLE own_foods (
+  id TEXT PRIMARY KEY,
+  kind TEXT NOT NULL,
+  name TEXT NOT NULL,
+  details TEXT NOT NULL,
+  updatedAt INTEGER NOT NULL
+);
+
+-- Review's form while it has unsaved changes, under the meal's ID.
+CREATE TABLE meal_edits (
+  id TEXT PRIMARY KEY,
+  form TEXT NOT NULL
+);
+`;
