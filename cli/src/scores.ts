@@ -1,6 +1,5 @@
 import { daysOf } from '@health-trends/core/localHealth';
 import { ExportError } from '@health-trends/core/localHealth/export';
-import { DEFAULT_TARGETS } from '@health-trends/core/model';
 import { scoreDays, type ScoredDay } from '@health-trends/core/scores';
 import { systemCalendar, zoneCalendar, type Calendar } from '@health-trends/core/time';
 import { parseArguments } from './arguments';
@@ -26,8 +25,13 @@ function calendarOf(zone: string | undefined): Calendar {
   }
 }
 
-const jsonOf = ({ metrics, derived }: ScoredDay) =>
-  JSON.stringify({ ...metrics, ...derived, syncedAt: new Date(metrics.syncedAt) });
+const jsonOf = ({ metrics, derived, shownLoad }: ScoredDay) =>
+  JSON.stringify({
+    ...metrics,
+    ...derived,
+    shownLoadRatio: shownLoad.ratio,
+    syncedAt: new Date(metrics.syncedAt),
+  });
 
 export async function scores(args: string[]): Promise<void> {
   const { values, path } = parseArguments(args, OPTIONS, SCORES_USAGE);
@@ -35,8 +39,8 @@ export async function scores(args: string[]): Promise<void> {
   if (!path) throw new UsageError(`Name an export.\n\n${SCORES_USAGE}`);
   const calendar = calendarOf(values.tz);
 
-  const { samples, skippedNote } = await readExportAt(path);
-  const days = scoreDays(daysOf(samples, calendar, Date.now()), DEFAULT_TARGETS);
+  const { samples, exportedAt, skippedNote } = await readExportAt(path);
+  const days = scoreDays(daysOf(samples, calendar, exportedAt ?? Date.now()));
   if (days.length === 0) throw new ExportError('noData');
 
   const zone = values.tz ?? Intl.DateTimeFormat().resolvedOptions().timeZone;

@@ -20,8 +20,7 @@ const COLUMNS: Column[] = [
   {
     title: 'Load',
     isText: true,
-    cell: ({ derived }) =>
-      derived.loadRatio === null ? UNKNOWN : `${derived.loadRatio.toFixed(2)} ${derived.loadLabel}`,
+    cell: ({ shownLoad: { ratio, label } }) => (ratio === null ? UNKNOWN : `${ratio.toFixed(2)} ${label}`),
   },
   {
     title: 'Stress',

@@ -1,28 +1,22 @@
 import {
+  LATEST_IDS,
   NUTRIENTS,
+  PLAIN_IDS,
+  TOTAL_IDS,
+  recordOf,
   type DailyMetrics,
   type DailyTotal,
   type HealthReading,
-  type QuantitySample,
-  type SourceGroup,
-  type SourceKind,
+  type PlainId,
 } from '../model';
-import { isKnown, median, sum } from '../numbers';
-import {
-  DAY_MS,
-  MINUTE_MS,
-  addDays,
-  daysBetween,
-  type Calendar,
-  type DateRange,
-  type Instant,
-  type LocalDate,
-} from '../time';
-import { dayGrid, groupByDate } from './dayGrid';
-import { mainSleep, sessionsOf, type Night } from './nights';
-import { distinctSources, sourcesOf } from './sources';
-import { isCovered, type Span } from './spans';
-import { withoutOverlaps } from './workouts';
+import { addDays, type Calendar, type DateRange, type Instant, type LocalDate } from '../time';
+import { dayGrid, groupByDate, type GridDay } from './dayGrid';
+import { sourceFields } from './daySources';
+import { foodFields, sumFoodByApp } from './foodFields';
+import { heartByDate } from './heartFields';
+import { sleepByDate } from './sleepFields';
+import { lastBy, type Span } from './spans';
+import { countWorkouts, toDayWorkout, workoutFields } from './workouts';
 
 /** The first date's night begins the evening before, and the next night claims the last evening's HRV. */
 const MARGIN_DAYS = 2;
@@ -39,37 +33,23 @@ export function readingSpan(range: DateRange, calendar: Calendar): Span {
 }
 
 const startOf = (sample: Span) => sample.start;
-const valuesOf = (samples: readonly QuantitySample[]) => samples.map((sample) => sample.value);
-const totalOf = (samples: readonly QuantitySample[]) =>
-  samples.length === 0 ? null : sum(valuesOf(samples));
-const minutesOf = (ms: number | null | undefined) => (isKnown(ms) ? Math.round(ms / MINUTE_MS) : null);
-const byDate = (totals: readonly DailyTotal[]) => new Map(totals.map((total) => [total.date, total]));
 
-/** The last sample by one of its ends. Ties are settled too, so that the store's order never matters. */
-const lastBy = (edge: keyof Span, samples: readonly QuantitySample[]): QuantitySample | undefined =>
-  samples
-    .slice()
-    .sort((a, b) => b[edge] - a[edge] || b.end - a.end || b.start - a.start || b.value - a.value)[0];
+type PlainValueOn = (date: LocalDate) => Omit<DailyTotal, 'date'> | undefined;
 
-function sourceFields(groups: [SourceGroup, SourceKind[] | undefined][]) {
-  const sourcesByGroup: DailyMetrics['sourcesByGroup'] = {};
-  for (const [group, kinds] of groups) if (kinds?.length) sourcesByGroup[group] = kinds;
-  return { sources: distinctSources(Object.values(sourcesByGroup).flat()), sourcesByGroup };
-}
-
-function sleepFields(night: Night | undefined, date: LocalDate, calendar: Calendar) {
-  const wallMinute = (instant: Instant) =>
-    daysBetween(date, calendar.dateOf(instant)) * (DAY_MS / MINUTE_MS) + calendar.minuteOf(instant);
-  return {
-    sleepMinutes: minutesOf(night?.asleep),
-    inBedMinutes: minutesOf(night?.inBed),
-    sleepEfficiency: night?.efficiency ?? null,
-    deepMinutes: minutesOf(night?.deep),
-    isNightIncomplete: night?.isIncomplete ?? false,
-    bedMinute: night?.sleepSpan ? wallMinute(night.sleepSpan.start) : null,
-    wakeMinute: night?.sleepSpan ? wallMinute(night.sleepSpan.end) : null,
-  };
-}
+/** The quantities whose day is Health's total, or the last sample. */
+const plainValuesOf = (reading: HealthReading, grid: readonly GridDay[]): Record<PlainId, PlainValueOn> => ({
+  ...recordOf(TOTAL_IDS, (id): PlainValueOn => {
+    const totals = new Map(reading[id].map((total) => [total.date, total]));
+    return (date) => totals.get(date);
+  }),
+  ...recordOf(LATEST_IDS, (id): PlainValueOn => {
+    const samplesOn = groupByDate(reading[id], grid, startOf);
+    return (date) => {
+      const last = lastBy('start', samplesOn(date));
+      return last && { value: last.value, sources: [last.source] };
+    };
+  }),
+});
 
 /** One day for every date of the range, from a reading of its `readingSpan`. */
 export function buildDays(
@@ -79,61 +59,28 @@ export function buildDays(
   syncedAt: Instant,
 ): DailyMetrics[] {
   const grid = dayGrid(withMargin(range), calendar);
-  const sessionsOn = groupByDate(sessionsOf(reading.sleep), grid, (session) => session.end);
-  const nightOn = new Map(grid.map(({ date }) => [date, mainSleep(sessionsOn(date))]));
-  // A night includes its last instant, which a grid's day does not.
-  const nightGrid = [...nightOn].flatMap(([date, night]) =>
-    night ? [{ date, start: night.start, end: night.end + 1 }] : [],
-  );
-  const nights = [...nightOn.values()].filter(isKnown);
-  const nightHrvOn = groupByDate(reading.hrv, nightGrid, startOf);
-  const daytimeHrv = reading.hrv.filter((sample) => !isCovered(sample.start, nights));
-  const daytimeHrvOn = groupByDate(daytimeHrv, grid, startOf);
-  const restingOn = groupByDate(reading.restingHr, grid, (sample) => (sample.start + sample.end) / 2);
-  const vo2maxOn = groupByDate(reading.vo2max, grid, startOf);
-  const workoutsOn = groupByDate(withoutOverlaps(reading.workouts), grid, startOf);
-  const nutrientsOn = NUTRIENTS.map((nutrient) => groupByDate(reading.diet[nutrient], grid, startOf));
-  const stepsOn = byDate(reading.steps);
-  const energyOn = byDate(reading.activeKcal);
+  const plainOn = plainValuesOf(reading, grid);
+  const sleep = sleepByDate(reading.sleep, grid, calendar);
+  const heartFieldsAt = heartByDate(reading, grid, sleep.nights);
+  const workouts = reading.workouts.map((sample) => toDayWorkout(sample, calendar.minuteOf(sample.start)));
+  const workoutsOn = groupByDate(countWorkouts(workouts), grid, startOf);
+  const foodOn = recordOf(NUTRIENTS, (nutrient) => groupByDate(reading.diet[nutrient], grid, startOf));
 
-  return grid.slice(MARGIN_DAYS, -MARGIN_DAYS).map(({ date }): DailyMetrics => {
-    const steps = stepsOn.get(date);
-    const energy = energyOn.get(date);
-    const night = nightOn.get(date);
-    const nightHrv = nightHrvOn(date);
-    const hrv = nightHrv.length > 0 ? nightHrv : daytimeHrvOn(date);
-    const resting = lastBy('end', restingOn(date));
-    const vo2max = lastBy('start', vo2maxOn(date));
-    const workouts = workoutsOn(date);
-    const [kcal = [], protein = [], carbs = [], fat = []] = nutrientsOn.map((samplesOn) => samplesOn(date));
-    const food = [...kcal, ...protein, ...carbs, ...fat];
-    const lastFood = lastBy('start', food);
-    return {
+  return grid.slice(MARGIN_DAYS, -MARGIN_DAYS).map(({ date, end }, offset): DailyMetrics => {
+    const index = MARGIN_DAYS + offset;
+    const plain = recordOf(PLAIN_IDS, (id) => plainOn[id](date));
+    const day = {
       date,
-      steps: steps ? Math.round(steps.value) : null,
-      activeKcal: energy?.value ?? null,
-      restingHr: resting?.value ?? null,
-      hrvMs: median(valuesOf(hrv)),
-      hrvTiming: hrv.length === 0 ? null : hrv === nightHrv ? 'night' : 'daytime',
-      ...sleepFields(night, date, calendar),
-      workoutMinutes: Math.round(sum(workouts.map((workout) => workout.minutes))),
-      vo2max: vo2max?.value ?? null,
-      dietKcal: totalOf(kcal),
-      protein: totalOf(protein),
-      carbs: totalOf(carbs),
-      fat: totalOf(fat),
-      lastMealMinute: lastFood ? calendar.minuteOf(lastFood.start) : null,
-      ...sourceFields([
-        ['steps', steps?.sources],
-        ['activeKcal', energy?.sources],
-        ['restingHr', resting && [resting.source]],
-        ['hrv', sourcesOf(hrv)],
-        ['sleep', night && sourcesOf(night.members)],
-        ['workouts', sourcesOf(workouts)],
-        ['vo2max', vo2max && [vo2max.source]],
-        ['diet', sourcesOf(food)],
-      ]),
+      ...recordOf(PLAIN_IDS, (id) => plain[id]?.value ?? null),
+      steps: plain.steps ? Math.round(plain.steps.value) : null,
+      ...heartFieldsAt(index, date),
+      ...sleep.fieldsAt(index, date),
+      ...workoutFields(workoutsOn(date)),
+      ...foodFields(sumFoodByApp((nutrient) => foodOn[nutrient](date), calendar)),
+      isUnfinished: syncedAt < end,
       syncedAt,
     };
+    const plainSources = recordOf(PLAIN_IDS, (id) => plain[id]?.sources ?? []);
+    return Object.assign(day, sourceFields(day, plainSources));
   });
 }

@@ -1,4 +1,5 @@
 import { addDays, datesIn, type Calendar, type DateRange, type Instant, type LocalDate } from '../time';
+import { groupBy } from './groupBy';
 import { firstPassing, type Span } from './spans';
 
 /** A date from its first instant up to, but without, the next date's. */
@@ -19,14 +20,10 @@ export function groupByDate<T>(
   grid: readonly GridDay[],
   instantOf: (item: T) => Instant,
 ): (date: LocalDate) => readonly T[] {
-  const groups = new Map<LocalDate, T[]>();
-  for (const item of items) {
+  const groups = groupBy(items, (item) => {
     const instant = instantOf(item);
     const day = grid[firstPassing(grid, ({ end }) => end > instant)];
-    if (day === undefined || day.start > instant) continue;
-    const group = groups.get(day.date);
-    if (group) group.push(item);
-    else groups.set(day.date, [item]);
-  }
+    return day && day.start <= instant ? day.date : null;
+  });
   return (date) => groups.get(date) ?? [];
 }

@@ -1,18 +1,6 @@
-import type { DailyMetrics } from '../model';
+import { PLAIN_IDS, type DailyMetrics } from '../model';
 
-const MEASURES = [
-  'steps',
-  'activeKcal',
-  'restingHr',
-  'hrvMs',
-  'sleepMinutes',
-  'inBedMinutes',
-  'vo2max',
-  'dietKcal',
-  'protein',
-  'carbs',
-  'fat',
-] as const;
-
+/** Whether Health or the meal log has anything for the date, even if only a nap or a workout's copy. */
 export const hasData = (day: DailyMetrics): boolean =>
-  day.workoutMinutes > 0 || day.sources.length > 0 || MEASURES.some((measure) => day[measure] !== null);
+  day.sources.length + day.otherSleep.length + day.workouts.length + day.foodByApp.length > 0 ||
+  PLAIN_IDS.some((id) => day[id] !== null);

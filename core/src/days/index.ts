@@ -1,7 +1,11 @@
 export { buildDays, readingSpan } from './buildDays';
+export { withChoices, type Choices } from './choices';
 export { dayGrid, type GridDay } from './dayGrid';
+export { groupBy } from './groupBy';
 export { hasData } from './hasData';
 export { rarerHrvTiming } from './hrvTiming';
 export { withLoggedMeals } from './loggedMeals';
-export { distinctSources } from './sources';
+export { bySourceRank, distinctSources, sourceOfTracker } from './sources';
 export { uncoveredLength, uncoveredShare, union, type Span } from './spans';
+export { getStages, type StageSpan } from './stages';
+export { WORKOUT_CAP } from './workouts';

@@ -7,6 +7,15 @@ export interface Span {
 
 export const byStart = (a: Span, b: Span): number => a.start - b.start;
 
+export const overlaps = (a: Span, b: Span): boolean => a.start < b.end && b.start < a.end;
+
+/** The last sample by one of its ends. Ties are settled too, so that the store's order never matters. */
+export const lastBy = <T extends Span & { value: number }>(edge: keyof Span, samples: readonly T[]) =>
+  samples
+    .slice()
+    .sort((a, b) => b[edge] - a[edge] || b.end - a.end || b.start - a.start || b.value - a.value)
+    .shift();
+
 export interface Cluster<T> extends Span {
   members: T[];
 }
@@ -27,8 +36,8 @@ export function clusters<T extends Span>(spans: readonly T[], maxGap = 0): Clust
   return found;
 }
 
-/** The time that any of the spans covers, as disjoint spans in order. Gaps of up to `maxGap` are filled. */
-export const union = (spans: readonly Span[], maxGap?: number): Span[] => clusters(spans, maxGap);
+/** The time that any of the spans covers, as disjoint spans in order. */
+export const union = (spans: readonly Span[]): Span[] => clusters(spans);
 
 export const lengthOf = (spans: readonly Span[]): number =>
   spans.reduce((total, span) => total + span.end - span.start, 0);

@@ -1,12 +1,17 @@
-import { distinctSources, uncoveredLength, uncoveredShare, union, type GridDay, type Span } from '../days';
+import {
+  bySourceRank,
+  distinctSources,
+  groupBy,
+  uncoveredLength,
+  uncoveredShare,
+  union,
+  type GridDay,
+  type Span,
+} from '../days';
 import type { DailyTotal, SourceKind } from '../model';
 import type { Instant } from '../time';
 import type { Source } from './sampleSet';
 import { forEachRow } from './table';
-
-const KIND_RANK: Record<SourceKind, number> = { manual: 0, watch: 1, phone: 2, other: 3 };
-
-const byRank = (a: Source, b: Source) => KIND_RANK[a.kind] - KIND_RANK[b.kind] || (a.name < b.name ? -1 : 1);
 
 interface Amount extends Span {
   value: number;
@@ -21,21 +26,15 @@ function countedShare(sample: Amount, day: GridDay, cover: readonly Span[]): num
 }
 
 function totalOf(day: GridDay, touching: readonly Amount[]): DailyTotal[] {
-  const bySource = new Map<Source, Amount[]>();
-  for (const sample of touching) {
-    const own = bySource.get(sample.source);
-    if (own) own.push(sample);
-    else bySource.set(sample.source, [sample]);
-  }
-
+  const bySource = groupBy(touching, (sample) => sample.source);
   let value = 0;
   let cover: Span[] = [];
   const counted: SourceKind[] = [];
-  for (const [source, samples] of [...bySource].sort(([a], [b]) => byRank(a, b))) {
+  for (const [source, samples] of [...bySource].sort(([a], [b]) => bySourceRank(a, b))) {
     for (const sample of samples) {
       const share = countedShare(sample, day, cover);
       value += sample.value * share;
-      if (share > 0 && !counted.includes(source.kind)) counted.push(source.kind);
+      if (share > 0 && !counted.includes(source.source)) counted.push(source.source);
     }
     cover = union(cover.concat(samples));
   }

@@ -1,6 +1,5 @@
 import { existsSync, readFileSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { DEFAULT_TARGETS } from '../model';
 import { scoreDays } from '../scores';
 import { zoneCalendar } from '../time';
 import { daysOf } from '.';
@@ -19,7 +18,7 @@ test.each(names)('%s gives its expected days', async (name) => {
   const file = new Blob([readFileSync(existsSync(`${stem}.xml`) ? `${stem}.xml` : `${stem}.zip`)]);
 
   const { samples, skippedRecords } = await readExport(file);
-  const days = scoreDays(daysOf(samples, zoneCalendar(expected.zone), 0), DEFAULT_TARGETS);
+  const days = scoreDays(daysOf(samples, zoneCalendar(expected.zone), 0));
 
   expect(skippedRecords).toBe(0);
   for (const want of expected.days) {

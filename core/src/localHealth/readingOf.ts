@@ -1,8 +1,16 @@
 import { buildDays, dayGrid, hasData, readingSpan } from '../days';
-import type { DailyMetrics, HealthReading, QuantitySample } from '../model';
+import {
+  NUTRIENTS,
+  TOTAL_IDS,
+  VITAL_IDS,
+  recordOf,
+  type DailyMetrics,
+  type HealthReading,
+  type QuantitySample,
+} from '../model';
 import type { Calendar, DateRange, Instant } from '../time';
 import { dailyTotals } from './dailyTotals';
-import { SLEEP_STAGES, datesOf, type SampleSet, type SampleType } from './sampleSet';
+import { SLEEP_STAGES, datesOf, type SampleSet, type TableType } from './sampleSet';
 import { forEachRow } from './table';
 
 /**
@@ -10,7 +18,7 @@ import { forEachRow } from './table';
  * Samples that end after `until` do not exist yet.
  */
 export function readingOf(
-  { tables, sources }: SampleSet,
+  { tables, workouts, sources }: SampleSet,
   range: DateRange,
   calendar: Calendar,
   until: Instant = Infinity,
@@ -18,41 +26,36 @@ export function readingOf(
   const grid = dayGrid(range, calendar);
   const span = readingSpan(range, calendar);
 
-  function samplesOf(type: SampleType): QuantitySample[] {
+  const isRead = (start: Instant, end: Instant) => end >= span.start && start < span.end && end <= until;
+
+  function samplesOf(type: TableType): QuantitySample[] {
     const found: QuantitySample[] = [];
-    forEachRow(tables[type], (start, end, value, source) => {
-      if (end >= span.start && start < span.end && end <= until) {
-        found.push({ start, end, value, source: sources[source]?.kind ?? 'other' });
-      }
+    forEachRow(tables[type], (start, end, value, index) => {
+      const source = sources[index];
+      if (source && isRead(start, end)) found.push({ start, end, value, ...source });
     });
     return found;
   }
 
   return {
-    steps: dailyTotals(tables.steps, sources, grid, until),
-    activeKcal: dailyTotals(tables.activeKcal, sources, grid, until),
-    restingHr: samplesOf('restingHr'),
-    hrv: samplesOf('hrv'),
-    vo2max: samplesOf('vo2max'),
+    ...recordOf(TOTAL_IDS, (id) => dailyTotals(tables[id], sources, grid, until)),
+    ...recordOf(VITAL_IDS, samplesOf),
     sleep: samplesOf('sleep').map(({ value, ...sample }) => ({
       ...sample,
       stage: SLEEP_STAGES[value] ?? 'inBed',
     })),
-    workouts: samplesOf('workout').map(({ value, ...sample }) => ({ ...sample, minutes: value })),
-    diet: {
-      kcal: samplesOf('kcal'),
-      protein: samplesOf('protein'),
-      carbs: samplesOf('carbs'),
-      fat: samplesOf('fat'),
-    },
+    mindful: samplesOf('mindful').map(({ value, ...session }) => session),
+    workouts: workouts.filter(({ start, end }) => isRead(start, end)),
+    diet: recordOf(NUTRIENTS, samplesOf),
   };
 }
 
 /** The newest VO2max sample that starts before an instant. */
 export function latestVo2max({ tables, sources }: SampleSet, before: Instant): QuantitySample | null {
   let latest: QuantitySample | null = null;
-  forEachRow(tables.vo2max, (start, end, value, source) => {
-    if (start < before) latest = { start, end, value, source: sources[source]?.kind ?? 'other' };
+  forEachRow(tables.vo2max, (start, end, value, index) => {
+    const source = sources[index];
+    if (source && start < before) latest = { start, end, value, ...source };
   });
   return latest;
 }

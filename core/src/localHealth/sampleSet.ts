@@ -1,64 +1,59 @@
-import type { Sample, SleepStage, SourceKind } from '../model';
+import {
+  QUANTITY_IDS,
+  SOURCE_KINDS,
+  TOTAL_IDS,
+  recordOf,
+  type QuantityId,
+  type Sample,
+  type SleepStage,
+  type SourceKind,
+  type WorkoutSample,
+  type WorkoutStatistics,
+} from '../model';
 import type { Calendar, DateRange, Instant } from '../time';
 import { Table, forEachRow } from './table';
 
 export const SLEEP_STAGES: readonly SleepStage[] = ['inBed', 'asleep', 'awake', 'core', 'deep', 'rem'];
 
-const forEachType = <T>(make: (type: SampleType) => T): Record<SampleType, T> => ({
-  steps: make('steps'),
-  activeKcal: make('activeKcal'),
-  restingHr: make('restingHr'),
-  hrv: make('hrv'),
-  vo2max: make('vo2max'),
-  sleep: make('sleep'),
-  workout: make('workout'),
-  kcal: make('kcal'),
-  protein: make('protein'),
-  carbs: make('carbs'),
-  fat: make('fat'),
-});
+const TABLE_TYPES = [...QUANTITY_IDS, 'sleep', 'mindful'] as const;
+export type TableType = (typeof TABLE_TYPES)[number];
 
-export type QuantityType =
-  'steps' | 'activeKcal' | 'restingHr' | 'hrv' | 'vo2max' | 'workout' | 'kcal' | 'protein' | 'carbs' | 'fat';
-
-export type SampleType = QuantityType | 'sleep';
-
-/** Values are in a `HealthReading`'s units, and a workout's is its minutes. */
-export type LocalSample = Sample & { sourceName?: string } & (
-    | { type: QuantityType; value: number }
+/** Values are in the units of `QUANTITIES`, and a workout's is its minutes. */
+export type LocalSample = Omit<Sample, 'sourceName'> & { sourceName?: string } & (
+    | { type: QuantityId; value: number }
+    | ({ type: 'workout'; value: number; sport?: string } & Partial<WorkoutStatistics>)
     | { type: 'sleep'; stage: SleepStage }
+    | { type: 'mindful' }
     | { type: 'heartRate'; value?: number }
   );
 
-export interface Source {
-  kind: SourceKind;
-  name: string;
-}
+export type Source = Pick<Sample, 'source' | 'sourceName'>;
 
 /** Samples at 32 bytes each, in a shape that passes to and from a worker or IndexedDB as it is. */
 export interface SampleSet {
-  tables: Record<SampleType, Float64Array>;
+  tables: Record<TableType, Float64Array>;
+  /** In time order. */
+  workouts: WorkoutSample[];
   sources: Source[];
   /** Heart-rate samples are most of an export, and only tell whether there is a watch. So only this is kept. */
   latestHeartRateAt: Instant | null;
 }
 
 export class SampleSetBuilder {
-  private readonly tables = forEachType(() => new Table());
+  private readonly tables = recordOf(TABLE_TYPES, () => new Table());
+  private readonly workouts: WorkoutSample[] = [];
   private readonly sources: Source[] = [];
-  private readonly sourceIndexes: Record<SourceKind, Map<string, number>> = {
-    watch: new Map(),
-    phone: new Map(),
-    manual: new Map(),
-    other: new Map(),
-  };
+  private readonly sourceIndexes = recordOf(SOURCE_KINDS, () => new Map<string, number>());
   private latestHeartRateAt: Instant | null = null;
 
   add(sample: LocalSample): void {
     if (sample.type === 'heartRate') return this.noteHeartRate(sample.end);
-    const value = sample.type === 'sleep' ? SLEEP_STAGES.indexOf(sample.stage) : sample.value;
+    const { start, end } = sample;
     const source = this.indexOf(sample.source, sample.sourceName ?? '');
-    this.tables[sample.type].add(sample.start, sample.end, value, source);
+    if (sample.type === 'workout') return this.addWorkout(sample, this.sources[source]?.sourceName ?? '');
+    if (sample.type === 'sleep')
+      return this.tables.sleep.add(start, end, SLEEP_STAGES.indexOf(sample.stage), source);
+    this.tables[sample.type].add(start, end, sample.type === 'mindful' ? 0 : sample.value, source);
   }
 
   noteHeartRate(at: Instant): void {
@@ -67,13 +62,33 @@ export class SampleSetBuilder {
 
   finish(): SampleSet {
     const { sources, latestHeartRateAt } = this;
-    return { tables: forEachType((type) => this.tables[type].sorted()), sources, latestHeartRateAt };
+    const tables = recordOf(TABLE_TYPES, (type) => this.tables[type].sorted());
+    return { tables, workouts: this.workouts.sort((a, b) => a.start - b.start), sources, latestHeartRateAt };
+  }
+
+  private addWorkout(workout: Extract<LocalSample, { type: 'workout' }>, sourceName: string): void {
+    const { start, end, source, value: minutes, sport = 'other' } = workout;
+    const { kcal = null, distanceKm = null, averageHr = null, maxHr = null } = workout;
+    this.workouts.push({
+      start,
+      end,
+      source,
+      sourceName,
+      sport,
+      minutes,
+      kcal,
+      distanceKm,
+      averageHr,
+      maxHr,
+    });
   }
 
   private indexOf(kind: SourceKind, name: string): number {
     const indexes = this.sourceIndexes[kind];
-    if (!indexes.has(name)) indexes.set(name, this.sources.push({ kind, name }) - 1);
-    return indexes.get(name) ?? 0;
+    let index = indexes.get(name);
+    if (index === undefined)
+      indexes.set(name, (index = this.sources.push({ source: kind, sourceName: name }) - 1));
+    return index;
   }
 }
 
@@ -86,20 +101,21 @@ export function sampleSetOf(samples: Iterable<LocalSample>): SampleSet {
 export const EMPTY_SAMPLES: SampleSet = sampleSetOf([]);
 
 /** The first and the last date that a sample can count towards, or null without samples. */
-export function datesOf({ tables }: SampleSet, calendar: Calendar): DateRange | null {
+export function datesOf({ tables, workouts }: SampleSet, calendar: Calendar): DateRange | null {
   let first = Infinity;
   let last = -Infinity;
   const include = (instant: Instant) => {
     first = Math.min(first, instant);
     last = Math.max(last, instant);
   };
-  forEachType((type) =>
+  for (const type of QUANTITY_IDS) {
+    const isSplit = TOTAL_IDS.some((id) => id === type);
     forEachRow(tables[type], (start, end) => {
-      if (type === 'sleep') include(end);
-      else if (type === 'restingHr') include((start + end) / 2);
-      else include(start);
-      if ((type === 'steps' || type === 'activeKcal') && end > start) include(end - 1);
-    }),
-  );
+      include(type === 'restingHr' ? (start + end) / 2 : start);
+      if (isSplit && end > start) include(end - 1);
+    });
+  }
+  forEachRow(tables.sleep, (_, end) => include(end));
+  for (const { start } of workouts) include(start);
   return first > last ? null : { first: calendar.dateOf(first), last: calendar.dateOf(last) };
 }

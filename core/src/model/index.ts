@@ -1,5 +1,7 @@
 export * from './day';
 export * from './meal';
+export * from './quantities';
 export * from './report';
 export * from './samples';
 export * from './settings';
+export * from './targetHistory';

@@ -9,10 +9,10 @@ function breakdown<Input extends string>(
   points: Record<Input, number | null>,
   earned: number | null,
 ): Breakdown<Input> {
-  if (earned === null) return { score: null, base, points, isCapped: false };
+  if (earned === null) return { score: null, unclamped: null, base, points, isCapped: false };
   const total = base + earned;
   const isCapped = total < 0 || total > MAX_SCORE;
-  return { score: isCapped ? clamp(total, 0, MAX_SCORE) : total, base, points, isCapped };
+  return { score: isCapped ? clamp(total, 0, MAX_SCORE) : total, unclamped: total, base, points, isCapped };
 }
 
 const both = (first: number | null, second: number | null) =>

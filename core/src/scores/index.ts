@@ -1,7 +1,10 @@
 export { isShortNight, wholePoints } from './breakdowns';
+export * from './counting';
 export * from './formulas';
 export { loadCardDay, loadLabelOf, ratioWithExtraLoad } from './load';
 export * from './metrics';
-export { dayOn, scoreDays } from './scoreDays';
+export * from './recovery';
+export { dayOn, daysIn, scoreDays, type ScoringOptions } from './scoreDays';
 export * from './series';
+export { stressLevelOf, type StressLevel } from './stress';
 export type * from './types';

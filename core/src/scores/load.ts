@@ -1,14 +1,13 @@
 import type { DailyMetrics, LoadLabel } from '../model';
 import { roundTo } from '../numbers';
 import { LOAD } from './formulas';
-import { trailing, type Trailing } from './trailing';
-import type { DayLoad, ScoredDay } from './types';
+import { WeeklyMeans, type Trailing } from './trailing';
+import type { DayLoad, LoadDetail, ScoredDay } from './types';
 
-function dayLoadOf({ steps, activeKcal, workoutMinutes, sourcesByGroup }: DailyMetrics): DayLoad | null {
-  const hasWorkout = workoutMinutes > 0 || sourcesByGroup.workouts !== undefined;
-  if (steps === null && activeKcal === null && !hasWorkout) return null;
+function dayLoadOf({ steps, activeKcal, workoutMinutes }: DailyMetrics): DayLoad | null {
   const isEstimated = steps !== null && (activeKcal === null || activeKcal < steps * LOAD.minKcalPerStep);
   const kcal = isEstimated ? steps * LOAD.estimatedKcalPerStep : (activeKcal ?? 0);
+  if (workoutMinutes === 0 && kcal < LOAD.minKcal) return null;
   const energyPoints = kcal / LOAD.kcalPerPoint;
   return { total: workoutMinutes + energyPoints, kcal, energyPoints, isEstimated };
 }
@@ -26,46 +25,56 @@ export function loadLabelOf(ratio: number): LoadLabel {
   return ratio <= LOAD.highUpTo ? 'high' : 'very high';
 }
 
-/** The load of each of a run of consecutive days, by index. */
-export function loadsFor(days: readonly DailyMetrics[]) {
-  const loads = days.map(dayLoadOf);
-  const totals = loads.map((load) => load && load.total);
-  const estimates = loads.map((load) => (load?.isEstimated ? load.total : null));
+/** Returns a function to call once for each consecutive day. */
+export function loadTracker(): (day: DailyMetrics) => LoadDetail {
+  const totals = new WeeklyMeans();
+  const loads: (DayLoad | null)[] = [];
+  let estimatedDays = 0;
 
-  return (index: number) => {
-    const acute = trailing(totals, index, LOAD.acuteDays);
-    const chronic = trailing(totals, index, LOAD.chronicDays);
+  return (metrics) => {
+    const day = dayLoadOf(metrics);
+    totals.push(day && day.total);
+    const leaving = loads.push(day) - 1 - LOAD.acuteDays;
+    if (day?.isEstimated) estimatedDays++;
+    if (leaving >= 0 && loads[leaving]?.isEstimated) estimatedDays--;
+
+    const acute = totals.over(LOAD.acuteDays);
+    const chronic = totals.over(LOAD.chronicDays);
+    const ratio = ratioOf(acute, chronic);
     return {
+      date: metrics.date,
       acute: acute.mean,
       chronic: chronic.mean,
-      ratio: ratioOf(acute, chronic),
-      detail: {
-        day: loads[index] ?? null,
-        acuteDays: acute.count,
-        chronicDays: chronic.count,
-        estimatedDays: trailing(estimates, index, LOAD.acuteDays).count,
-      },
+      ratio,
+      label: ratio === null ? null : loadLabelOf(ratio),
+      day,
+      acuteDays: acute.count,
+      chronicDays: chronic.count,
+      estimatedDays,
     };
   };
 }
 
 /**
- * The day whose windows the Training Load card shows: yesterday, until today's load so far reaches
- * yesterday's acute load. So a morning never reads "low", and a hard workout shows at once.
+ * What an unfinished day shows: the windows shown the day before, until its load so far reaches their
+ * acute load. So a morning never reads "low", and a hard workout shows at once.
  */
-export function loadCardDay(today: ScoredDay, yesterday: ScoredDay | undefined): ScoredDay {
-  if (yesterday === undefined || yesterday.derived.acuteLoad === null) return today;
+export function unfinishedLoad(own: LoadDetail, before: LoadDetail | undefined): LoadDetail {
+  if (before === undefined || before.acute === null) return own;
   // Rounded, since a mean of equal loads can come out a hair above each of them.
-  const hasCaughtUp =
-    today.load.day !== null && roundTo(today.load.day.total - yesterday.derived.acuteLoad, 6) >= 0;
-  return hasCaughtUp ? today : yesterday;
+  const hasCaughtUp = own.day !== null && roundTo(own.day.total - before.acute, 6) >= 0;
+  return hasCaughtUp ? own : before;
 }
+
+export const loadCardDay = (today: ScoredDay, yesterday: ScoredDay | undefined): ScoredDay =>
+  today.shownLoad === today.load ? today : (yesterday ?? today);
 
 /** The ratio that the day would end on with `extraLoad` more: workout minutes plus a tenth of their kcal. */
 export function ratioWithExtraLoad({ derived, load }: ScoredDay, extraLoad: number): number | null {
   const widened = (mean: number | null, known: number): Trailing => {
     const count = load.day === null && extraLoad > 0 ? known + 1 : known;
-    return { count, mean: count === 0 ? null : ((mean ?? 0) * known + extraLoad) / count };
+    const total = (mean ?? 0) * known + extraLoad;
+    return { count, total, mean: count === 0 ? null : total / count };
   };
   return ratioOf(widened(derived.acuteLoad, load.acuteDays), widened(derived.chronicLoad, load.chronicDays));
 }

@@ -1,19 +1,5 @@
-import type { SourceGroup } from '../model';
+import { PLAIN_IDS, QUANTITIES, recordOf, type SourceGroup } from '../model';
 import type { ScoredDay } from './types';
-
-export type SourceMetricId =
-  | 'steps'
-  | 'activeKcal'
-  | 'workoutMinutes'
-  | 'hrv'
-  | 'restingHr'
-  | 'vo2max'
-  | 'sleepMinutes'
-  | 'sleepEfficiency'
-  | 'dietKcal'
-  | 'protein'
-  | 'carbs'
-  | 'fat';
 
 export type ScoreId =
   'recovery' | 'loadRatio' | 'stressIndex' | 'activityScore' | 'heartScore' | 'sleepScore' | 'nutritionScore';
@@ -30,30 +16,27 @@ export interface Metric {
   accrues: boolean;
 }
 
-const ACCRUING_GROUPS: readonly SourceGroup[] = ['steps', 'activeKcal', 'workouts', 'diet'];
-
-const measured = (group: SourceGroup, read: Metric['read']): Metric => ({
+const measured = (group: SourceGroup, read: (day: ScoredDay) => number | null, accrues: boolean) => ({
   read,
   groups: [group],
   inputs: [],
-  accrues: ACCRUING_GROUPS.includes(group),
+  accrues,
 });
 
-const SOURCE_METRICS: Record<SourceMetricId, Metric> = {
-  steps: measured('steps', (day) => day.metrics.steps),
-  activeKcal: measured('activeKcal', (day) => day.metrics.activeKcal),
+const SOURCE_METRICS = {
+  ...recordOf(PLAIN_IDS, (id) => measured(id, (day) => day.metrics[id], QUANTITIES[id].daily === 'total')),
   // Zero minutes is a rest day only where the day recorded some activity. Otherwise it is a gap.
-  workoutMinutes: measured('workouts', (day) => day.load.day && day.metrics.workoutMinutes),
-  hrv: measured('hrv', (day) => day.metrics.hrvMs),
-  restingHr: measured('restingHr', (day) => day.metrics.restingHr),
-  vo2max: measured('vo2max', (day) => day.metrics.vo2max),
-  sleepMinutes: measured('sleep', (day) => day.metrics.sleepMinutes),
-  sleepEfficiency: measured('sleep', (day) => day.metrics.sleepEfficiency),
-  dietKcal: measured('diet', (day) => day.metrics.dietKcal),
-  protein: measured('diet', (day) => day.metrics.protein),
-  carbs: measured('diet', (day) => day.metrics.carbs),
-  fat: measured('diet', (day) => day.metrics.fat),
+  workoutMinutes: measured('workouts', (day) => day.load.day && day.metrics.workoutMinutes, true),
+  hrv: measured('hrv', (day) => day.metrics.hrvMs, false),
+  restingHr: measured('restingHr', (day) => day.metrics.restingHr, false),
+  sleepMinutes: measured('sleep', (day) => day.metrics.sleepMinutes, false),
+  sleepEfficiency: measured('sleep', (day) => day.metrics.sleepEfficiency, false),
+  ...recordOf(['dietKcal', 'protein', 'carbs', 'fat'], (id) =>
+    measured('diet', (day) => day.metrics[id], true),
+  ),
 };
+
+export type SourceMetricId = keyof typeof SOURCE_METRICS;
 
 const derived = (id: ScoreId, inputs: readonly SourceMetricId[]): Metric => ({
   read: (day) => day.derived[id],
@@ -65,7 +48,10 @@ const derived = (id: ScoreId, inputs: readonly SourceMetricId[]): Metric => ({
 export const METRICS: Record<MetricId, Metric> = {
   ...SOURCE_METRICS,
   recovery: derived('recovery', ['hrv', 'restingHr', 'sleepEfficiency']),
-  loadRatio: derived('loadRatio', ['workoutMinutes', 'activeKcal', 'steps']),
+  loadRatio: {
+    ...derived('loadRatio', ['workoutMinutes', 'activeKcal', 'steps']),
+    read: (day) => day.shownLoad.ratio,
+  },
   stressIndex: derived('stressIndex', ['restingHr', 'hrv']),
   activityScore: derived('activityScore', ['steps', 'workoutMinutes']),
   heartScore: derived('heartScore', ['hrv', 'restingHr']),

@@ -1,8 +1,8 @@
-import { emptyDay, type DailyMetrics, type Targets } from '../model';
-import { dateOfDayNumber, dayNumber, daysBetween, type LocalDate } from '../time';
-import { comparisonsFor } from './baseline';
+import { emptyDay, type DailyMetrics, targetsOn, type TargetHistory } from '../model';
+import { dateOfDayNumber, dayNumber, daysBetween, type DateRange, type LocalDate } from '../time';
+import { baselineTracker } from './baseline';
 import { activityOf, heartOf, nutritionOf, recoveryOf, sleepOf } from './breakdowns';
-import { loadLabelOf, loadsFor } from './load';
+import { loadTracker, unfinishedLoad } from './load';
 import { stressTracker } from './stress';
 import type { ScoredDay } from './types';
 
@@ -24,33 +24,54 @@ function consecutive(days: readonly DailyMetrics[], through: LocalDate | undefin
   return filled;
 }
 
-/** Scores every date from the first day to the last. `through` (such as today) gets a row even without data. */
-export function scoreDays(days: readonly DailyMetrics[], targets: Targets, through?: LocalDate): ScoredDay[] {
-  const run = consecutive(days, through);
-  const comparisons = comparisonsFor(run);
-  const loadAt = loadsFor(run);
-  const nextStress = stressTracker();
+export interface ScoringOptions {
+  /** The default targets hold without any. */
+  targets?: TargetHistory;
+  /** These leave the baselines. */
+  sickDates?: ReadonlySet<LocalDate>;
+  /** Today, which gets a row even without data, and is unfinished. */
+  through?: LocalDate;
+}
 
-  return run.map((metrics, index) => {
-    const hrv = comparisons.hrv(metrics, index);
-    const restingHr = comparisons.restingHr(metrics, index);
+/** Scores every date from the first day to the last. */
+export function scoreDays(
+  days: readonly DailyMetrics[],
+  options: ScoringOptions = {},
+  oldThrough?: LocalDate,
+): ScoredDay[] {
+  const { targets: history = [], sickDates, through = oldThrough } = options;
+  const nextHrv = baselineTracker('hrv');
+  const nextRestingHr = baselineTracker('restingHr');
+  const nextLoad = loadTracker();
+  const nextStress = stressTracker();
+  let before: ScoredDay | undefined;
+
+  return consecutive(days, through).map((metrics) => {
+    const { date } = metrics;
+    // A day that was never read is as unfinished as the last one that was.
+    const isUnfinished =
+      metrics.isUnfinished || date === through || (metrics.syncedAt === 0 && before?.isUnfinished === true);
+    const isSick = sickDates !== undefined && sickDates.has(date);
+    const targets = targetsOn(history, date);
+    const hrv = nextHrv(metrics.hrvMs, metrics.hrvTracker, metrics.hrvTiming, isSick);
+    const restingHr = nextRestingHr(metrics.restingHr, metrics.restingHrTracker, null, isSick);
     const recovery = recoveryOf(metrics, hrv.z, restingHr.z);
     const heart = heartOf(hrv.z, restingHr.z);
     const activity = activityOf(metrics);
     const sleep = sleepOf(metrics);
     const nutrition = nutritionOf(metrics, targets);
-    const load = loadAt(index);
+    const load = nextLoad(metrics);
     const stress = nextStress(hrv.z, restingHr.z);
-    return {
-      date: metrics.date,
+    before = {
+      date,
       metrics,
       derived: {
-        date: metrics.date,
+        date,
         recovery: recovery.score,
         acuteLoad: load.acute,
         chronicLoad: load.chronic,
         loadRatio: load.ratio,
-        loadLabel: load.ratio === null ? null : loadLabelOf(load.ratio),
+        loadLabel: load.label,
         stressIndex: stress.index,
         stressTrend: stress.trend,
         activityScore: activity.score,
@@ -58,6 +79,8 @@ export function scoreDays(days: readonly DailyMetrics[], targets: Targets, throu
         sleepScore: sleep.score,
         nutritionScore: nutrition.score,
       },
+      isUnfinished,
+      targets,
       hrv,
       restingHr,
       recovery,
@@ -65,12 +88,20 @@ export function scoreDays(days: readonly DailyMetrics[], targets: Targets, throu
       activity,
       sleep,
       nutrition,
-      load: load.detail,
+      load,
+      shownLoad: isUnfinished ? unfinishedLoad(load, before?.shownLoad) : load,
       stress: stress.detail,
     };
+    return before;
   });
 }
 
 /** Looks a date up in the result of `scoreDays`. */
 export const dayOn = (days: readonly ScoredDay[], date: LocalDate): ScoredDay | undefined =>
   days[0] && days[daysBetween(days[0].date, date)];
+
+/** One entry for each date of the range, which may reach beyond `days`, the result of `scoreDays`. */
+export function daysIn(days: readonly ScoredDay[], { first, last }: DateRange): (ScoredDay | undefined)[] {
+  const start = days[0] ? daysBetween(days[0].date, first) : 0;
+  return Array.from({ length: daysBetween(first, last) + 1 }, (_, index) => days[start + index]);
+}

@@ -1,7 +1,7 @@
 import type { StressTrend } from '../model';
 import { roundTo } from '../numbers';
 import { BASELINE, STRESS } from './formulas';
-import { trailing } from './trailing';
+import { WeeklyMeans, trailing } from './trailing';
 import type { StressDetail } from './types';
 
 interface Stress {
@@ -16,11 +16,21 @@ function trendOf(change: number | null): StressTrend {
   return change < -STRESS.threshold ? 'falling' : 'steady';
 }
 
+export type StressLevel = 'wellBelow' | 'below' | 'usual' | 'above' | 'wellAbove';
+
+/** Where the index stands against the user's usual, whichever way it is moving. */
+export function stressLevelOf(index: number): StressLevel {
+  const steps = Math.abs(roundTo(index, 2)) / STRESS.levelStep;
+  if (steps < 1) return 'usual';
+  if (index > 0) return steps < 2 ? 'above' : 'wellAbove';
+  return steps < 2 ? 'below' : 'wellBelow';
+}
+
 /** Returns a function to call once for each consecutive day, with that day's z values. */
 export function stressTracker(): (hrvZ: number | null, restingZ: number | null) => Stress {
   const dayValues: (number | null)[] = [];
   const indexes: (number | null)[] = [];
-  const squaredChanges: (number | null)[] = [];
+  const squaredChanges = new WeeklyMeans();
 
   return (hrvZ, restingZ) => {
     const today = dayValues.length;
@@ -35,7 +45,7 @@ export function stressTracker(): (hrvZ: number | null, restingZ: number | null) 
     const change =
       hasEnough && recent.mean !== null && prior.mean !== null ? roundTo(recent.mean - prior.mean, 2) : null;
 
-    const earlier = trailing(squaredChanges, today - 1, BASELINE.windowDays);
+    const earlier = squaredChanges.over(BASELINE.windowDays);
     const usualSwing =
       earlier.mean === null || earlier.count < BASELINE.minDays
         ? null

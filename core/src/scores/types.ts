@@ -1,4 +1,4 @@
-import type { DailyMetrics, DerivedDay } from '../model';
+import type { DailyMetrics, DerivedDay, LoadLabel, Targets } from '../model';
 import type { LocalDate } from '../time';
 
 /** The user's baseline. `sd` already has its floor. */
@@ -9,18 +9,20 @@ export interface Usual {
 
 /** A reading against the user's baseline, or why there is no comparison. */
 export type Comparison = {
-  /** Days with a usable reading among the 28 before: the 4 of "4 of 7 nights". */
+  /** Days with a usable reading of the same tracker and timing among the 28 before: the 4 of "4 of 7 nights". */
   baselineDays: number;
 } & (
   | { status: 'compared'; value: number; usual: Usual; z: number }
   | { status: 'noReading'; value: null; usual: Usual | null; z: null }
   | { status: 'building'; value: number; usual: null; z: null }
-  | { status: 'artefact'; value: number; usual: Usual; z: null }
+  | { status: 'artefact'; value: number; usual: Usual | null; z: null }
 );
 
 /** How a score came about: `base` plus the points, held within 0 to 100. A missing input's points are null. */
 export interface Breakdown<Input extends string> {
   score: number | null;
+  /** The sum before it is held within 0 to 100. */
+  unclamped: number | null;
   base: number;
   points: Record<Input, number | null>;
   /** The sum lay outside 0 to 100. */
@@ -37,8 +39,14 @@ export interface DayLoad {
   isEstimated: boolean;
 }
 
+/** The load windows that end on a date. */
 export interface LoadDetail {
-  /** Null where the day has no energy, steps or workout. */
+  date: LocalDate;
+  acute: number | null;
+  chronic: number | null;
+  ratio: number | null;
+  label: LoadLabel | null;
+  /** The date's own load. Null where it has no workout and next to no energy. */
   day: DayLoad | null;
   /** Known days behind the acute and the chronic mean. */
   acuteDays: number;
@@ -66,7 +74,10 @@ export interface ScoredDay {
   date: LocalDate;
   metrics: DailyMetrics;
   derived: DerivedDay;
-  /** Compared with readings of the same `metrics.hrvTiming`. */
+  /** Today, or a day last read before it ended: its activity and food are only "so far". */
+  isUnfinished: boolean;
+  /** Those that held on the date. */
+  targets: Targets;
   hrv: Comparison;
   restingHr: Comparison;
   recovery: Breakdown<'hrv' | 'restingHr' | 'sleepEfficiency'>;
@@ -75,5 +86,7 @@ export interface ScoredDay {
   sleep: Breakdown<'sleepEfficiency' | 'sleepMinutes'>;
   nutrition: Breakdown<'dietKcal' | 'protein'>;
   load: LoadDetail;
+  /** The load that screens show. For an unfinished day it can be an earlier date's. */
+  shownLoad: LoadDetail;
   stress: StressDetail;
 }

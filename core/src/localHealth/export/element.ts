@@ -6,6 +6,8 @@ export interface ExportElement {
   name: string;
   attributes: Attributes;
   wasUserEntered: boolean;
+  /** A workout's own `WorkoutStatistics`, without those of the activities inside it. */
+  statistics: Attributes[];
 }
 
 /** Returns a function that parses the first element of some XML, or gives null where that is malformed. */
@@ -17,10 +19,12 @@ export function elementParser(): (xml: string) => ExportElement | null {
   const parser: Parser = new Parser()
     .on('openTag', (name, attributesOf) => {
       if (element === null) {
-        element = { name, attributes: attributesOf(), wasUserEntered: false };
+        element = { name, attributes: attributesOf(), wasUserEntered: false, statistics: [] };
       } else if (depth === 1 && name === 'MetadataEntry') {
         const { key, value } = attributesOf();
         if (key === 'HKWasUserEntered') element.wasUserEntered = value === '1';
+      } else if (depth === 1 && name === 'WorkoutStatistics') {
+        element.statistics.push(attributesOf());
       }
       depth++;
     })

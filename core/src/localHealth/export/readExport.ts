@@ -1,9 +1,10 @@
+import type { Instant } from '../../time';
 import { SampleSetBuilder, type SampleSet } from '../sampleSet';
 import { writesDecimalComma } from './decimal';
 import { elementParser } from './element';
 import { ExportError, MAX_XML_BYTES } from './errors';
 import { plainXml, type ExportFile, type XmlSource } from './exportFile';
-import { sampleOf } from './sample';
+import { isAfterExport, sampleOf, type ExportHead } from './sample';
 import { Sieve } from './sieve';
 import { parseStamp } from './stamp';
 import { WholeTags } from './wholeTags';
@@ -11,7 +12,8 @@ import { isZip, xmlInZip } from './zip';
 
 export interface HealthExport {
   samples: SampleSet;
-  /** Records of the types that we read whose XML, dates, value or unit were unreadable. */
+  exportedAt: Instant | null;
+  /** Records of the types that we read whose XML, dates, value or unit were unreadable or impossible. */
   skippedRecords: number;
   /** Says how many those are and what is wrong with the first. Null without any. */
   skippedNote: string | null;
@@ -29,14 +31,17 @@ async function readXml(xml: XmlSource, { onProgress }: ReadOptions): Promise<Hea
   let keptRecords = 0;
   let skippedRecords = 0;
   let firstFault: string | undefined;
-  let isCommaLocale = false;
+  const head: ExportHead = { isCommaLocale: false, exportedAt: null };
 
   const sieve = new Sieve({
     onLocale(locale) {
-      isCommaLocale = writesDecimalComma(locale);
+      head.isCommaLocale = writesDecimalComma(locale);
+    },
+    onExportDate(stamp) {
+      head.exportedAt = parseStamp(stamp);
     },
     onElement(text) {
-      const sample = sampleOf(parseElement(text), isCommaLocale);
+      const sample = sampleOf(parseElement(text), head);
       if ('fault' in sample) {
         firstFault ??= sample.fault;
         return void skippedRecords++;
@@ -46,7 +51,7 @@ async function readXml(xml: XmlSource, { onProgress }: ReadOptions): Promise<Hea
     },
     onHeartRate(endStamp) {
       const end = parseStamp(endStamp);
-      if (end !== null) builder.noteHeartRate(end);
+      if (end !== null && !isAfterExport(end, head)) builder.noteHeartRate(end);
     },
   });
   const tags = new WholeTags((text) => sieve.write(text));
@@ -66,7 +71,7 @@ async function readXml(xml: XmlSource, { onProgress }: ReadOptions): Promise<Hea
   const skipped = skippedRecords === 1 ? 'record:' : 'records. The first:';
   const skippedNote = firstFault ? `Skipped ${skippedRecords} unreadable ${skipped} ${firstFault}.` : null;
   if (keptRecords === 0) throw new ExportError('noData', skippedNote);
-  return { samples: builder.finish(), skippedRecords, skippedNote };
+  return { samples: builder.finish(), exportedAt: head.exportedAt, skippedRecords, skippedNote };
 }
 
 /** Streams an Apple Health export, zipped or not. It gives the whole export, or throws an `ExportError`. */

@@ -1,11 +1,12 @@
 import { decode, type Attributes } from 'saxen';
 import type { SourceKind } from '../../model';
-import { DAY_MS, MINUTE_MS } from '../../time';
+import { DAY_MS, MINUTE_MS, type Instant } from '../../time';
 import type { LocalSample } from '../sampleSet';
 import { decimalOf } from './decimal';
 import type { ExportElement } from './element';
-import { QUANTITIES, SLEEP_ANALYSIS, SLEEP_VALUES, minutesPer } from './recordTypes';
+import { MINDFUL_SESSION, RECORD_QUANTITIES, SLEEP_ANALYSIS, SLEEP_VALUES, factorTo } from './recordTypes';
 import { parseStamp } from './stamp';
+import { workoutDetailsOf } from './workoutDetails';
 
 /** Beyond these a record is garbage, whatever its type. */
 const MAX_SPAN = 366 * DAY_MS;
@@ -13,6 +14,15 @@ const MAX_AMOUNT = 1e9;
 const MAX_QUOTED = 60;
 
 const DEVICE_MODEL = /\bmodel:\s*([^,]*)/;
+/** Whole words, since "SleepWatch" is another app. */
+const WATCH_NAME = /\bWatch\b/;
+const PHONE_NAME = /\biPhone\b/;
+
+/** What an export's head says about its records. */
+export interface ExportHead {
+  isCommaLocale: boolean;
+  exportedAt: Instant | null;
+}
 
 /** Why a record is skipped, such as `StepCount has value="many"`. */
 interface Unreadable {
@@ -29,41 +39,58 @@ function unreadable({ name, attributes }: ExportElement, ...fields: string[]): U
   return kind === undefined ? MALFORMED : { fault: `${kind} has ${quoted.join(' and ')}` };
 }
 
-function deviceKindOf({ device = '', sourceName = '' }: Attributes): SourceKind {
+function deviceKindOf(device: string, sourceName: string): SourceKind {
   const model = DEVICE_MODEL.exec(device)?.[1];
-  if (model === undefined ? sourceName.includes('Watch') : model.startsWith('Watch')) return 'watch';
-  return (model ?? sourceName).includes('iPhone') ? 'phone' : 'other';
+  if (model === undefined ? WATCH_NAME.test(sourceName) : model.startsWith('Watch')) return 'watch';
+  return (model === undefined ? PHONE_NAME.test(sourceName) : model.includes('iPhone')) ? 'phone' : 'other';
 }
 
+/** An app with a wrong clock would otherwise stretch the history into the future. */
+export const isAfterExport = (start: Instant, { exportedAt }: ExportHead): boolean =>
+  exportedAt !== null && start > exportedAt + DAY_MS;
+
 /** The sample that a record or workout holds, or what is wrong with its dates, value or unit. */
-export function sampleOf(element: ExportElement | null, isCommaLocale: boolean): LocalSample | Unreadable {
+export function sampleOf(element: ExportElement | null, head: ExportHead): LocalSample | Unreadable {
   if (element === null) return MALFORMED;
   const { name, attributes, wasUserEntered } = element;
+  const { isCommaLocale } = head;
   const start = parseStamp(attributes.startDate);
   const end = parseStamp(attributes.endDate);
   if (start === null || end === null || end < start || end - start > MAX_SPAN) {
     return unreadable(element, 'startDate', 'endDate');
   }
-  const source = wasUserEntered ? 'manual' : deviceKindOf(attributes);
+  if (isAfterExport(start, head)) {
+    return { fault: `${unreadable(element, 'startDate').fault}, which is after the export was made` };
+  }
   const sourceName = decode(attributes.sourceName ?? '');
+  const source = wasUserEntered ? 'manual' : deviceKindOf(attributes.device ?? '', sourceName);
 
   if (name === 'Workout') {
     const { duration, durationUnit = 'min' } = attributes;
     const value =
       duration === undefined
         ? (end - start) / MINUTE_MS
-        : decimalOf(duration, isCommaLocale) * (minutesPer(durationUnit) ?? NaN);
+        : decimalOf(duration, isCommaLocale) * (factorTo('min')(durationUnit) ?? NaN);
     if (!(value <= MAX_AMOUNT)) return unreadable(element, 'duration', 'durationUnit');
-    return { type: 'workout', start, end, source, sourceName, value };
+    return {
+      type: 'workout',
+      start,
+      end,
+      source,
+      sourceName,
+      value,
+      ...workoutDetailsOf(element, isCommaLocale),
+    };
   }
+  if (attributes.type === MINDFUL_SESSION) return { type: 'mindful', start, end, source, sourceName };
   if (attributes.type === SLEEP_ANALYSIS) {
     const stage = SLEEP_VALUES.get(attributes.value ?? '');
     return stage ? { type: 'sleep', start, end, source, sourceName, stage } : unreadable(element, 'value');
   }
-  const quantity = QUANTITIES.get(attributes.type ?? '');
+  const quantity = RECORD_QUANTITIES.get(attributes.type ?? '');
   const factor = quantity?.factorOf(decode(attributes.unit ?? ''));
   if (quantity === undefined || factor === undefined) return unreadable(element, 'unit');
   const value = decimalOf(attributes.value ?? '', isCommaLocale) * factor;
   if (!(value <= MAX_AMOUNT) || (value === 0 && quantity.isVital)) return unreadable(element, 'value');
-  return { type: quantity.type, start, end, source, sourceName, value };
+  return { type: quantity.id, start, end, source, sourceName, value };
 }

@@ -7,11 +7,13 @@ const MAX_PROLOG = 1 << 20;
 const MAX_ELEMENT = 1 << 25;
 
 /** The tags that matter to the sieve. Attribute values hold no `<`, so outside comments each `<` opens a tag. */
-const LANDMARK = /<(?:(Record|Workout|ActivitySummary|\/?Correlation|\/?HealthData)(?=[\s/>])|!--)/y;
+const LANDMARK =
+  /<(?:(Record|Workout|ActivitySummary|ExportDate|\/?Correlation|\/?HealthData)(?=[\s/>])|!--)/y;
 const RECORD_TYPE = /<Record(?:\s+[\w:]+=(?:"[^"<]*"|'[^'<]*'))*?\s+type=["']([^"'<]*)["']/y;
 const ELEMENT = /<([A-Za-z][\w:.-]*)/y;
 const EMPTY_ELEMENT = /[^<]*\/>\s*(?:<|$)/y;
 const LOCALE = /[^<]*?\slocale=["']([^"'<]*)/y;
+const VALUE = /[^<]*?\svalue=["']([^"'<]*)/y;
 const END_DATE = /\sendDate=["']([^"'<]*)/;
 
 function matchAt(pattern: RegExp, text: string, at: number): RegExpExecArray | null {
@@ -21,6 +23,7 @@ function matchAt(pattern: RegExp, text: string, at: number): RegExpExecArray | n
 
 interface Listeners {
   onLocale(locale: string): void;
+  onExportDate(stamp: string): void;
   /** Text that begins with a record or workout of ours, and holds all of it unless it is damaged. */
   onElement(xml: string): void;
   onHeartRate(endStamp: string): void;
@@ -97,6 +100,8 @@ export class Sieve {
       this.move('root', 'root');
       if (tag === 'Record') this.meetRecord(text, at);
       else if (tag === 'Workout') this.element = '';
+    } else if (tag === 'ExportDate') {
+      this.listeners.onExportDate(matchAt(VALUE, text, at + 1)?.[1] ?? '');
     } else if (tag === 'HealthData') {
       this.move('prolog', matchAt(EMPTY_ELEMENT, text, at + 1) ? 'end' : 'root');
       this.listeners.onLocale(matchAt(LOCALE, text, at + 1)?.[1] ?? '');

@@ -36,8 +36,20 @@ export function* movement({ routine, dice, span }: Scene, hasWatch: boolean): Ge
 
   const { minute, minutes, isRun } = routine.workout;
   const session = { ...span(minute, minute + minutes + 2), ...WATCH };
-  yield { type: 'workout', ...session, value: minutes };
-  yield { type: 'activeKcal', ...session, value: Math.round(minutes * dice.around(isRun ? 8 : 5, 0.5)) };
+  const effort = dice.around(0, 1);
+  const kcal = Math.round(minutes * ((isRun ? 8 : 5) + effort / 2));
+  const averageHr = Math.round((isRun ? 148 : 118) + effort * 5);
+  yield {
+    type: 'workout',
+    ...session,
+    value: minutes,
+    sport: isRun ? 'running' : 'traditionalStrengthTraining',
+    kcal,
+    distanceKm: isRun ? roundTo(minutes / (5.7 - effort / 5), 2) : null,
+    averageHr,
+    maxHr: averageHr + 21,
+  };
+  yield { type: 'activeKcal', ...session, value: kcal };
   if (isRun) yield { type: 'steps', ...session, value: minutes * RUNNING_STEPS_PER_MINUTE };
 }
 
