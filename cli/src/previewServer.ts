@@ -1,9 +1,8 @@
+import { listen, type RunningServer } from '@health-trends/server';
 import { getRequestListener } from '@hono/node-server';
 import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono } from 'hono';
 import { proxy } from 'hono/proxy';
-import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { basename } from 'node:path';
 
 interface PreviewOptions {
@@ -50,18 +49,9 @@ function previewApp({ folder, backendUrl, exportPath }: PreviewOptions): Hono {
   return app;
 }
 
-export async function servePreview(options: PreviewOptions) {
-  const server = createServer(getRequestListener(previewApp(options).fetch));
-  try {
-    await once(server.listen(options.port, LOOPBACK), 'listening');
-  } catch (cause) {
+export const servePreview = (options: PreviewOptions): Promise<RunningServer> =>
+  listen(getRequestListener(previewApp(options).fetch), LOOPBACK, options.port).catch((cause: unknown) => {
     throw new Error(`The preview cannot listen on port ${options.port}; choose another PREVIEW_PORT.`, {
       cause,
     });
-  }
-  const address = server.address();
-  return {
-    url: `http://${LOOPBACK}:${typeof address === 'object' ? address?.port : options.port}`,
-    close: () => server.close(),
-  };
-}
+  });

@@ -34,7 +34,7 @@ export async function serve(args: string[]): Promise<void> {
   const port = previewPort();
 
   // Loaded only here, so that `scores` starts without them.
-  const [{ startServer }, { servePreview }] = await Promise.all([
+  const [{ closeOnSignals, startServer }, { servePreview }] = await Promise.all([
     import('@health-trends/server'),
     import('./previewServer'),
   ]);
@@ -45,5 +45,6 @@ export async function serve(args: string[]): Promise<void> {
     exportPath,
     port,
   }).catch(giveUp);
+  closeOnSignals(preview, backend);
   console.log(`\nOpen the preview at ${preview.url}\n`);
 }

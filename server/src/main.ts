@@ -1,14 +1,7 @@
 import { messageOf } from './apiError';
-import { startServer } from '.';
+import { closeOnSignals, startServer } from '.';
 
-startServer().then(
-  (server) => {
-    // A download under way would keep the process alive, so it exits by hand.
-    const stop = () => void server.close().then(() => process.exit());
-    process.once('SIGINT', stop).once('SIGTERM', stop);
-  },
-  (error: unknown) => {
-    console.error(messageOf(error));
-    process.exitCode = 1;
-  },
-);
+startServer().then(closeOnSignals, (error: unknown) => {
+  console.error(messageOf(error));
+  process.exitCode = 1;
+});

@@ -67,8 +67,7 @@ export function createApi(network: Network, installId: () => string) {
       post('/scan-classify', { body: photoForm(jpeg), signal }, scanVerdictSchema),
 
     writeReport(request: Omit<ReportRequest, 'installId'>, signal?: AbortSignal): Promise<ReportAnswer> {
-      const { windowDays, days } = request;
-      const body = JSON.stringify({ installId: installId(), windowDays, days } satisfies ReportRequest);
+      const body = JSON.stringify({ installId: installId(), ...request } satisfies ReportRequest);
       const headers = { 'Content-Type': 'application/json' };
       return post('/reports', { body, headers, signal }, reportAnswerSchema);
     },

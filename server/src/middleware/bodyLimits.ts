@@ -1,29 +1,33 @@
-import { bodyLimit } from 'hono/body-limit';
 import { createMiddleware } from 'hono/factory';
 import { ApiError, busyError } from '../apiError';
+import { BODY_BUDGET_BYTES } from '../config/limits';
+import { readBytes } from '../readBytes';
+import { createBodyBudget } from './bodyBudget';
+import type { CallerEnv } from './caller';
 
-/** `size` is the limit as the refusal words it. */
-export const limitBody = (maxSize: number, size: string) =>
-  bodyLimit({
-    maxSize,
-    onError: () => {
-      throw new ApiError('too_large', `The request must be at most ${size}.`);
-    },
-  });
+/** Reads a body of at most `maxBytes`, which the refusal words as `size`, within the routes' memory budget. */
+export function limitBody(maxBytes: number, size: string) {
+  const budget = createBodyBudget(BODY_BUDGET_BYTES);
+  const tooLarge = () => new ApiError('too_large', `The request must be at most ${size}.`);
 
-/** Turns a request away unread while the bodies already let in add up to the budget, which keeps memory flat. */
-export function shareBodyBudget(budgetBytes: number, maxBodyBytes: number) {
-  let heldBytes = 0;
-  return createMiddleware(async (c, next) => {
-    const declared = Number(c.req.header('Content-Length') ?? maxBodyBytes);
-    // A body that is declared too large is never read: the size limit refuses it.
-    const bytes = declared > maxBodyBytes ? 0 : declared;
-    if (heldBytes + bytes > budgetBytes) throw busyError();
-    heldBytes += bytes;
+  return createMiddleware<CallerEnv>(async (c, next) => {
+    const declaredBytes = Number(c.req.header('Content-Length') ?? maxBytes);
+    if (declaredBytes > maxBytes) throw tooLarge();
+
+    const eviction = new AbortController();
+    const share = budget.open(() => eviction.abort(busyError()));
     try {
+      const body = await readBytes(c.req.raw.body, {
+        maxBytes: declaredBytes,
+        tooLarge,
+        signal: AbortSignal.any([c.var.caller.signal, eviction.signal]),
+        onGrow: share.growTo,
+      });
+      share.keep();
+      c.req.raw = new Request(c.req.raw, { body });
       await next();
     } finally {
-      heldBytes -= bytes;
+      share.release();
     }
   });
 }

@@ -6,7 +6,7 @@ import { modelServerSource } from './modelServer';
 import { reportSource } from './reports/reportSource';
 
 function mealSource({ modelServer, mealModelDir, hub }: Config): ModelSources['meals'] {
-  if (modelServer) return modelServerSource(modelServer, selfHostedMealModel);
+  if (modelServer) return modelServerSource(modelServer, selfHostedMealModel, { needsImages: true });
   return {
     load: (onProgress) => loadEmbeddedMealModel({ hub, folder: mealModelDir, onProgress }),
     retrySeconds: 30,

@@ -2,8 +2,7 @@ import { MAX_UPLOAD_BYTES, mealAnalysisSchema, scanVerdictSchema } from '@health
 import { MAX_NOTE_LENGTH } from '@health-trends/core/model';
 import { createRoute, type OpenAPIHono } from '@hono/zod-openapi';
 import * as z from 'zod';
-import { UPLOAD_BUDGET_BYTES } from '../config/limits';
-import { limitBody, shareBodyBudget } from '../middleware/bodyLimits';
+import { limitBody } from '../middleware/bodyLimits';
 import type { CallerEnv } from '../middleware/caller';
 import type { PhotoService } from '../services/photo.service';
 import { installIdHeader, json, refusals } from './responses';
@@ -36,10 +35,7 @@ const photoRefusals = refusals(
 );
 
 export function addPhotoRoutes(app: OpenAPIHono<CallerEnv>, photos: PhotoService): void {
-  const middleware = [
-    shareBodyBudget(UPLOAD_BUDGET_BYTES, MAX_UPLOAD_BYTES),
-    limitBody(MAX_UPLOAD_BYTES, `${MAX_UPLOAD_BYTES / 2 ** 20} MB`),
-  ];
+  const middleware = [limitBody(MAX_UPLOAD_BYTES, `${MAX_UPLOAD_BYTES / 2 ** 20} MB`)];
 
   const mealAnalysis = createRoute({
     method: 'post',

@@ -108,7 +108,9 @@ describe('reservations', () => {
     const { ceilings, usesLeft } = await setUp(99);
     await usesLeft('a');
     jest.advanceTimersByTime(3600_000);
-    const { retryAfterSeconds } = await ceilings.check('reports', callerOf('a')).catch((error) => error);
+    const { retryAfterSeconds } = await ceilings
+      .spend('reports', callerOf('a'), async () => {})
+      .catch((error) => error);
     jest.advanceTimersByTime((retryAfterSeconds - 1) * 1000);
     expect(await usesLeft('a')).toBe(0);
     jest.advanceTimersByTime(1000);

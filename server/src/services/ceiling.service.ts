@@ -12,8 +12,6 @@ export interface Caller {
 }
 
 export interface Ceilings {
-  /** Refuses a caller who is already at a ceiling, before any work is done for them. */
-  check(kind: UseKind, caller: Caller): Promise<void>;
   /** Reserves one use, does the work, and gives the use back unless the caller gets its result. */
   spend<T>(kind: UseKind, caller: Caller, work: () => Promise<T>): Promise<T>;
 }
@@ -52,16 +50,13 @@ export function createCeilings(
   const countAll = (tallies: Tally[], act: (tally: Tally) => Promise<Count | null>) =>
     Promise.all(tallies.map(async (tally) => ({ ...tally, count: await act(tally) })));
 
-  const check: Ceilings['check'] = async (kind, caller) =>
-    refuseIfOver(kind, await countAll(talliesOf(kind, caller), ({ counter, key }) => counter.read(key)), 1);
-
   return {
-    check,
     async spend(kind, caller, work) {
-      // Otherwise an address at its ceiling could fill the store, with a counter for each ID that it makes up.
-      await check(kind, caller);
+      const tallies = talliesOf(kind, caller);
+      // Read first, or an address at its ceiling could fill the store, with a counter for each ID that it makes up.
+      refuseIfOver(kind, await countAll(tallies, ({ counter, key }) => counter.read(key)), 1);
       const reservedAt = Date.now();
-      const reserved = await countAll(talliesOf(kind, caller), ({ counter, key }) => counter.add(key, 1));
+      const reserved = await countAll(tallies, ({ counter, key }) => counter.add(key, 1));
       try {
         refuseIfOver(kind, reserved, 0);
         const result = await work();

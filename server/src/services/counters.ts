@@ -34,7 +34,9 @@ async function connectRedis(url: string, log: Log): Promise<Redis> {
     enableOfflineQueue: false,
     autoResendUnfulfilledCommands: false,
     maxRetriesPerRequest: 0,
-    commandTimeout: REDIS_TIMEOUT_MS,
+    // Silence drops the connection, so a frozen Redis is waited for once and then counts as away.
+    socketTimeout: REDIS_TIMEOUT_MS,
+    commandTimeout: 1.1 * REDIS_TIMEOUT_MS,
   });
   let wasUp: boolean | undefined;
   const noteState = (isUp: boolean) => {

@@ -20,10 +20,11 @@ export function createPhotoService(models: Models, ceilings: Ceilings) {
     const bytes = Buffer.from(await file.arrayBuffer());
     await checkPhoto(bytes);
     const photo = await decoding.run(caller.signal, () => decodePhoto(bytes));
-    await ceilings.check('photos', caller);
-    const model = models.meals.require();
-    // A use is reserved only when its turn comes, so requests that wait or are turned away never hold one.
-    return inference.run(caller.signal, () => ceilings.spend('photos', caller, () => ask(model, photo)));
+    // Counting waits on Redis, so it stays outside the model's queue.
+    return ceilings.spend('photos', caller, () =>
+      // Asked for only now, since a model can be lost and loaded again during the wait.
+      inference.run(caller.signal, () => ask(models.meals.require(), photo)),
+    );
   }
 
   return {
