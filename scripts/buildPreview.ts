@@ -5,7 +5,7 @@ import { expo } from './expo';
 
 const OUTPUT = resolve('dist/preview');
 const PAGE = join(OUTPUT, 'index.html');
-const SOURCE_FOLDERS = ['app/src', 'app/assets', 'core/src'];
+const SOURCE_FOLDERS = ['app/src', 'app/assets', 'core/src', 'core/data'];
 const SOURCE_FILES = ['package-lock.json', 'app/app.config.ts', 'app/metro.config.js'];
 const GENERATED = /uniwind-env\.d\.ts$/;
 
