@@ -1,22 +1,18 @@
-import { mealAnalysisSchema, type MealAnalysis } from '@health-trends/core/contract';
+import type { MealAnalysis } from '@health-trends/core/contract';
 import type { MealDraft } from '@health-trends/core/meals';
 import type { Sql } from './database';
-
-type DraftRow = Omit<MealDraft, 'analysis'> & { analysis: string | null };
+import { draftRowSchema, readableRows } from './mealRows';
 
 /** Newest first. */
-export async function allDrafts(sql: Sql): Promise<MealDraft[]> {
-  const rows = await sql.getAllAsync<DraftRow>('SELECT * FROM meal_drafts ORDER BY takenAt DESC');
-  return rows.map((row) => ({
-    ...row,
-    analysis: row.analysis === null ? null : mealAnalysisSchema.parse(JSON.parse(row.analysis)),
-  }));
-}
+export const allDrafts = async (sql: Sql): Promise<MealDraft[]> =>
+  readableRows(draftRowSchema, await sql.getAllAsync('SELECT * FROM meal_drafts ORDER BY takenAt DESC'));
 
 export async function insertDraft(sql: Sql, draft: MealDraft): Promise<void> {
+  const { id, takenAt, date, minute, note, photoUri, origin, assetId } = draft;
   await sql.runAsync(
-    'INSERT INTO meal_drafts (id, takenAt, date, minute, note, photoUri, origin) VALUES (?, ?, ?, ?, ?, ?, ?)',
-    [draft.id, draft.takenAt, draft.date, draft.minute, draft.note, draft.photoUri, draft.origin],
+    `INSERT INTO meal_drafts (id, takenAt, date, minute, note, photoUri, origin, assetId)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
+    [id, takenAt, date, minute, note, photoUri, origin, assetId],
   );
 }
 
@@ -25,10 +21,11 @@ export async function setDraftNote(sql: Sql, id: string, note: string): Promise<
 }
 
 export async function setDraftAnalysis(sql: Sql, id: string, analysis: MealAnalysis): Promise<void> {
-  await sql.runAsync('UPDATE meal_drafts SET analysis = ? WHERE id = ?', [JSON.stringify(analysis), id]);
+  await sql.runAsync('UPDATE meal_drafts SET analysis = ?, isNoteInAnalysis = 0 WHERE id = ?', [JSON.stringify(analysis), id]);
 }
 
-/** Tells whether there was such a draft. */
-export async function deleteDraft(sql: Sql, id: string): Promise<boolean> {
-  return (await sql.runAsync('DELETE FROM meal_drafts WHERE id = ?', [id])).changes > 0;
+/** Resolves to the draft as it was, or to null if there was none. */
+export async function deleteDraft(sql: Sql, id: string): Promise<MealDraft | null> {
+  const rows = await sql.getAllAsync('DELETE FROM meal_drafts WHERE id = ? RETURNING *', [id]);
+  return readableRows(draftRowSchema, rows)[0] ?? null;
 }

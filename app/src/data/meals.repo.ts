@@ -1,8 +1,8 @@
-import type { LoggedMeal, Meal } from '@health-trends/core/meals';
-import { foodItemSchema, type LoggedDay } from '@health-trends/core/model';
+import type { LoggedMeal, Meal, UnreadableMeal } from '@health-trends/core/meals';
+import type { LoggedDay } from '@health-trends/core/model';
 import type { DateRange, Instant, LocalDate } from '@health-trends/core/time';
-import * as z from 'zod';
 import type { Sql } from './database';
+import { mealRowSchema, storedItemsSchema, unreadableMealRowSchema } from './mealRows';
 
 const DECIDED = [
   'id',
@@ -24,36 +24,27 @@ const DECIDED = [
   'isForHealth',
 ] as const satisfies (keyof Meal)[];
 
-const SELECT_MEALS = `SELECT ${DECIDED.join()}, isHealthPending, healthSync, healthSampleIds FROM meals`;
-
 /** Part of every change to a row, so that no change is ever stored without its intent. */
-const WITH_INTENT = `isHealthPending = 1, healthVersion = healthVersion + 1, healthSync = 'local'`;
+export const WITH_INTENT = `isHealthPending = 1, healthVersion = healthVersion + 1, healthSync = 'local'`;
 
-type MealRow = Omit<LoggedMeal, 'items' | 'healthSampleIds' | 'isForHealth' | 'isHealthPending'> &
-  Record<'items' | 'healthSampleIds', string> &
-  Record<'isForHealth' | 'isHealthPending', number>;
+const mealFrom = (row: unknown): LoggedMeal | UnreadableMeal =>
+  mealRowSchema.safeParse(row).data ?? unreadableMealRowSchema.parse(row);
 
-const itemsSchema = z.array(foodItemSchema);
-const idsSchema = z.array(z.string());
-
-const mealFrom = (row: MealRow): LoggedMeal => ({
-  ...row,
-  items: itemsSchema.parse(JSON.parse(row.items)),
-  healthSampleIds: idsSchema.parse(JSON.parse(row.healthSampleIds)),
-  isForHealth: row.isForHealth === 1,
-  isHealthPending: row.isHealthPending === 1,
-});
-
-/** Adds the meal, or replaces the one with its ID. */
-export async function putMeal(sql: Sql, meal: Meal): Promise<void> {
+/** Adds the meal, or replaces the one with its ID. Only a new meal can become held back. */
+export async function putMeal(sql: Sql, meal: Meal, isHeldBack = false): Promise<void> {
   // Checked on the way in, so that no row can be stored that could not be read back.
-  const row = { ...meal, items: JSON.stringify(itemsSchema.parse(meal.items)) };
+  const row = { ...meal, items: JSON.stringify(storedItemsSchema.parse(meal.items)) };
   await sql.runAsync(
-    `INSERT INTO meals (${DECIDED.join()}, isHealthPending) VALUES (${DECIDED.map(() => '?').join()}, 1)
+    `INSERT INTO meals (${DECIDED.join()}, isHeldBack, isHealthPending)
+     VALUES (${DECIDED.map(() => '?').join()}, ?, 1)
      ON CONFLICT (id) DO UPDATE SET ${DECIDED.map((column) => `${column} = excluded.${column}`).join()},
-       deletedAt = NULL, ${WITH_INTENT}`,
-    DECIDED.map((column) => row[column]),
+       isHeldBack = isHeldBack AND NOT excluded.isForHealth, deletedAt = NULL, ${WITH_INTENT}`,
+    [...DECIDED.map((column) => row[column]), isHeldBack],
   );
+}
+
+export async function setMealAsset(sql: Sql, id: string, assetId: string): Promise<void> {
+  await sql.runAsync('UPDATE meals SET assetId = ? WHERE id = ?', [assetId, id]);
 }
 
 /** Null brings the meal back. */
@@ -75,16 +66,16 @@ export async function purgeMeals(sql: Sql, deletedBefore: Instant): Promise<stri
   return unused.map(({ name }) => name);
 }
 
-export async function mealById(sql: Sql, id: string): Promise<LoggedMeal | null> {
-  const row = await sql.getFirstAsync<MealRow>(`${SELECT_MEALS} WHERE id = ? AND deletedAt IS NULL`, [id]);
-  return row && mealFrom(row);
-}
-
 /** Newest first. */
-export async function mealsSince(sql: Sql, first: LocalDate): Promise<LoggedMeal[]> {
-  const rows = await sql.getAllAsync<MealRow>(
-    `${SELECT_MEALS} WHERE deletedAt IS NULL AND date >= ? ORDER BY date DESC, minute DESC, rowid DESC`,
-    [first],
+export async function mealsSince(
+  sql: Sql,
+  first: LocalDate,
+  last: LocalDate = '9999-12-31',
+): Promise<(LoggedMeal | UnreadableMeal)[]> {
+  const rows = await sql.getAllAsync(
+    `SELECT * FROM meals WHERE deletedAt IS NULL AND date BETWEEN ? AND ?
+     ORDER BY date DESC, minute DESC, rowid DESC`,
+    [first, last],
   );
   return rows.map(mealFrom);
 }

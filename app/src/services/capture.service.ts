@@ -13,10 +13,10 @@ export async function createDraft(
   { db, devices }: Context,
   uri: string,
   time: MealTime,
-  origin: MealDraft['origin'],
+  source: Pick<MealDraft, 'origin' | 'assetId'>,
 ): Promise<MealDraft> {
   const id = randomUUID();
-  const draft = { ...time, id, origin, note: '', photoUri: `${id}.jpg`, analysis: null };
+  const draft = { ...time, ...source, id, note: '', photoUri: `${id}.jpg`, analysis: null, isNoteInAnalysis: false };
   const jpeg = await devices.photos.toUpload(uri);
   try {
     await devices.files.write(draft.photoUri, jpeg);

@@ -1,9 +1,16 @@
-import { logDays, type LogDay, type Meal } from '@health-trends/core/meals';
-import { MINUTE_MS } from '@health-trends/core/time';
+import { logDays, type LogDay, type LoggedMeal, type Meal, type OwnFood } from '@health-trends/core/meals';
+import { MINUTE_MS, type LocalDate } from '@health-trends/core/time';
 import { deleteDraft } from '@/data/mealDrafts.repo';
-import { latestMealDates, mealsSince, purgeMeals, putMeal, setDeletedAt } from '@/data/meals.repo';
+import { latestMealDates, mealsSince, purgeMeals, putMeal, setDeletedAt, setMealAsset } from '@/data/meals.repo';
 import { latestFoodElsewhere } from '@/data/mealsElsewhere.repo';
-import { countStrandedMeals } from '@/data/mealsHealth.repo';
+import {
+  countHeldBackMeals,
+  countStrandedMeals,
+  hasHealthFailed,
+  keepHeldBackLocal,
+  markForHealth,
+} from '@/data/mealsHealth.repo';
+import { putOwnFood } from '@/data/ownFoods.repo';
 import type { Context } from './context';
 
 /** Well past the time for which Undo is on offer. */
@@ -15,6 +22,9 @@ export interface MealLog {
   hasOlderDays: boolean;
   /** Deleted meals that are still in Health. */
   strandedMeals: number;
+  heldBackMeals: number;
+  /** Among the days that were read. */
+  unreadableMeals: number;
 }
 
 /** Reads the newest days with any food through an index, so its cost does not grow with the log. */
@@ -24,22 +34,39 @@ export const readLog = ({ db }: Pick<Context, 'db'>, dayCount: number): Promise<
     const mealDates = await latestMealDates(sql, dayCount + 1);
     const dates = [...new Set([...mealDates, ...elsewhere.map(({ date }) => date)])].sort();
     const [first = ''] = dates.slice(-dayCount);
+    const meals = await mealsSince(sql, first);
     return {
       days: logDays(
-        await mealsSince(sql, first),
+        meals,
         elsewhere.filter(({ date }) => date >= first),
       ),
       hasOlderDays: dates.length > dayCount,
       strandedMeals: await countStrandedMeals(sql),
+      heldBackMeals: await countHeldBackMeals(sql),
+      unreadableMeals: meals.filter((meal) => 'isUnreadable' in meal).length,
     };
   });
 
-/** The meal, its intent for Health and the end of its draft are one transaction. */
-export const storeMeal = ({ db }: Context, meal: Meal): Promise<void> =>
+export const readMealsOn = async ({ db }: Context, date: LocalDate): Promise<LoggedMeal[]> =>
+  logDays(await db.read((sql) => mealsSince(sql, date, date)), [])[0]?.meals ?? [];
+
+/** The meal, its intent for Health, the foods kept from it and the end of its draft are one transaction. */
+export const storeMeal = ({ db, devices }: Context, meal: Meal, kept: readonly OwnFood[] = []): Promise<void> =>
   db.write(async (sql) => {
-    await putMeal(sql, meal);
-    await deleteDraft(sql, meal.id);
+    await putMeal(sql, meal, !meal.isForHealth && devices.health.writableNutrients().length === 0);
+    for (const own of kept) await putOwnFood(sql, own);
+    const draft = await deleteDraft(sql, meal.id);
+    if (draft?.assetId) await setMealAsset(sql, meal.id, draft.assetId);
   });
+
+/** Null stands for every meal that was held back. */
+export const sendToHealth = ({ db }: Context, id: string | null): Promise<void> =>
+  db.write((sql) => markForHealth(sql, id));
+
+export const keepLocal = ({ db }: Context): Promise<void> => db.write(keepHeldBackLocal);
+
+export const didHealthFail = ({ db }: Context, id: string): Promise<boolean> =>
+  db.read((sql) => hasHealthFailed(sql, id));
 
 export const removeMeal = ({ db, devices }: Context, id: string): Promise<void> =>
   db.write((sql) => setDeletedAt(sql, id, devices.clock.now()));

@@ -1,14 +1,15 @@
-import { nutritionOf, type Meal } from '@health-trends/core/meals';
+import { nutritionOf } from '@health-trends/core/meals';
 import { NUTRIENTS, type Nutrient } from '@health-trends/core/model';
 import { inTurn } from '@/data/inTurn';
-import { mealById } from '@/data/meals.repo';
 import {
   beginAttempt,
   endAttempt,
   heldNutrients,
+  mealForHealth,
   pendingMealIds,
   reopenPartialMeals,
   type AttemptOutcome,
+  type HealthMeal,
 } from '@/data/mealsHealth.repo';
 import type { HealthDevice } from '@/device/health/health.types';
 import type { Context } from './context';
@@ -16,16 +17,14 @@ import type { Context } from './context';
 interface Attempt {
   id: string;
   version: number;
-  /** What Health should hold: null for a meal that is deleted, or not meant for Health. */
-  meal: Meal | null;
+  meal: HealthMeal | null;
   held: Nutrient[];
   wanted: Nutrient[];
 }
 
 const prepare = ({ db, devices }: Context, id: string): Promise<Attempt> =>
   db.write(async (sql) => {
-    const entry = await mealById(sql, id);
-    const meal = entry?.isForHealth ? entry : null;
+    const meal = await mealForHealth(sql, id);
     const held = await heldNutrients(sql, id);
     const wanted = meal ? devices.health.writableNutrients() : [];
     const version = await beginAttempt(sql, id, [...new Set([...held, ...wanted])]);

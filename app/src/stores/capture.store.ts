@@ -42,8 +42,8 @@ const changeDrafts = (change: (drafts: MealDraft[]) => MealDraft[]) =>
 const changeDraft = (id: string, changes: Partial<MealDraft>) =>
   changeDrafts((drafts) => drafts.map((draft) => (draft.id === id ? { ...draft, ...changes } : draft)));
 
-export async function loadDrafts(app: Context): Promise<void> {
-  useCapture.setState({ drafts: await readDrafts(app) });
+export async function loadDrafts(context: Context): Promise<void> {
+  useCapture.setState({ drafts: await readDrafts(context) });
 }
 
 export async function checkPhotoAccess(): Promise<void> {
@@ -65,11 +65,11 @@ function shown(draft: MealDraft): string {
 }
 
 /** For the camera's or the picker's file. Resolves to the new draft's ID. */
-export async function addPhoto({ uri, exif }: PickedPhoto): Promise<string> {
-  const app = context();
-  const { clock, photos } = app.devices;
+export async function addPhoto({ uri, exif, assetId = null }: PickedPhoto & { assetId?: string | null }): Promise<string> {
+  const { clock, photos } = context().devices;
+  const time = photoTime(exif, clock.now(), clock.calendar());
   try {
-    return shown(await createDraft(app, uri, photoTime(exif, clock.now(), clock.calendar()), 'photo'));
+    return shown(await createDraft(context(), uri, time, { origin: 'photo', assetId }));
   } finally {
     photos.release(uri);
   }
@@ -81,11 +81,10 @@ export async function pickPhoto(): Promise<string | null> {
   return photo && addPhoto(photo);
 }
 
-export async function addScannedPhoto({ uri, takenAt }: { uri: string; takenAt: Instant }): Promise<string> {
-  const app = context();
-  const { clock } = app.devices;
-  const time = mealTimeAt(Math.min(takenAt, clock.now()), clock.calendar());
-  return shown(await createDraft(app, uri, time, 'autoscan'));
+export async function addScannedPhoto(photo: { uri: string; takenAt: Instant; assetId: string }): Promise<string> {
+  const { clock } = context().devices;
+  const time = mealTimeAt(Math.min(photo.takenAt, clock.now()), clock.calendar());
+  return shown(await createDraft(context(), photo.uri, time, { origin: 'autoscan', assetId: photo.assetId }));
 }
 
 export function setNote(id: string, note: string): void {

@@ -1,11 +1,16 @@
-import { mealTimeAt, repeatOf, type LoggedMeal, type Meal, type MealTime } from '@health-trends/core/meals';
+import { mealTimeAt, repeatOf, type LoggedMeal, type Meal, type MealTime, type OwnFood } from '@health-trends/core/meals';
 import type { Nutrient } from '@health-trends/core/model';
+import type { LocalDate } from '@health-trends/core/time';
 import { randomUUID } from 'expo-crypto';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import type { Context } from '@/services/context';
 import {
+  didHealthFail,
+  keepLocal,
   purgeDeletedMeals,
   readLog,
+  readMealsOn,
+  sendToHealth,
   removeMeal,
   restoreMeal,
   storeMeal,
@@ -15,12 +20,14 @@ import { writeBack } from '@/services/writeBack.service';
 import { checkPhotoAccess, loadDrafts } from './capture.store';
 import { createStore } from './createStore';
 import { reloadLoggedMeals, useHealth } from './health.store';
-import { context } from './runtime';
+import { context as currentContext } from './runtime';
 
 const DAYS_PER_PAGE = 21;
 
 interface MealsState extends MealLog {
   dayCount: number;
+  /** Days that were opened by themselves, and may lie beyond the loaded ones. */
+  openedDays: Record<LocalDate, LoggedMeal[] | undefined>;
   didReadFail: boolean;
   /** The nutrients that Health lets the app write. */
   writable: Nutrient[];
@@ -30,6 +37,9 @@ export const useMeals = createStore<MealsState>({
   days: [],
   hasOlderDays: false,
   strandedMeals: 0,
+  heldBackMeals: 0,
+  unreadableMeals: 0,
+  openedDays: {},
   dayCount: DAYS_PER_PAGE,
   didReadFail: false,
   writable: [],
@@ -41,73 +51,104 @@ export function useLoadedMeals(): LoggedMeal[] {
   return useMemo(() => days.flatMap((day) => day.meals), [days]);
 }
 
-async function showLog(app: Context): Promise<void> {
+const NO_MEALS: LoggedMeal[] = [];
+
+/** Any date's meals, newest first. Empty while they are being read. */
+export function useMealsOn(date: LocalDate): LoggedMeal[] {
+  const days = useMeals((state) => state.days);
+  const loaded = days.find((day) => day.date === date)?.meals;
+  const isBeyondLoaded = useMeals((state) => state.hasOlderDays) && date < (days.at(-1)?.date ?? '');
+  useEffect(() => {
+    if (!isBeyondLoaded) return;
+    readMealsOn(currentContext(), date)
+      .then((meals) => useMeals.setState(({ openedDays }) => ({ openedDays: { ...openedDays, [date]: meals } })))
+      .catch(() => useMeals.setState({ didReadFail: true }));
+  }, [date, days, isBeyondLoaded]);
+  const opened = useMeals((state) => state.openedDays[date]);
+  return (isBeyondLoaded ? opened : loaded) ?? NO_MEALS;
+}
+
+export function loadedMeal(id: string | undefined): LoggedMeal | undefined {
+  const { days, openedDays } = useMeals.getState();
+  return [...days.map((day) => day.meals), ...Object.values(openedDays)].flat().find((meal) => meal?.id === id);
+}
+
+async function showLog(context: Context): Promise<void> {
   try {
-    useMeals.setState({ ...(await readLog(app, useMeals.getState().dayCount)), didReadFail: false });
+    useMeals.setState({ ...(await readLog(context, useMeals.getState().dayCount)), didReadFail: false });
   } catch {
     useMeals.setState({ didReadFail: true });
   }
 }
 
 export async function loadMeals(): Promise<void> {
-  const app = context();
-  await Promise.all([showLog(app), loadDrafts(app).catch(() => useMeals.setState({ didReadFail: true }))]);
+  const context = currentContext();
+  await Promise.all([showLog(context), loadDrafts(context).catch(() => useMeals.setState({ didReadFail: true }))]);
 }
 
 export function showOlderDays(): void {
   const { days, dayCount, hasOlderDays } = useMeals.getState();
   if (!hasOlderDays || days.length < dayCount) return;
   useMeals.setState({ dayCount: dayCount + DAYS_PER_PAGE });
-  void showLog(context());
+  void showLog(currentContext());
 }
 
 export function checkWritable(): Nutrient[] {
-  const writable = context().devices.health.writableNutrients();
+  const writable = currentContext().devices.health.writableNutrients();
   useMeals.setState({ writable });
   return writable;
 }
 
 /** Resolves to whether Health now matches the log. What is left stays pending for the next try. */
-export async function syncMeals(app = context()): Promise<boolean> {
-  const isInStep = await writeBack(app).catch(() => false);
-  await showLog(app);
+export async function syncMeals(context = currentContext()): Promise<boolean> {
+  const isInStep = await writeBack(context).catch(() => false);
+  await showLog(context);
   return isInStep;
 }
 
 export async function resumeMeals(): Promise<void> {
-  const app = context();
+  const context = currentContext();
   checkWritable();
-  await Promise.all([syncMeals(app), checkPhotoAccess()]);
-  await purgeDeletedMeals(app);
+  await Promise.all([syncMeals(context), checkPhotoAccess()]);
+  await purgeDeletedMeals(context);
 }
 
 /** Rejects only where nothing was stored. It does not wait for Health. */
-async function changeLog(change: (app: Context) => Promise<void>): Promise<void> {
-  const app = context();
-  await change(app);
-  await Promise.allSettled([showLog(app), loadDrafts(app), reloadLoggedMeals()]);
-  void syncMeals(app);
+async function changeLog(change: (context: Context) => Promise<void>): Promise<void> {
+  const context = currentContext();
+  await change(context);
+  await Promise.allSettled([showLog(context), loadDrafts(context), reloadLoggedMeals()]);
+  void syncMeals(context);
 }
 
-export const saveMeal = (meal: Meal) => changeLog((app) => storeMeal(app, meal));
-export const deleteMeal = (id: string) => changeLog((app) => removeMeal(app, id));
-export const undoDelete = (id: string) => changeLog((app) => restoreMeal(app, id));
+export const saveMeal = (meal: Meal, kept?: readonly OwnFood[]) => changeLog((context) => storeMeal(context, meal, kept));
+/** Null stands for every meal that was held back. */
+export const saveToHealth = (id: string | null) => changeLog((context) => sendToHealth(context, id));
+export const keepMealsLocal = () => changeLog(keepLocal);
+export const deleteMeal = (id: string) => changeLog((context) => removeMeal(context, id));
+export const undoDelete = (id: string) => changeLog((context) => restoreMeal(context, id));
+
+/** Waits for Health to take a meal that was just saved, and tells whether it would not. */
+export async function isRefusedByHealth(id: string): Promise<boolean> {
+  const context = currentContext();
+  return !(await writeBack(context).catch(() => false)) && didHealthFail(context, id).catch(() => true);
+}
 
 export const newMealId = (): string => randomUUID();
 
 export function mealTimeNow(): MealTime {
-  const { clock } = context().devices;
+  const { clock } = currentContext().devices;
   return mealTimeAt(clock.now(), clock.calendar());
 }
 
-/** Resolves to the new meal's ID. */
-export async function logAgain(meal: Meal): Promise<string> {
+/** Resolves to the new meal. */
+export async function logAgain(meal: Meal): Promise<Meal> {
   const repeat = repeatOf(meal, newMealId(), mealTimeNow(), checkWritable().length > 0);
   await saveMeal(repeat);
-  return repeat.id;
+  return repeat;
 }
 
 // Other apps' food arrives with a refresh.
 useHealth.subscribe((now, before) => {
-  if (now.days !== before.days && now.isRefreshing) void showLog(context());
+  if (now.days !== before.days && now.isRefreshing) void showLog(currentContext());
 });

@@ -4,5 +4,6 @@ export * from './meal';
 export * from './mealForm';
 export * from './mealName';
 export * from './mealTime';
+export * from './ownFood';
 export * from './totals';
 export * from './weight';

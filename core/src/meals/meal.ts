@@ -1,6 +1,6 @@
 import type { MealAnalysis } from '../contract';
 import type { FoodItem, MealEntry } from '../model';
-import type { Instant } from '../time';
+import type { Instant, LocalDate } from '../time';
 import type { MealFormValues } from './mealForm';
 import { mealNameOf } from './mealName';
 import { mealTypeAt, type MealTime } from './mealTime';
@@ -12,6 +12,20 @@ export type Meal = Omit<MealEntry, 'healthSync' | 'healthSampleIds'> & { isForHe
 export interface LoggedMeal extends MealEntry, Meal {
   /** Health does not match this entry yet. */
   isHealthPending: boolean;
+  /** It is local only because Health allowed no writes when it was saved. */
+  isHeldBack: boolean;
+}
+
+/** A stored row that is no longer a whole meal. Its totals still count. */
+export interface UnreadableMeal extends Pick<Meal, 'id' | 'totalKcal' | 'protein' | 'carbs' | 'fat'> {
+  isUnreadable: true;
+  date: LocalDate | null;
+}
+
+/** A food as it was last eaten, with the user's own corrections. */
+export interface EatenFood {
+  item: FoodItem;
+  times: number;
 }
 
 /** A photo that is not a meal yet. It becomes one under the same ID. */
@@ -21,6 +35,10 @@ export interface MealDraft extends MealTime {
   photoUri: string;
   origin: 'photo' | 'autoscan';
   analysis: MealAnalysis | null;
+  /** Before version 1.2 the server applied the note. */
+  isNoteInAnalysis: boolean;
+  /** The photo's ID in the library, where it came from there. */
+  assetId: string | null;
 }
 
 /** What the form does not change. */
@@ -32,7 +50,7 @@ export function mealOf(identity: MealIdentity, { time, ...values }: MealFormValu
   return { ...identity, ...values, ...time, ...macros, name, totalKcal: kcal, updatedAt: now };
 }
 
-/** The same food, eaten again. The note was about the first time. */
+/** The same food, eaten again. The note and the choice about Health were for the first time. */
 export const repeatOf = (meal: Meal, id: string, time: MealTime, canWriteHealth: boolean): Meal =>
   mealOf(
     { id, photoUri: meal.photoUri, origin: 'manual', aiConfidence: null },
@@ -42,7 +60,7 @@ export const repeatOf = (meal: Meal, id: string, time: MealTime, canWriteHealth:
       mealType: meal.mealType === 'snack' ? 'snack' : mealTypeAt(time.minute),
       time,
       items: meal.items,
-      isForHealth: meal.isForHealth && canWriteHealth,
+      isForHealth: canWriteHealth,
     },
     time.takenAt,
   );

@@ -32,7 +32,7 @@ export const deleteWithUndo = (meal: Pick<Meal, 'id' | 'name'>) =>
 
 export const repeatMeal = (meal: Meal) =>
   tryTo('log the meal', async () => {
-    const id = await logAgain(meal);
+    const { id } = await logAgain(meal);
     showToast(
       `Logged ${meal.name}`,
       undo(() => deleteMeal(id)),

@@ -11,7 +11,7 @@ import {
 import type { Units } from '@health-trends/core/model';
 import type { RootRoutes } from '@/routes';
 import { draftById } from '@/stores/capture.store';
-import { mealTimeNow, newMealId, useMeals } from '@/stores/meals.store';
+import { loadedMeal, mealTimeNow, newMealId, useMeals } from '@/stores/meals.store';
 import { useSettings } from '@/stores/settings.store';
 
 export interface ReviewStart {
@@ -62,8 +62,8 @@ function fresh(draft: MealDraft | undefined, units: Units, isForHealth: boolean)
 /** What the form opens with. The meal's ID is fixed here, so saving twice cannot make two. */
 export function reviewStart({ mealId, copyOfId, draftId }: RootRoutes['Review'] = {}): ReviewStart {
   const { units } = useSettings.getState();
-  const { days, writable } = useMeals.getState();
-  const meal = days.flatMap((day) => day.meals).find(({ id }) => id === (mealId ?? copyOfId));
+  const { writable } = useMeals.getState();
+  const meal = loadedMeal(mealId ?? copyOfId);
   if (!meal) return fresh(draftById(draftId), units, writable.length > 0);
   if (mealId) return { ...fromMeal(meal, units), saved: meal };
   return fromMeal(repeatOf(meal, newMealId(), mealTimeNow(), writable.length > 0), units);
