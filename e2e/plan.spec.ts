@@ -80,7 +80,7 @@ test('Settings changes the targets, and deletes everything but the plan', async 
   await control(page, 'Delete all app data').click();
   await audit(page, 'Delete all app data');
   await control(page, 'Delete, and remove from Health').click();
-  for (const step of ['Accept and continue', 'Continue', 'Connect Health', 'Log'])
+  for (const step of ['Accept and continue', 'Continue', 'Continue to Health', 'Log'])
     await control(page, step).click();
   await expect(page.getByText('No meals yet')).toBeVisible();
   expect(await page.evaluate('preview.devices.health.ownSamples()')).toEqual([]);

@@ -3,6 +3,7 @@ import { cn } from 'heroui-native/utils';
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator } from 'react-native';
 import { useColor, type ColorName } from '@/theme/colors';
+import { ignoreSecondTap } from './doubleTap/ignoreSecondTap';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -34,7 +35,7 @@ export function Button(props: ButtonProps) {
       variant={variant}
       isDisabled={isDisabled || isBusy}
       aria-label={spokenLabel ?? label}
-      onPress={() => onPress()}
+      onPress={ignoreSecondTap(onPress)}
       className={cn('h-auto min-h-12 py-2', className)}
     >
       {isBusy ? (
@@ -55,13 +56,14 @@ interface IconButtonProps {
   onPress: () => void;
   /** Without the round ground, for use inside a card. */
   isPlain?: boolean;
+  isRepeatable?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, isPlain = false }: IconButtonProps) {
+export function IconButton({ icon, label, isPlain = false, ...press }: IconButtonProps) {
   return (
     <Tappable
       aria-label={label}
-      onPress={() => onPress()}
+      {...press}
       className={cn('size-11 items-center justify-center rounded-full', !isPlain && 'bg-default')}
     >
       <Icon icon={icon} color={isPlain ? 'muted' : 'foreground'} size={isPlain ? 20 : 22} />
@@ -78,7 +80,7 @@ export function LinkButton({
   return (
     <Tappable
       aria-label={spokenLabel ?? label}
-      onPress={() => onPress()}
+      onPress={onPress}
       className="max-w-full justify-center self-start"
     >
       <Text variant="secondary" tone="accent" className="font-medium">

@@ -1,4 +1,4 @@
-import { cn } from 'heroui-native/utils';
+import { Switch } from 'heroui-native/switch';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Lock from 'lucide-react-native/icons/lock';
@@ -80,11 +80,7 @@ export function ListRow({ onPress, isLocked = false, children, ...content }: Lis
   );
   if (!onPress) return <View className={ROW}>{body}</View>;
   return (
-    <Tappable
-      accessibilityHint={isLocked ? 'Needs Pro' : undefined}
-      onPress={() => onPress()}
-      className={ROW}
-    >
+    <Tappable accessibilityHint={isLocked ? 'Needs Pro' : undefined} onPress={onPress} className={ROW}>
       {body}
       {isLocked ? (
         <Icon icon={Lock} color="accent-ink" size={18} />
@@ -114,14 +110,17 @@ export function SwitchRow({ isOn, onChange, isDisabled, ...content }: SwitchRowP
       className={ROW}
     >
       <RowLabel {...content} />
-      <View
-        className={cn(
-          'h-7 w-12 rounded-full p-0.5',
-          isOn ? 'items-end bg-accent' : 'bg-separator',
-          isDisabled && 'opacity-50',
-        )}
-      >
-        <View className="size-6 rounded-full bg-white" />
+      <View aria-hidden pointerEvents="none">
+        <Switch
+          role="presentation"
+          aria-checked={undefined}
+          tabIndex={-1}
+          isSelected={isOn}
+          isDisabled={isDisabled}
+        >
+          {/* A browser ignores the library's animated offset. */}
+          <Switch.Thumb className={isOn ? 'web:left-4.5!' : 'web:left-0.5!'} />
+        </Switch>
       </View>
     </Tappable>
   );

@@ -57,11 +57,11 @@ export async function saveVerdict(
   photo: LibraryPhoto,
   verdict: ScanCandidate['verdict'],
 ): Promise<void> {
-  await sql.runAsync('INSERT OR REPLACE INTO scan_candidates (assetId, takenAt, verdict) VALUES (?, ?, ?)', [
-    photo.assetId,
-    photo.takenAt,
-    verdict,
-  ]);
+  await sql.runAsync(
+    `INSERT INTO scan_candidates (assetId, takenAt, verdict) VALUES (?, ?, ?)
+     ON CONFLICT (assetId) DO UPDATE SET verdict = excluded.verdict`,
+    [photo.assetId, photo.takenAt, verdict],
+  );
 }
 
 export async function countFailure(sql: Sql, assetId: string): Promise<void> {

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/Button';
 import { Text } from '@/components/Text';
+import { usePlaceToasts } from '@/components/toastPlace';
 
 interface HeaderProps {
   title: string;
@@ -14,6 +15,7 @@ interface HeaderProps {
 
 export function Header({ title, onBack, children }: HeaderProps) {
   const { top } = useSafeAreaInsets();
+  usePlaceToasts(onBack ? 'page' : 'tab');
   return (
     <View className="bg-background">
       <View className="rounded-b-3xl bg-surface shadow-surface" style={{ paddingTop: top }}>

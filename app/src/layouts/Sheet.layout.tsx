@@ -1,11 +1,11 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/Button';
 import { Text } from '@/components/Text';
-import { hideToast } from '@/components/toast';
+import { usePlaceToasts } from '@/components/toastPlace';
 import { FooterHeight, Page } from './Page.layout';
 
 interface SheetProps {
@@ -22,8 +22,7 @@ interface SheetProps {
 export function Sheet({ title, onClose, children, footer, hasOwnScroll = false }: SheetProps) {
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
-  // A toast from the screen before would cover the main action.
-  useEffect(hideToast, []);
+  usePlaceToasts('sheet');
   return (
     <View className="flex-1 bg-background">
       <View className="mt-2 h-1 w-9 self-center rounded-full bg-separator" />

@@ -10,6 +10,8 @@ import { healthScreens } from './healthScreens';
 import { mealScreens } from './mealScreens';
 import { planScreens } from './planScreens';
 import { reportScreens } from './reportScreens';
+import { scanScreens } from './scanScreens';
+import { settingsScreens } from './settingsScreens';
 import { Stack } from './stack';
 import { Tabs } from './Tabs';
 
@@ -36,6 +38,8 @@ export function Navigation() {
             {mealScreens}
             {planScreens}
             {reportScreens}
+            {scanScreens}
+            {settingsScreens}
           </>
         ) : (
           <Stack.Screen

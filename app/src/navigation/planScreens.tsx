@@ -1,14 +1,6 @@
 import { PaywallSheet } from '@/screens/paywall/Paywall.sheet';
-import { AboutScreen } from '@/screens/settings/About.screen';
-import { SettingsScreen } from '@/screens/settings/Settings.screen';
-import { TargetsSheet } from '@/screens/settings/Targets.sheet';
 import { AS_SHEET, Stack } from './stack';
 
 export const planScreens = (
-  <Stack.Group>
-    <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
-    <Stack.Screen name="About" getComponent={() => AboutScreen} options={{ title: 'Data and credits' }} />
-    <Stack.Screen name="Targets" getComponent={() => TargetsSheet} options={AS_SHEET} />
-    <Stack.Screen name="Paywall" getComponent={() => PaywallSheet} options={AS_SHEET} />
-  </Stack.Group>
+  <Stack.Screen name="Paywall" getComponent={() => PaywallSheet} options={AS_SHEET} />
 );

@@ -1,8 +1,9 @@
 import { randomUUID } from 'expo-crypto';
-import { createStore, set, values } from 'idb-keyval';
+import { createStore, get, set, values } from 'idb-keyval';
 import * as z from 'zod';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
+import { assetIdOfFile } from '@/device/library/assetIdOfFile';
 import type { LibraryAccess, LibraryPhoto } from '@/device/library/library.types';
 import { useScan } from '@/stores/scan.store';
 import { devices } from './devices';
@@ -36,7 +37,9 @@ const addToDevice = ({ file, ...photo }: StoredPhoto) =>
 /** As if each were taken now. */
 export async function takePhotos(files: File[]): Promise<void> {
   for (const file of files) {
-    const photo = { assetId: randomUUID(), takenAt: devices.clock.now(), file };
+    const assetId = assetIdOfFile(file);
+    const isRetaken = (await get(assetId, photoStore)) !== undefined;
+    const photo = { assetId: isRetaken ? randomUUID() : assetId, takenAt: devices.clock.now(), file };
     addToDevice(photo);
     useLibrary.setState(({ photoCount }) => ({ photoCount: photoCount + 1 }));
     await set(photo.assetId, photo, photoStore);

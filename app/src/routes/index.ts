@@ -2,6 +2,8 @@ import type { HealthRoutes } from './health.routes';
 import type { MealRoutes } from './meal.routes';
 import type { PlanRoutes } from './plan.routes';
 import type { ReportRoutes } from './report.routes';
+import type { ScanRoutes } from './scan.routes';
+import type { SettingsRoutes } from './settings.routes';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -13,7 +15,9 @@ export type RootRoutes = {
 } & HealthRoutes &
   MealRoutes &
   PlanRoutes &
-  ReportRoutes;
+  ReportRoutes &
+  ScanRoutes &
+  SettingsRoutes;
 
 export type ScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;
 

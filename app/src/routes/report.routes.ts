@@ -1,1 +1,1 @@
-export type ReportRoutes = { Report: { id: string }; Inbox: undefined };
+export type ReportRoutes = { Report: { id: string } };

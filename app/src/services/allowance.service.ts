@@ -17,6 +17,7 @@ const MESSAGES = {
   needsPro: 'This needs Pro.',
   usedUp: 'You have reached your plan’s limit for now.',
   keptForUser: 'Today’s last analyses are kept for photos that you choose.',
+  outOfRange: 'That day lies outside every plan’s window.',
   needsConsent: 'Nothing is sent until you agree to it.',
   busy: 'The last request is still running.',
 } as const;

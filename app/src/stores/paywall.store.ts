@@ -15,12 +15,13 @@ const useWish = createStore<{ wish: { action: Action; proceed: () => void } | nu
 
 /**
  * Runs `proceed` now where the plan allows the action. A free user gets the Paywall instead, and
- * `proceed` runs once a purchase has closed it. A Pro user who is out of uses gets neither.
+ * `proceed` runs once a purchase has closed it. A Pro user who is out of uses gets neither, nor
+ * does anyone for a day that Pro would not open.
  */
 export function whenAllowed(navigation: PaywallOpener, action: Action, proceed: () => void): void {
-  const { isAllowed, tier } = permissionNow(action);
+  const { isAllowed, refusal, tier } = permissionNow(action);
   if (isAllowed) return proceed();
-  if (tier === 'pro') return;
+  if (tier === 'pro' || refusal === 'outOfRange') return;
   useWish.setState({ wish: { action, proceed } });
   navigation.navigate('Paywall', { reason: action });
 }

@@ -86,6 +86,7 @@ export class History {
       needsPro: plan === 'free' && (kind === 'autoScan' || (kind === 'report' && days > 7)),
       needsConsent: !this.world.settings.consents[CONSENT[kind]],
       usedUp: isUsedUp,
+      outOfRange: false,
       keptForUser: isUsedUp && this.oracle.left('photo', plan, day) > 0,
     }[reason];
     assert.ok(isJustified, `${kind} wrongly refused as ${reason}`);

@@ -1,4 +1,5 @@
 import type { Tier, WindowDays } from '../model';
+import { addDays, type LocalDate } from '../time';
 
 export interface Limits {
   photosPerDay: number;
@@ -32,3 +33,7 @@ export const SERVER_CEILINGS = {
 /** The chosen window, or the longest that the tier allows. */
 export const allowedWindow = (chosen: WindowDays, tier: Tier): WindowDays =>
   chosen <= LIMITS[tier].longestWindow ? chosen : LIMITS[tier].longestWindow;
+
+/** The earliest day that opens: the first of the tier's longest window. */
+export const firstOpenDate = (tier: Tier, today: LocalDate): LocalDate =>
+  addDays(today, 1 - LIMITS[tier].longestWindow);

@@ -1,12 +1,12 @@
 import type { Tier, WindowDays } from '../model';
 import { addDays, type LocalDate } from '../time';
-import { LIMITS, PHOTOS_KEPT_FOR_USER, allowedWindow } from './limits';
+import { LIMITS, PHOTOS_KEPT_FOR_USER, allowedWindow, firstOpenDate } from './limits';
 import { lastReportAsOf, type Counter, type Usage } from './usage';
 
 export type MeteredAction = 'photo' | 'autoScan' | 'report';
 
-/** Whatever a tier can limit. A number stands for the window of that many days. */
-export type Action = MeteredAction | 'proTrends' | WindowDays;
+/** Whatever a tier can limit. A number stands for the window of that many days, and a date for opening that day. */
+export type Action = MeteredAction | 'proTrends' | WindowDays | { date: LocalDate };
 
 export const COUNTER_OF: Record<MeteredAction, Counter> = {
   photo: 'photos',
@@ -31,8 +31,8 @@ export interface Permission {
   action: Action;
   tier: Tier;
   isAllowed: boolean;
-  /** Why not. `keptForUser` stops only auto-scan. */
-  refusal: 'needsPro' | 'usedUp' | 'keptForUser' | null;
+  /** Why not. `keptForUser` stops only auto-scan, and `outOfRange` is a day that no tier opens. */
+  refusal: 'needsPro' | 'usedUp' | 'keptForUser' | 'outOfRange' | null;
   /** Null where uses are not counted, so that waiting changes nothing. */
   quota: Quota | null;
 }
@@ -66,7 +66,7 @@ function reportQuota({ tier, usage, today }: Standing): Quota {
 
 /** May this be done now? If not, why, and from when? */
 export function permissionFor(action: Action, standing: Standing): Permission {
-  const { tier } = standing;
+  const { tier, today } = standing;
   const limits = LIMITS[tier];
   const answer = (refusal: Permission['refusal'], quota: Quota | null): Permission => ({
     action,
@@ -78,6 +78,11 @@ export function permissionFor(action: Action, standing: Standing): Permission {
   const included = (isIncluded: boolean) => answer(isIncluded ? null : 'needsPro', null);
   const counted = (quota: Quota, refusal: Permission['refusal'] = 'usedUp') =>
     answer(quota.left > 0 ? null : refusal, quota);
+
+  if (typeof action === 'object') {
+    const opensFor = (asked: Tier) => action.date >= firstOpenDate(asked, today) && action.date <= today;
+    return opensFor('pro') ? included(opensFor(tier)) : answer('outOfRange', null);
+  }
 
   switch (action) {
     case 'photo':

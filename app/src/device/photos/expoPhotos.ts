@@ -2,7 +2,11 @@ import { UPLOAD_LONG_EDGE_PX } from '@health-trends/core/contract';
 import { PermissionStatus, type PermissionResponse } from 'expo';
 import { Camera } from 'expo-camera';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
-import { getMediaLibraryPermissionsAsync, launchImageLibraryAsync } from 'expo-image-picker';
+import {
+  getMediaLibraryPermissionsAsync,
+  launchImageLibraryAsync,
+  type ImagePickerAsset,
+} from 'expo-image-picker';
 import type { PhotoAccess, Photos } from './photos.types';
 
 const JPEG_QUALITY = 0.8;
@@ -44,19 +48,23 @@ const resizedCopy = (uri: string): Promise<string> =>
     return copy.uri;
   });
 
-interface TemporaryFiles extends Pick<Photos, 'release'> {
+interface Platform extends Pick<Photos, 'release'> {
   read(uri: string): Promise<Uint8Array<ArrayBuffer>>;
+  assetIdOf(asset: ImagePickerAsset): string | undefined;
 }
 
 /** The camera, the picker and the resizer, which run on the iPhone and in the browser alike. */
-export const createExpoPhotos = ({ read, release }: TemporaryFiles): Photos => ({
+export const createExpoPhotos = ({ read, release, assetIdOf }: Platform): Photos => ({
   access: async (source) =>
     accessOf(
       await (source === 'camera' ? Camera.getCameraPermissionsAsync() : getMediaLibraryPermissionsAsync()),
     ),
   requestCamera: async () => accessOf(await Camera.requestCameraPermissionsAsync()),
   // The system's picker runs outside the app, so there is no permission to ask for.
-  pick: async () => (await launchImageLibraryAsync({ mediaTypes: 'images', exif: true })).assets?.[0] ?? null,
+  async pick() {
+    const [asset] = (await launchImageLibraryAsync({ mediaTypes: 'images', exif: true })).assets ?? [];
+    return asset ? { uri: asset.uri, exif: asset.exif, assetId: assetIdOf(asset) } : null;
+  },
   async toUpload(uri) {
     const copy = await resizedCopy(uri);
     try {

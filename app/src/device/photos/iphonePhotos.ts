@@ -5,6 +5,8 @@ import type { Photos } from './photos.types';
 export const createIphonePhotos = (): Photos =>
   createExpoPhotos({
     read: (uri) => new File(uri).bytes(),
+    // The picker gives PhotoKit's local identifier, to which the media library adds this scheme.
+    assetIdOf: ({ assetId }) => (assetId ? `ph://${assetId}` : undefined),
     release(uri) {
       try {
         new File(uri).delete();

@@ -5,6 +5,8 @@ export interface PickedPhoto {
   uri: string;
   /** The original's tags, which say when it was taken. They never leave the phone. */
   exif?: unknown;
+  /** The library's ID of a photo that was picked from it, as auto-scan knows it. */
+  assetId?: string;
 }
 
 export interface Photos {

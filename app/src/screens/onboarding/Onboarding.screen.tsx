@@ -5,6 +5,7 @@ import Watch from 'lucide-react-native/icons/watch';
 import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
+import { usePlaceToasts } from '@/components/toastPlace';
 import { refreshHealth, requestHealthAccess } from '@/stores/health.store';
 import { updateSettings, useSettings } from '@/stores/settings.store';
 import { Pager } from './components/Pager';
@@ -89,7 +90,12 @@ function HealthPage() {
         )
       }
     >
-      <Button label="Connect Health" isBusy={state === 'asking'} onPress={connect} />
+      <Button
+        label="Continue"
+        spokenLabel="Continue to Health"
+        isBusy={state === 'asking'}
+        onPress={connect}
+      />
       {state === 'failed' && <Button label="Go on without Health" variant="tertiary" onPress={finish} />}
     </Slide>
   );
@@ -98,6 +104,7 @@ function HealthPage() {
 export function OnboardingScreen() {
   const hasAccepted = useSettings((settings) => settings.disclaimerAccepted);
   const [turn, setTurn] = useState({ page: hasAccepted ? 1 : 0 });
+  usePlaceToasts('untitled');
   // The later pages do not exist until the disclaimer is accepted, so no swipe gets past it.
   return (
     <Pager turn={turn}>

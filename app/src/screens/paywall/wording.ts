@@ -1,4 +1,5 @@
 import { LIMITS, permissionFor, type Action, type Limits, type Standing } from '@health-trends/core/plan';
+import { formatDay } from '@/format/dates';
 import { describeAllowance, formatReportRate, type AllowanceWording } from '@/format/plan';
 import type { Product } from '@/stores/paywall.store';
 
@@ -18,7 +19,7 @@ export const FEATURES = {
 export const priceOf = ({ price, period }: Product): string => `${price} a ${period}`;
 
 export const featureOf = (action: Action): keyof typeof FEATURES =>
-  typeof action === 'number' ? 'window' : action;
+  typeof action === 'string' ? action : 'window';
 
 /** Why the Paywall opened, and what Pro would change. It never promises a use that Pro would not give today. */
 export function describeReason(reason: Action | undefined, standing: Standing): AllowanceWording {
@@ -29,6 +30,12 @@ export function describeReason(reason: Action | undefined, standing: Standing): 
     return {
       title: `The ${reason}-day window needs Pro`,
       detail: `The free plan shows the last ${LIMITS.free.longestWindow} days.`,
+    };
+  }
+  if (typeof reason === 'object') {
+    return {
+      title: `${formatDay(reason.date, standing.today)} needs Pro`,
+      detail: `The free plan opens the last ${LIMITS.free.longestWindow} days, and Pro the last ${LIMITS.pro.longestWindow}.`,
     };
   }
   if (reason === 'proTrends') {

@@ -1,0 +1,19 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { create } from 'zustand';
+
+/** A toast lies over the title, which is the one part of a screen that is neither content nor control. */
+export const TOAST_PLACES = {
+  tab: { top: 10, classes: 'ml-3 mr-17' },
+  page: { top: 10, classes: 'ml-17 mr-3' },
+  sheet: { top: 24, classes: 'ml-3 mr-17' },
+  untitled: { top: 10, classes: 'mx-3' },
+} as const;
+
+type ToastPlace = keyof typeof TOAST_PLACES;
+
+export const useToastPlace = create<ToastPlace>(() => 'untitled');
+
+/** For a layout, to say where its title is while its screen is in front. */
+export const usePlaceToasts = (place: ToastPlace): void =>
+  useFocusEffect(useCallback(() => useToastPlace.setState(place, true), [place]));

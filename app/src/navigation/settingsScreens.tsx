@@ -1,0 +1,12 @@
+import { AboutScreen } from '@/screens/settings/About.screen';
+import { SettingsScreen } from '@/screens/settings/Settings.screen';
+import { TargetsSheet } from '@/screens/settings/Targets.sheet';
+import { AS_SHEET, Stack } from './stack';
+
+export const settingsScreens = (
+  <Stack.Group>
+    <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+    <Stack.Screen name="About" getComponent={() => AboutScreen} options={{ title: 'Data and credits' }} />
+    <Stack.Screen name="Targets" getComponent={() => TargetsSheet} options={AS_SHEET} />
+  </Stack.Group>
+);

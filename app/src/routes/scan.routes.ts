@@ -1,0 +1,1 @@
+export type ScanRoutes = { Inbox: undefined };
