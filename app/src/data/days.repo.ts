@@ -1,37 +1,7 @@
-import type { DailyMetrics } from '@health-trends/core/model';
+import { dailyMetricsSchema, type DailyMetrics } from '@health-trends/core/model';
 import type { DateRange, Instant, LocalDate } from '@health-trends/core/time';
 import * as z from 'zod';
 import type { Sql } from './database';
-
-const measure = z.number().nullable();
-const sources = z.array(z.enum(['watch', 'phone', 'manual', 'other']));
-const group = z.enum(['steps', 'activeKcal', 'restingHr', 'hrv', 'sleep', 'workouts', 'vo2max', 'diet']);
-
-const daySchema: z.ZodType<DailyMetrics> = z.object({
-  date: z.string(),
-  steps: measure,
-  activeKcal: measure,
-  restingHr: measure,
-  hrvMs: measure,
-  hrvTiming: z.enum(['night', 'daytime']).nullable(),
-  sleepMinutes: measure,
-  inBedMinutes: measure,
-  sleepEfficiency: measure,
-  deepMinutes: measure,
-  isNightIncomplete: z.boolean(),
-  bedMinute: measure,
-  wakeMinute: measure,
-  workoutMinutes: z.number(),
-  vo2max: measure,
-  dietKcal: measure,
-  protein: measure,
-  carbs: measure,
-  fat: measure,
-  lastMealMinute: measure,
-  sources,
-  sourcesByGroup: z.partialRecord(group, sources),
-  syncedAt: z.number(),
-});
 
 interface HealthSync {
   syncedAt: Instant;
@@ -48,7 +18,7 @@ export async function latestDays(sql: Sql, last: LocalDate, limit: number): Prom
     [last, limit],
   );
   return z
-    .array(daySchema.nullable().catch(null))
+    .array(dailyMetricsSchema.nullable().catch(null))
     .parse(JSON.parse(row?.days ?? '[]'))
     .filter((day) => day !== null)
     .sort((a, b) => (a.date < b.date ? -1 : 1));

@@ -15,7 +15,7 @@ export function useSeries(metric: MetricId, length: number): Series {
   const days = useHealth((state) => state.days);
   const today = useToday();
   return useMemo(
-    () => seriesOf(days, metric, rangeEnding(today, length), today),
+    () => seriesOf(days, metric, rangeEnding(today, length)),
     [days, metric, length, today],
   );
 }

@@ -61,15 +61,15 @@ const today = () => useClock.getState().today;
 
 function score({ healthDays, mealDays }: Session): void {
   const span = rangeEnding(today(), CACHED_DAYS);
-  const targets = useSettings.getState();
+  const targets = [{ ...useSettings.getState(), from: span.last }];
   const shown = withLoggedMeals(healthDays, mealDays).filter((day) => isInRange(day.date, span));
-  const days = scoreDays(shown, targets, span.last);
+  const days = scoreDays(shown, { targets, through: span.last });
   const lastVo2max = healthDays.filter((day) => day.vo2max !== null).slice(-1);
   const capacity = cardioCapacityOf(days, span.last);
   useHealth.setState({
     days,
     cardioCapacity:
-      capacity.kind === 'none' ? cardioCapacityOf(scoreDays(lastVo2max, targets), span.last) : capacity,
+      capacity.kind === 'none' ? cardioCapacityOf(scoreDays(lastVo2max), span.last) : capacity,
   });
 }
 

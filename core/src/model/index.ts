@@ -1,4 +1,5 @@
 export * from './day';
+export * from './healthTypes';
 export * from './meal';
 export * from './quantities';
 export * from './report';

@@ -11,17 +11,6 @@ export interface NutrientSample {
   version: number;
 }
 
-export const emptyReading = (): HealthReading => ({
-  steps: [],
-  activeKcal: [],
-  restingHr: [],
-  hrv: [],
-  vo2max: [],
-  sleep: [],
-  workouts: [],
-  diet: { kcal: [], protein: [], carbs: [], fat: [] },
-});
-
 /** Health data is encrypted while the phone is locked. */
 export class HealthLockedError extends Error {
   constructor() {

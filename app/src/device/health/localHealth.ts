@@ -1,9 +1,9 @@
 import { EMPTY_SAMPLES, latestVo2max, readingOf, type SampleSet } from '@health-trends/core/localHealth';
-import { NUTRIENTS, type HealthReading, type Nutrient } from '@health-trends/core/model';
+import { NUTRIENTS, emptyReading, type HealthReading, type Nutrient } from '@health-trends/core/model';
 import type { Instant } from '@health-trends/core/time';
 import { randomUUID } from 'expo-crypto';
 import type { Clock } from '../clock/clock.types';
-import { HealthLockedError, emptyReading, type HealthDevice, type NutrientSample } from './health.types';
+import { HealthLockedError, type HealthDevice, type NutrientSample } from './health.types';
 import { assertEntryId, assertNoneLeft, assertSavable, assertWritable } from './writeRules';
 
 export const READ_TYPES = [
@@ -92,6 +92,7 @@ export function createLocalHealth(clock: Clock): LocalHealth {
       hrv: only('hrv', reading.hrv),
       vo2max: only('vo2max', reading.vo2max),
       sleep: only('sleep', reading.sleep),
+      mindful: reading.mindful,
       workouts: only('workouts', reading.workouts),
       diet: canRead('diet') ? reading.diet : emptyReading().diet,
     };

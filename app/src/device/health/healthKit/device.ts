@@ -1,10 +1,10 @@
-import { NUTRIENTS, type Nutrient } from '@health-trends/core/model';
+import { NUTRIENTS, emptyReading, type Nutrient } from '@health-trends/core/model';
 import {
   AuthorizationRequestStatus,
   AuthorizationStatus,
   type FilterForSamples,
 } from '@kingstinct/react-native-healthkit/types';
-import { emptyReading, type HealthDevice } from '../health.types';
+import { type HealthDevice } from '../health.types';
 import { assertEntryId, assertNoneLeft, assertSavable, assertWritable } from '../writeRules';
 import { isHealthKitError, whileUnlocked } from './errors';
 import { ACCESS, QUANTITIES, type HealthKit } from './library';
