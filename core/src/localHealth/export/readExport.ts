@@ -4,6 +4,7 @@ import { writesDecimalComma } from './decimal';
 import { elementParser } from './element';
 import { ExportError, MAX_XML_BYTES } from './errors';
 import { plainXml, type ExportFile, type XmlSource } from './exportFile';
+import { plainRecordOf } from './plainRecord';
 import { isAfterExport, sampleOf, type ExportHead } from './sample';
 import { Sieve } from './sieve';
 import { parseStamp } from './stamp';
@@ -41,7 +42,7 @@ async function readXml(xml: XmlSource, { onProgress }: ReadOptions): Promise<Hea
       head.exportedAt = parseStamp(stamp);
     },
     onElement(text) {
-      const sample = sampleOf(parseElement(text), head);
+      const sample = sampleOf(plainRecordOf(text) ?? parseElement(text), head);
       if ('fault' in sample) {
         firstFault ??= sample.fault;
         return void skippedRecords++;

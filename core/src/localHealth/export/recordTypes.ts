@@ -47,5 +47,4 @@ export const SLEEP_VALUES = new Map<string, SleepStage>([
   ['HKCategoryValueSleepAnalysisAsleepREM', 'rem'],
 ]);
 
-export const isWantedType = (type: string): boolean =>
-  RECORD_QUANTITIES.has(type) || type === SLEEP_ANALYSIS || type === MINDFUL_SESSION;
+export const WANTED_TYPES = [...RECORD_QUANTITIES.keys(), SLEEP_ANALYSIS, MINDFUL_SESSION];

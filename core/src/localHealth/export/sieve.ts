@@ -1,5 +1,5 @@
 import { ExportError } from './errors';
-import { HEART_RATE, isWantedType } from './recordTypes';
+import { HEART_RATE, WANTED_TYPES } from './recordTypes';
 
 /** How much text may stand before the root element. Apple's DTD takes under 20,000 characters. */
 const MAX_PROLOG = 1 << 20;
@@ -7,18 +7,27 @@ const MAX_PROLOG = 1 << 20;
 const MAX_ELEMENT = 1 << 25;
 
 /** The tags that matter to the sieve. Attribute values hold no `<`, so outside comments each `<` opens a tag. */
-const LANDMARK =
-  /<(?:(Record|Workout|ActivitySummary|ExportDate|\/?Correlation|\/?HealthData)(?=[\s/>])|!--)/y;
-const RECORD_TYPE = /<Record(?:\s+[\w:]+=(?:"[^"<]*"|'[^'<]*'))*?\s+type=["']([^"'<]*)["']/y;
+const LANDMARK = /<(?:(Workout|ActivitySummary|ExportDate|\/?Correlation|\/?HealthData)(?=[\s/>])|!--)/y;
+const RECORD = /<Record[\s/>]/y;
+/** These two match up to the value of the record's type, and from there. */
+const TYPE_START = /<Record(?:\s+[\w:]+=(?:"[^"<]*"|'[^'<]*'))*?\s+type=["'](?=[^"'<]*["'])/y;
+const WANTED_TYPE = new RegExp(`(?:${WANTED_TYPES.join('|')})["']`, 'y');
+const HEART_RATE_TYPE = new RegExp(`${HEART_RATE}["']`, 'y');
 const ELEMENT = /<([A-Za-z][\w:.-]*)/y;
 const EMPTY_ELEMENT = /[^<]*\/>\s*(?:<|$)/y;
 const LOCALE = /[^<]*?\slocale=["']([^"'<]*)/y;
 const VALUE = /[^<]*?\svalue=["']([^"'<]*)/y;
-const END_DATE = /\sendDate=["']([^"'<]*)/;
+const END_DATE = /[^<]*?\sendDate=["']([^"'<]*)/y;
 
 function matchAt(pattern: RegExp, text: string, at: number): RegExpExecArray | null {
   pattern.lastIndex = at;
   return pattern.exec(text);
+}
+
+/** Unlike `matchAt` it allocates nothing, which counts for what runs on every tag. */
+function isAt(pattern: RegExp, text: string, at: number): boolean {
+  pattern.lastIndex = at;
+  return pattern.test(text);
 }
 
 interface Listeners {
@@ -58,11 +67,11 @@ export class Sieve {
       at = text.indexOf('<', Math.max(at + 1, uncollected))
     ) {
       if (this.place === 'prolog') this.refuseOtherRoot(matchAt(ELEMENT, text, at)?.[1]);
-      const landmark = matchAt(LANDMARK, text, at);
-      if (landmark === null) continue;
+      const isRecord = isAt(RECORD, text, at);
+      if (!isRecord && !isAt(LANDMARK, text, at)) continue;
 
       this.collect(text, uncollected, at);
-      const tag = landmark[1];
+      const tag = isRecord ? 'Record' : matchAt(LANDMARK, text, at)?.[1];
       uncollected = tag === undefined ? this.endOfComment(text, at + '<!--'.length) : at;
       if (tag !== undefined) this.meet(tag, text, at);
     }
@@ -117,13 +126,12 @@ export class Sieve {
   }
 
   private meetRecord(text: string, at: number): void {
-    const type = matchAt(RECORD_TYPE, text, at)?.[1];
-    if (type === HEART_RATE) {
-      const next = text.indexOf('<', at + 1);
-      const stamp = END_DATE.exec(text.slice(at, next < 0 ? text.length : next))?.[1];
+    const hasType = isAt(TYPE_START, text, at);
+    const typeAt = TYPE_START.lastIndex;
+    if (!hasType || isAt(WANTED_TYPE, text, typeAt)) this.element = '';
+    else if (isAt(HEART_RATE_TYPE, text, typeAt)) {
+      const stamp = matchAt(END_DATE, text, at + 1)?.[1];
       if (stamp !== undefined) this.listeners.onHeartRate(stamp);
-    } else if (type === undefined || isWantedType(type)) {
-      this.element = '';
     }
   }
 }
