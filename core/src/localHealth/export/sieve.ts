@@ -17,7 +17,7 @@ const ELEMENT = /<([A-Za-z][\w:.-]*)/y;
 const EMPTY_ELEMENT = /[^<]*\/>\s*(?:<|$)/y;
 const LOCALE = /[^<]*?\slocale=["']([^"'<]*)/y;
 const VALUE = /[^<]*?\svalue=["']([^"'<]*)/y;
-const END_DATE = /[^<]*?\sendDate=["']([^"'<]*)/y;
+const END_DATE = /endDate=["']([^"'<]*)/y;
 
 function matchAt(pattern: RegExp, text: string, at: number): RegExpExecArray | null {
   pattern.lastIndex = at;
@@ -130,7 +130,7 @@ export class Sieve {
     const typeAt = TYPE_START.lastIndex;
     if (!hasType || isAt(WANTED_TYPE, text, typeAt)) this.element = '';
     else if (isAt(HEART_RATE_TYPE, text, typeAt)) {
-      const stamp = matchAt(END_DATE, text, at + 1)?.[1];
+      const stamp = matchAt(END_DATE, text, text.indexOf('endDate=', at))?.[1];
       if (stamp !== undefined) this.listeners.onHeartRate(stamp);
     }
   }

@@ -17,15 +17,27 @@ const to24Hours = (stamp: string) =>
     return ` ${String(hourOfDay).padStart(2, '0')}${rest} `;
   });
 
+/** By a date's digits as one number. Null for a date that does not exist. */
+const midnights = new Map<number, Instant | null>();
+
+function midnightOf(year: number, month: number, day: number): Instant | null {
+  if (year < YEARS.first || year > YEARS.last || month < 1 || month > 12 || day < 1 || day > 31) return null;
+  const key = (year * 100 + month) * 100 + day;
+  let midnight = midnights.get(key);
+  if (midnight === undefined) {
+    midnight = Date.UTC(year, month - 1, day);
+    if (midnight >= Date.UTC(year, month, 1)) midnight = null;
+    midnights.set(key, midnight);
+  }
+  return midnight;
+}
+
 // Digits are read in place, which is several times faster than Date.parse, and this runs millions of times.
 function instantOf(stamp: string): Instant | null {
   if (!STAMP.test(stamp)) return null;
   const year = twoDigits(stamp, 0) * 100 + twoDigits(stamp, 2);
-  const month = twoDigits(stamp, 5);
-  const day = twoDigits(stamp, 8);
-  if (year < YEARS.first || year > YEARS.last || month < 1 || month > 12 || day < 1) return null;
-  const midnight = Date.UTC(year, month - 1, day);
-  if (day > 28 && midnight >= Date.UTC(year, month, 1)) return null;
+  const midnight = midnightOf(year, twoDigits(stamp, 5), twoDigits(stamp, 8));
+  if (midnight === null) return null;
 
   const time =
     twoDigits(stamp, 11) * HOUR_MS + twoDigits(stamp, 14) * MINUTE_MS + twoDigits(stamp, 17) * 1000;
