@@ -56,7 +56,7 @@ const config: ExpoConfig = {
       '@kingstinct/react-native-healthkit',
       {
         NSHealthShareUsageDescription:
-          'Health Trends reads your activity, heart, sleep and nutrition data to work out your trends and scores on this iPhone.',
+          'Health Trends reads your activity, heart, sleep and nutrition data to work out your trends and scores on this iPhone. If you ask for a report, and agree first, daily figures are uploaded to our server to write it.',
         NSHealthUpdateUsageDescription:
           'Health Trends saves the calories, protein, carbs and fat of meals that you choose to send to Health.',
         background: false,
@@ -65,7 +65,8 @@ const config: ExpoConfig = {
     [
       'expo-camera',
       {
-        cameraPermission: 'Health Trends uses the camera to photograph meals that you want to log.',
+        cameraPermission:
+          'Health Trends uses the camera to photograph meals that you want to log. If you agree, a photo is uploaded to our server to estimate its calories.',
         microphonePermission: false,
         barcodeScannerEnabled: false,
       },
@@ -75,7 +76,7 @@ const config: ExpoConfig = {
       'expo-media-library',
       {
         photosPermission:
-          'Health Trends reads the meal photos that you pick and, if you switch auto-scan on, looks for meals among your new photos.',
+          'Health Trends uploads the meal photos that you pick to our server, to estimate their calories. If you switch auto-scan on, it uploads each new photo, food or not, to find meals.',
         savePhotosPermission: false,
         // The Inbox offers the choice of photos itself, so iOS need not ask at each launch.
         preventAutomaticLimitedAccessAlert: true,

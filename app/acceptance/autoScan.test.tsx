@@ -1,11 +1,12 @@
 import { HOUR_MS, MINUTE_MS } from '@health-trends/core/time';
 import type { FakeCall } from '@health-trends/server/fake';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { pickPhoto } from '@/stores/capture.store';
 import { eraseAll } from '@/stores/erase.store';
 import { useScan } from '@/stores/scan.store';
 import { useSettings } from '@/stores/settings.store';
 import { FAILURES, heldReply, withoutWaiting } from '../testing/failures';
-import { createPhone, tap } from '../testing/phone';
+import { createPhone, settle, tap } from '../testing/phone';
 import { databaseFile } from '../testing/sqlite';
 
 // The local resizer gives a photo's address as its bytes, so the server can tell photos apart.
@@ -238,13 +239,15 @@ test('under limited access the Inbox says so, and scans the photos that the user
   expect(acceptButtons()).toHaveLength(1);
 });
 
-test('when Pro ends the Inbox stays and scanning stops; a return sends no more than the last week', async () => {
+test('when Pro ends the Inbox stays and scanning stops; photos from the lapse are never sent', async () => {
   const phone = await switchedOn();
   phone.takePhotos('meal-soup');
   await phone.foreground();
   await phone.devices.billing.expire();
   phone.takePhotos('meal-while-free');
-  await phone.returnAfter(20 * 24);
+  await phone.returnAfter(7);
+  phone.takePhotos('meal-just-before-renewal');
+  phone.devices.clock.set(phone.devices.clock.now() + MINUTE_MS);
   expect(screen.getByText('Auto-scan needs Pro')).toBeOnTheScreen();
   expect(acceptButtons()).toHaveLength(1);
 
@@ -253,6 +256,70 @@ test('when Pro ends the Inbox stays and scanning stops; a return sends no more t
   phone.takePhotos('meal-pasta');
   await phone.foreground();
   expect(phone.sent()).toEqual(['meal-soup', 'meal-pasta']);
+});
+
+test('a lapse and a renewal while the app is closed send only the photos from before the lapse', async () => {
+  const phone = await switchedOn();
+  phone.takePhotos('meal-while-pro');
+  phone.setNow('2026-06-13T09:00');
+  phone.takePhotos('meal-while-free');
+  phone.setNow('2026-06-14T09:00');
+  await phone.devices.billing.purchase('pro.monthly');
+  await phone.restart();
+  phone.takePhotos('meal-renewed');
+  await phone.returnAfter(6);
+  expect(phone.sent()).toEqual(['meal-while-pro', 'meal-renewed']);
+});
+
+test('a Pro user who stays away for a week loses no photo', async () => {
+  const phone = await switchedOn();
+  phone.takePhotos('meal-soup');
+  phone.setNow('2026-05-19T09:00');
+  await phone.restart();
+  expect(phone.sent()).toEqual(['meal-soup']);
+});
+
+test('a photo logged from the Library is never scanned, and one in the Inbox leaves it', async () => {
+  const phone = await switchedOn();
+  const [inInbox] = phone.takePhotos('meal-soup');
+  await phone.foreground();
+  const [unscanned] = phone.takePhotos('meal-pasta', 'meal-curry');
+  for (const assetId of [inInbox, unscanned]) {
+    phone.devices.photos.pickNext({ uri: 'picked', assetId });
+    await act(pickPhoto);
+  }
+  await settle();
+  expect(acceptButtons()).toHaveLength(0);
+
+  await phone.returnAfter(6);
+  expect(phone.sent()).toEqual(['meal-soup', 'meal-curry']);
+  expect(acceptButtons()).toHaveLength(1);
+});
+
+test('a double tap on Dismiss removes one photo, and Undo brings back all that were just dismissed', async () => {
+  const phone = await switchedOn();
+  phone.takePhotos(...meals(3));
+  await phone.foreground();
+  async function touchFirstDismiss(timestamp: number) {
+    const [button] = screen.getAllByRole('button', { name: /^Dismiss photo/ });
+    fireEvent.press(button, { nativeEvent: { pageX: 300, pageY: 280, timestamp } });
+    await settle();
+  }
+  await touchFirstDismiss(1000);
+  await touchFirstDismiss(1200);
+  expect(acceptButtons()).toHaveLength(2);
+  await touchFirstDismiss(1600);
+  expect(screen.getByText('2 photos dismissed')).toBeOnTheScreen();
+  await tap('Undo');
+  expect(acceptButtons()).toHaveLength(3);
+});
+
+test('the next run’s time reads as part of its sentence', async () => {
+  const phone = await switchedOn();
+  phone.takePhotos('dog');
+  phone.setNow('2026-05-12T22:30');
+  await phone.foreground();
+  expect(screen.getByText(/open the app after 04:30 tomorrow\.$/)).toBeOnTheScreen();
 });
 
 test('deleting all app data during a scan ends it, and its late answer brings nothing back', async () => {

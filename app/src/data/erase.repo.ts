@@ -1,24 +1,32 @@
-import * as z from 'zod';
 import type { Sql } from './database';
-import { readValue, writeValue } from './plan.repo';
 import { PLAN_TABLES } from './schema/plan.schema';
 
-const eraseOrderSchema = z.object({ installId: z.string(), removesHealthSamples: z.boolean() });
+export interface EraseOrder {
+  installId: string;
+  removesHealthSamples: boolean;
+}
 
-/** The part of an erase that lies outside the database, stored until it is done. */
-export type EraseOrder = z.infer<typeof eraseOrderSchema>;
+export async function readEraseOrder(sql: Sql): Promise<EraseOrder | null> {
+  const row = await sql.getFirstAsync<{ installId: string; removesHealthSamples: number }>(
+    'SELECT * FROM erase_order',
+  );
+  return row && { installId: row.installId, removesHealthSamples: row.removesHealthSamples === 1 };
+}
 
-export const readEraseOrder = async (sql: Sql): Promise<EraseOrder | null> =>
-  eraseOrderSchema.safeParse(await readValue(sql, 'eraseOrder')).data ?? null;
+export async function writeEraseOrder(sql: Sql, order: EraseOrder): Promise<void> {
+  await sql.runAsync('INSERT OR REPLACE INTO erase_order VALUES (1, ?, ?)', [
+    order.installId,
+    order.removesHealthSamples,
+  ]);
+}
 
-export const writeEraseOrder = (sql: Sql, order: EraseOrder | null): Promise<void> =>
-  writeValue(sql, 'eraseOrder', order);
+export const deleteEraseOrder = (sql: Sql): Promise<void> => sql.execAsync('DELETE FROM erase_order');
 
 /** Asks SQLite for the tables of both files, so one that is added later is emptied too. */
 export async function emptyAllButPlan(sql: Sql): Promise<void> {
   const tables = await sql.getAllAsync<{ schema: string; name: string }>(
     `SELECT schema, name FROM pragma_table_list
-     WHERE type IN ('table', 'virtual') AND name NOT GLOB 'sqlite_*'`,
+     WHERE schema IN ('main', 'cache') AND type IN ('table', 'virtual') AND name NOT GLOB 'sqlite_*'`,
   );
   const deletes = tables
     .filter(({ name }) => !PLAN_TABLES.includes(name))

@@ -16,7 +16,7 @@ const useSchema = z.object({
 /** Travel can take the date back while the app is open. */
 const DAYS_BEHIND = 2;
 
-export async function readValue(sql: Sql, name: string): Promise<unknown> {
+async function readValue(sql: Sql, name: string): Promise<unknown> {
   const row = await sql.getFirstAsync<{ json: string }>(
     `SELECT json FROM plan_values WHERE name = ? AND typeof(json) = 'text' AND json_valid(json)`,
     [name],
@@ -24,7 +24,7 @@ export async function readValue(sql: Sql, name: string): Promise<unknown> {
   return row && JSON.parse(row.json);
 }
 
-export async function writeValue(sql: Sql, name: string, value: unknown): Promise<void> {
+async function writeValue(sql: Sql, name: string, value: unknown): Promise<void> {
   await sql.runAsync('INSERT OR REPLACE INTO plan_values (name, json) VALUES (?, ?)', [
     name,
     JSON.stringify(value),

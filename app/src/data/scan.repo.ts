@@ -3,13 +3,23 @@ import type { Instant } from '@health-trends/core/time';
 import type { LibraryPhoto } from '@/device/library/library.types';
 import type { Sql } from './database';
 
-const IS_QUEUED = `verdict = 'pending' AND dismissed = 0`;
+const IS_LOGGED = `(EXISTS (SELECT 1 FROM meals WHERE meals.assetId = scan_candidates.assetId)
+  OR EXISTS (SELECT 1 FROM meal_drafts WHERE meal_drafts.assetId = scan_candidates.assetId))`;
+const IS_OPEN = `dismissed = 0 AND NOT ${IS_LOGGED}`;
+const IS_QUEUED = `verdict = 'pending' AND ${IS_OPEN}`;
 
 export const readProgress = (sql: Sql): Promise<ScanProgress | null> =>
-  sql.getFirstAsync<ScanProgress>('SELECT switchedOnAt, searchedAt FROM scan_state');
+  sql.getFirstAsync<ScanProgress>('SELECT switchedOnAt, searchedAt, allowedUntil FROM scan_state');
 
-export async function writeProgress(sql: Sql, { switchedOnAt, searchedAt }: ScanProgress): Promise<void> {
-  await sql.runAsync('INSERT OR REPLACE INTO scan_state VALUES (1, ?, ?)', [switchedOnAt, searchedAt]);
+export async function writeProgress(
+  sql: Sql,
+  { switchedOnAt, searchedAt, allowedUntil }: ScanProgress,
+): Promise<void> {
+  await sql.runAsync('INSERT OR REPLACE INTO scan_state VALUES (1, ?, ?, ?)', [
+    switchedOnAt,
+    searchedAt,
+    allowedUntil,
+  ]);
 }
 
 /** Forgets the photos that were never sent. Those that were stay known, so that none is sent twice. */
@@ -47,7 +57,7 @@ export const isQueued = async (sql: Sql, assetId: string): Promise<boolean> =>
 /** Newest first. */
 export const inboxPhotos = (sql: Sql): Promise<LibraryPhoto[]> =>
   sql.getAllAsync<LibraryPhoto>(
-    `SELECT assetId, takenAt FROM scan_candidates WHERE verdict = 'food' AND dismissed = 0
+    `SELECT assetId, takenAt FROM scan_candidates WHERE verdict = 'food' AND ${IS_OPEN}
      ORDER BY takenAt DESC, rowid DESC`,
   );
 
@@ -71,8 +81,14 @@ export async function countFailure(sql: Sql, assetId: string): Promise<void> {
   );
 }
 
-export async function dismissCandidate(sql: Sql, assetId: string): Promise<void> {
-  await sql.runAsync('UPDATE scan_candidates SET dismissed = 1 WHERE assetId = ?', assetId);
+/** So that a logged photo stays out also after its meal has been deleted. */
+export const dismissLoggedPhotos = (sql: Sql): Promise<void> =>
+  sql.execAsync(
+    `UPDATE scan_candidates SET dismissed = 1 WHERE verdict IN ('pending', 'food') AND dismissed = 0 AND ${IS_LOGGED}`,
+  );
+
+export async function setDismissed(sql: Sql, assetId: string, isDismissed: boolean): Promise<void> {
+  await sql.runAsync('UPDATE scan_candidates SET dismissed = ? WHERE assetId = ?', [isDismissed, assetId]);
 }
 
 export async function forgetCandidate(sql: Sql, assetId: string): Promise<void> {

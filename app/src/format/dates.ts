@@ -35,3 +35,8 @@ export function formatMoment(instant: Instant, today: LocalDate, calendar: Calen
   const time = formatTime(calendar.minuteOf(instant));
   return date === today ? time : `${formatDay(date, today)}, ${time}`;
 }
+
+/** `formatDay` within a sentence: "yesterday", or "on Tue 5 Jan". */
+export function formatOnDay(date: LocalDate, today: LocalDate): string {
+  return NEARBY_DAYS[daysBetween(today, date)]?.toLowerCase() ?? `on ${formatDay(date, today)}`;
+}

@@ -23,6 +23,9 @@ async function classify(
   photo: LibraryPhoto,
 ): Promise<'classified' | 'skipped' | 'badPhoto'> {
   const { api, db, devices } = context;
+  const isQueued = () => db.read((sql) => repo.isQueued(sql, photo.assetId));
+  // The user may have logged it since the run began.
+  if (!(await isQueued())) return 'skipped';
   if ((await devices.library.kindOf(photo.assetId)) === 'missing') {
     await db.write((sql) => repo.forgetCandidate(sql, photo.assetId));
     return 'skipped';
@@ -32,8 +35,7 @@ async function classify(
 
   const request = async () => {
     // Checked at the last moment, since the switch can go off while a photo is being resized.
-    const isQueued = await db.read((sql) => repo.isQueued(sql, photo.assetId));
-    if (!isQueued || !context.settings().autoScan) throw new BlockedError('needsConsent');
+    if (!(await isQueued()) || !context.settings().autoScan) throw new BlockedError('needsConsent');
     return api.classifyPhoto(jpeg);
   };
   try {

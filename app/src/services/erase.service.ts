@@ -1,4 +1,4 @@
-import { emptyAllButPlan, readEraseOrder, writeEraseOrder } from '@/data/erase.repo';
+import { deleteEraseOrder, emptyAllButPlan, readEraseOrder, writeEraseOrder } from '@/data/erase.repo';
 import type { Context } from './context';
 
 /** What an erase could not remove. */
@@ -32,6 +32,6 @@ export async function finishErase(
     await forgetSettings();
   }
   // A void order does no harm, and the next launch tries to drop it again.
-  await db.write((sql) => writeEraseOrder(sql, null)).catch(() => undefined);
+  await db.write(deleteEraseOrder).catch(() => undefined);
   return leftovers;
 }

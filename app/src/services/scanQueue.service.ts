@@ -1,5 +1,8 @@
-import { searchStart, type ScanCandidate, type ScanProgress } from '@health-trends/core/scan';
+import { tierOf } from '@health-trends/core/plan';
+import { PAUSED, followPause, progressFrom, searchStart, type ScanCandidate } from '@health-trends/core/scan';
 import type { Instant } from '@health-trends/core/time';
+import type { Sql } from '@/data/database';
+import { readEntitlement } from '@/data/plan.repo';
 import * as repo from '@/data/scan.repo';
 import { canSeePhotos, type Library, type LibraryPhoto } from '@/device/library/library.types';
 import type { Context } from './context';
@@ -8,43 +11,56 @@ export interface InboxPhoto extends LibraryPhoto {
   uri: string;
 }
 
-const startingAt = (instant: Instant): ScanProgress => ({ switchedOnAt: instant, searchedAt: instant });
+async function readProEnd(sql: Sql, now: Instant): Promise<Instant> {
+  const entitlement = await readEntitlement(sql);
+  return tierOf(entitlement, now) === 'pro' ? (entitlement.expiresAt ?? Number.MAX_SAFE_INTEGER) : PAUSED;
+}
 
 export const startQueue = ({ db, devices }: Context) =>
   db.write(async (sql) => {
+    const now = devices.clock.now();
     await repo.clearQueue(sql);
-    await repo.writeProgress(sql, startingAt(devices.clock.now()));
+    await repo.writeProgress(sql, progressFrom(now, await readProEnd(sql, now)));
   });
 
 export const clearQueue = ({ db }: Context) => db.write(repo.clearQueue);
 
-/** While auto-scan may not run, moves its search on, so that its return does not send months of photos. */
-export const passOverNewPhotos = ({ db, devices }: Context) =>
-  db.write(async (sql) => {
-    const progress = await repo.readProgress(sql);
-    if (progress) await repo.writeProgress(sql, { ...progress, searchedAt: devices.clock.now() });
+/** Notes whether auto-scan may run, so that photos from a time when it may not are never queued. */
+export async function notePause(context: Context): Promise<void> {
+  const { db, devices, settings } = context;
+  const now = devices.clock.now();
+  const isAllowed = settings().consents.autoScan && canSeePhotos(await devices.library.access());
+  const { allowedUntil = PAUSED } = (await db.read(repo.readProgress)) ?? {};
+  // The search is about to start afresh, and would miss the subscription's last photos.
+  if (isAllowed && allowedUntil !== PAUSED && allowedUntil <= now) await queueNewPhotos(context);
+  await db.write(async (sql) => {
+    const progress = (await repo.readProgress(sql)) ?? progressFrom(now, PAUSED);
+    const proEnd = isAllowed ? await readProEnd(sql, now) : PAUSED;
+    if (settings().autoScan) await repo.writeProgress(sql, followPause(progress, proEnd, now));
   });
+}
 
 /** Adds the library's new photos to the queue. A screenshot is stored as settled, and never sent. */
 export async function queueNewPhotos({ db, devices: { clock, library }, settings }: Context): Promise<void> {
   const now = clock.now();
-  const stored = await db.read(repo.readProgress);
-  const progress = stored ?? startingAt(settings().lastScanAt ?? now);
+  const progress = await db.read(repo.readProgress);
+  if (!progress) return;
   const start = searchStart(progress, now);
   const known = await db.read((sql) => repo.knownSince(sql, start));
 
   const found: ScanCandidate[] = [];
   for (const photo of await library.photosSince(start)) {
-    if (known.has(photo.assetId)) continue;
+    if (known.has(photo.assetId) || photo.takenAt >= progress.allowedUntil) continue;
     const isScreenshot = (await library.kindOf(photo.assetId)) === 'screenshot';
     found.push({ ...photo, verdict: isScreenshot ? 'not_food' : 'pending', dismissed: isScreenshot });
   }
 
   await db.write(async (sql) => {
-    const wasSwitched = (await repo.readProgress(sql))?.switchedOnAt !== stored?.switchedOnAt;
-    if (wasSwitched || !settings().autoScan) return;
+    const current = await repo.readProgress(sql);
+    if (current?.switchedOnAt !== progress.switchedOnAt || !settings().autoScan) return;
     await repo.addCandidates(sql, found);
-    await repo.writeProgress(sql, { ...progress, searchedAt: now });
+    await repo.dismissLoggedPhotos(sql);
+    await repo.writeProgress(sql, { ...current, searchedAt: now });
   });
 }
 
@@ -70,5 +86,5 @@ export async function readInbox({
   };
 }
 
-export const removeFromInbox = ({ db }: Context, assetId: string) =>
-  db.write((sql) => repo.dismissCandidate(sql, assetId));
+export const setDismissed = ({ db }: Context, assetId: string, isDismissed: boolean) =>
+  db.write((sql) => repo.setDismissed(sql, assetId, isDismissed));

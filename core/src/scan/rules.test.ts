@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { DAY_MS, HOUR_MS } from '../time';
-import { nextScanAt, searchStart } from './rules';
+import { PAUSED, followPause, nextScanAt, progressFrom, searchStart } from './rules';
 
 const NOW = Date.parse('2026-05-12T09:00Z');
 const instants = fc.integer({ min: -400 * 24, max: 400 * 24 }).map((hours) => NOW + hours * HOUR_MS);
@@ -28,6 +28,16 @@ test('with any clock, a search takes no photo from before the switch and misses 
       const start = searchStart({ switchedOnAt, searchedAt }, now);
       expect(start).toBeGreaterThanOrEqual(switchedOnAt);
       expect(start).toBeLessThanOrEqual(Math.max(switchedOnAt, Math.min(searchedAt, now)));
+    }),
+    { seed: 1 },
+  );
+});
+
+test('with any clock, a search after a pause takes no photo from before its end', () => {
+  fc.assert(
+    fc.property(instants, instants, instants, instants, (switchedOnAt, pausedAt, resumedAt, now) => {
+      const paused = followPause(progressFrom(switchedOnAt, Infinity), PAUSED, pausedAt);
+      expect(searchStart(followPause(paused, Infinity, resumedAt), now)).toBeGreaterThanOrEqual(resumedAt);
     }),
     { seed: 1 },
   );

@@ -17,10 +17,15 @@ export interface ScanCandidate {
 }
 
 export interface ScanProgress {
+  /** When the switch went on, or the last pause ended. */
   switchedOnAt: Instant;
   /** When the library was last searched for new photos. */
   searchedAt: Instant;
+  /** The end of the subscription as it was last seen, or `PAUSED`. */
+  allowedUntil: Instant;
 }
+
+export const PAUSED = 0;
 
 const INTERVAL_MS = SCAN.hoursBetweenRuns * HOUR_MS;
 
@@ -34,3 +39,16 @@ export const nextScanAt = (lastScanAt: Instant | null, now: Instant): Instant | 
 /** Where a search for new photos starts. Whatever the clock does, it is never before the switch went on. */
 export const searchStart = ({ switchedOnAt, searchedAt }: ScanProgress, now: Instant): Instant =>
   Math.max(switchedOnAt, Math.min(searchedAt, now) - SCAN.lookBackDays * DAY_MS);
+
+export const progressFrom = (now: Instant, allowedUntil: Instant): ScanProgress => ({
+  switchedOnAt: now,
+  searchedAt: now,
+  allowedUntil,
+});
+
+/**
+ * After a pause the search starts afresh, so that no photo from the pause is sent. So it does where the
+ * subscription's end has passed unseen: billing does not say whether it was renewed at once or weeks later.
+ */
+export const followPause = (progress: ScanProgress, allowedUntil: Instant, now: Instant): ScanProgress =>
+  progress.allowedUntil <= now ? progressFrom(now, allowedUntil) : { ...progress, allowedUntil };

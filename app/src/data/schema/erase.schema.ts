@@ -7,6 +7,6 @@ CREATE TABLE erase_order (
 );
 INSERT OR IGNORE INTO erase_order
   SELECT 1, json ->> 'installId', json ->> 'removesHealthSamples' FROM plan_values
-  WHERE name = 'eraseOrder' AND json_valid(json);
+  WHERE name = 'eraseOrder' AND CASE WHEN json_valid(json) THEN json ->> 'installId' END IS NOT NULL;
 DELETE FROM plan_values WHERE name = 'eraseOrder';
 `;

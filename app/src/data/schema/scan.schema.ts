@@ -14,4 +14,9 @@ CREATE TABLE scan_state (
 );
 `;
 
-export const scanV3 = ``;
+export const scanV3 = `
+ALTER TABLE scan_state ADD COLUMN allowedUntil REAL NOT NULL DEFAULT 0;
+UPDATE scan_state SET allowedUntil = IFNULL((
+  SELECT json ->> 'expiresAt' FROM plan_values
+  WHERE name = 'entitlement' AND CASE WHEN json_valid(json) THEN json ->> 'isPro' END), 0);
+`;

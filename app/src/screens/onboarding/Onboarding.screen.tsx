@@ -73,7 +73,7 @@ function HealthPage() {
       page={3}
       scene={{ icon: HeartPulse, sky: ['#e11d58', '#fb923c'] }}
       title="Connect Apple Health"
-      text="The app reads your activity, heart, sleep and food, and can save the meals that you log. Allow as much as you like."
+      text="The app reads your activity, heart, sleep and food, and can save the meals that you log. It reads mindful sessions so that breathing exercises don’t inflate your HRV. Allow as much as you like."
       extra={
         state === 'failed' ? (
           <Notice

@@ -5,14 +5,26 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
-import { showToast } from '@/components/toast';
+import { showToast, showUndo } from '@/components/toast';
 import { formatMealTime } from '@/format/meals';
 import { useRootNavigation } from '@/routes';
 import { addScannedPhoto } from '@/stores/capture.store';
 import { useClock } from '@/stores/clock.store';
-import { dismissPhoto, type InboxPhoto } from '@/stores/scan.store';
+import { setPhotoDismissed, type InboxPhoto } from '@/stores/scan.store';
 
 const THUMBNAIL = { width: 96, height: 96 };
+
+const sayNotSaved = () => showToast('That could not be saved. Try again.');
+const describeSeveral = (count: number) => `${count} photos dismissed`;
+
+async function dismiss(photo: InboxPhoto): Promise<void> {
+  await setPhotoDismissed(photo, true);
+  showUndo({
+    message: 'Photo dismissed',
+    describeSeveral,
+    undo: () => setPhotoDismissed(photo, false).catch(sayNotSaved),
+  });
+}
 
 export function CandidateRow({ photo, canAccept }: { photo: InboxPhoto; canAccept: boolean }) {
   const navigation = useRootNavigation();
@@ -20,16 +32,14 @@ export function CandidateRow({ photo, canAccept }: { photo: InboxPhoto; canAccep
   const [isAccepting, setIsAccepting] = useState(false);
   const when = formatMealTime(mealTimeAt(photo.takenAt, calendar), today);
 
-  const dismiss = () => dismissPhoto(photo).catch(() => showToast('That could not be saved. Try again.'));
-
   async function accept() {
     setIsAccepting(true);
     const draftId = await addScannedPhoto(photo).catch(() => null);
     if (draftId === null) {
-      showToast('This photo could not be read. It may have been deleted from your library.');
+      showToast('This photo could not be read. It may have been deleted.');
     } else {
       // From here the draft holds the photo, also where its analysis fails.
-      await dismiss();
+      await setPhotoDismissed(photo, true).catch(sayNotSaved);
       navigation.navigate('Capture', { draftId, shouldAnalyse: true });
     }
     setIsAccepting(false);
@@ -63,7 +73,7 @@ export function CandidateRow({ photo, canAccept }: { photo: InboxPhoto; canAccep
             variant="tertiary"
             className="grow px-3"
             isDisabled={isAccepting}
-            onPress={() => void dismiss()}
+            onPress={() => void dismiss(photo).catch(sayNotSaved)}
           />
         </View>
       </View>

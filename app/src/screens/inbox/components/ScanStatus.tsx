@@ -9,7 +9,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { askConsent } from '@/components/askConsent';
 import { Notice } from '@/components/Notice';
 import { showToast } from '@/components/toast';
-import { formatMoment } from '@/format/dates';
+import { formatOnDay, formatTime } from '@/format/dates';
 import { countOf } from '@/format/numbers';
 import { describeAllowance } from '@/format/plan';
 import { useRootNavigation } from '@/routes';
@@ -35,7 +35,8 @@ function Schedule({ permission }: { permission: Permission }) {
   function when(): string {
     if (!permission.isAllowed) return describeAllowance(permission, today).detail;
     const upTo = `Up to ${SCAN.photosPerRun} new photos are checked when you next open the app`;
-    return next === null ? `${upTo}.` : `${upTo} after ${formatMoment(next, today, calendar)}.`;
+    if (next === null) return `${upTo}.`;
+    return `${upTo} after ${formatTime(calendar.minuteOf(next))} ${formatOnDay(calendar.dateOf(next), today)}.`;
   }
 
   return (

@@ -34,7 +34,9 @@ export function AutoScanSection() {
     else void switchTo(shouldBeOn);
   }
 
-  const lockedText = isOn ? 'Paused. It carries on if you get Pro again.' : 'Needs Pro.';
+  const lockedText = isOn
+    ? 'Paused without Pro. Photos that you take meanwhile are never sent.'
+    : 'Needs Pro.';
   return (
     <ListSection heading="Auto-scan" footnote={isOn && !isLocked ? `${title}. ${detail}` : undefined}>
       <SwitchRow

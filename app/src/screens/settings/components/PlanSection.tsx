@@ -26,7 +26,7 @@ function usePlanStatus(): string {
     if (isPro) return 'Your subscription could not be checked. Pro returns as soon as it can be.';
     return expiresAt === null
       ? 'See what Pro adds.'
-      : `Pro ended on ${day(expiresAt)}. All your data is still here.`;
+      : `Pro ended on ${day(expiresAt)}. You can get it again here.`;
   }
   if (didCheckFail) {
     const end = graceEndOf(entitlement);
