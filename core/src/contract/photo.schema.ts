@@ -10,6 +10,13 @@ export const estimatedItemSchema = foodItemSchema.extend({
 });
 export type EstimatedItem = z.infer<typeof estimatedItemSchema>;
 
+/** What a photo looks like, to be compared with others. Only codes of one `model` can be compared. */
+export const fingerprintSchema = z.object({
+  model: z.string().min(1).max(100),
+  code: z.string().min(1).max(1024),
+});
+export type Fingerprint = z.infer<typeof fingerprintSchema>;
+
 export const mealAnalysisSchema = z
   .object({
     isFood: z.boolean(),
@@ -21,6 +28,7 @@ export const mealAnalysisSchema = z
       .object({ low: z.number().min(0), high: z.number().min(0) })
       .nullable()
       .default(null),
+    fingerprint: fingerprintSchema.optional(),
   })
   .refine((meal) => !meal.isFood || meal.items.length > 0, 'Food needs at least one item');
 export type MealAnalysis = z.infer<typeof mealAnalysisSchema>;
