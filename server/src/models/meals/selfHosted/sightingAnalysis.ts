@@ -15,7 +15,7 @@ const BY_CERTAINTY: Record<Sighting['certainty'], { confidence: number; kcalSpre
 
 /** The share of confidence lost when no figure comes from the catalogue. */
 const UNMATCHED_DOUBT = 0.3;
-const UNLISTED_CODE = 0;
+const UNLISTED_ID = 'unlisted';
 const ALTERNATIVES_SOUGHT = 5;
 
 /** A food that the catalogue lacks keeps the model's own figures, cut to what 100 g can hold. */
@@ -23,7 +23,8 @@ function unlistedFood(name: string, item: SeenItem): Food {
   const { kcalPer100g, proteinPer100g, carbsPer100g, fatPer100g, grams } = item;
   const fit = Math.min(1, 100 / (proteinPer100g + carbsPer100g + fatPer100g));
   return {
-    code: UNLISTED_CODE,
+    id: UNLISTED_ID,
+    source: { kind: 'own' },
     name: name.charAt(0).toUpperCase() + name.slice(1),
     aliases: [],
     group: 'main',
@@ -51,7 +52,7 @@ export function analyseSighting({ isFood, items, certainty }: Sighting, note: st
   if (seen.length === 0) throw new ApiError('model_failed', 'The model saw food but named none.');
 
   const { confidence, kcalSpread } = BY_CERTAINTY[certainty];
-  const unmatchedShare = gramsOf(seen.filter(({ food }) => food.code === UNLISTED_CODE)) / gramsOf(seen);
+  const unmatchedShare = gramsOf(seen.filter(({ food }) => food.id === UNLISTED_ID)) / gramsOf(seen);
   return toMealAnalysis({
     servings: applyNote(seen, parseNote(note)),
     confidence: confidence * (1 - UNMATCHED_DOUBT * unmatchedShare),
