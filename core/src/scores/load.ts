@@ -4,7 +4,11 @@ import { LOAD } from './formulas';
 import { WeeklyMeans, type Trailing } from './trailing';
 import type { DayLoad, LoadDetail, ScoredDay } from './types';
 
-function dayLoadOf({ steps, activeKcal, workoutMinutes }: DailyMetrics): DayLoad | null {
+export function dayLoadOf({
+  steps,
+  activeKcal,
+  workoutMinutes,
+}: Pick<DailyMetrics, 'steps' | 'activeKcal' | 'workoutMinutes'>): DayLoad | null {
   const isEstimated = steps !== null && (activeKcal === null || activeKcal < steps * LOAD.minKcalPerStep);
   const kcal = isEstimated ? steps * LOAD.estimatedKcalPerStep : (activeKcal ?? 0);
   if (workoutMinutes === 0 && kcal < LOAD.minKcal) return null;
