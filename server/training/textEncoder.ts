@@ -1,8 +1,15 @@
 import { SiglipTokenizer } from '@huggingface/transformers';
 import type { Hub } from '../src/config/config';
 import type { OnnxGraph } from '../src/models/meals/embedded/siglip/onnxGraph';
-import { LAYERS, encoderLayer, layerNorm, linear } from '../src/models/meals/embedded/siglip/transformer';
-import { TOWERS, hubUrl, loadTower } from '../src/models/meals/embedded/siglip/weights';
+import { startSession } from '../src/models/meals/embedded/siglip/session';
+import { TOWERS, hubUrl } from '../src/models/meals/embedded/siglip/towers';
+import {
+  LAYERS,
+  encoderLayer,
+  exactLinear,
+  layerNorm,
+} from '../src/models/meals/embedded/siglip/transformer';
+import { findWeights } from '../src/models/meals/embedded/siglip/weights';
 import { cachedVector } from './vectorCache';
 
 const TOKENS = 64;
@@ -16,18 +23,18 @@ function describeTextTower(graph: OnnxGraph): void {
   const words = graph.op('Gather', [graph.weight(`${prefix}.embeddings.token_embedding.weight`), ids]);
   let tokens = graph.op('Add', [words, graph.weight(`${prefix}.embeddings.position_embedding.weight`)]);
   for (let layer = 0; layer < LAYERS; layer++) {
-    tokens = encoderLayer(graph, tokens, `${prefix}.encoder.layers.${layer}`);
+    tokens = encoderLayer(graph, tokens, `${prefix}.encoder.layers.${layer}`, exactLinear);
   }
   const last = graph.op('Gather', [
     layerNorm(graph, tokens, `${prefix}.final_layer_norm`),
     graph.ints(TOKENS - 1),
   ]);
-  graph.output(graph.op('LpNormalization', [linear(graph, last, `${prefix}.head`)]));
+  graph.output(graph.op('LpNormalization', [exactLinear(graph, last, `${prefix}.head`)]));
 }
 
 /** SigLIP's text side, which only training needs. Its embeddings have length 1. */
 export async function loadTextEncoder(hub: Hub): Promise<EmbedText> {
-  const run = await loadTower(TOWERS.text, { hub }, describeTextTower);
+  const run = await startSession(await findWeights(TOWERS.text, { hub }), describeTextTower);
   const vocabulary: unknown = await (await fetch(hubUrl(hub, 'tokenizer.json'))).json();
   const tokenizer = new SiglipTokenizer(vocabulary, {});
 

@@ -126,7 +126,12 @@ async function download(file: RemoteFile): Promise<void> {
   await fetchAll(file, unfinished);
   const isFetched = await isSound(unfinished, sha256);
   // Another process may have finished first, and moved the file.
-  const isMoved = isFetched && (await rename(unfinished, path).then(() => true, () => false));
+  const isMoved =
+    isFetched &&
+    (await rename(unfinished, path).then(
+      () => true,
+      () => false,
+    ));
   if (isMoved || (await isSound(path, sha256))) return;
   await rm(unfinished, { force: true });
   if (isFetched) throw new Error(`${path} cannot be written`);

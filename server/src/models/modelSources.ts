@@ -8,7 +8,7 @@ import { reportSource } from './reports/reportSource';
 function mealSource({ modelServer, mealModelDir, hub }: Config): ModelSources['meals'] {
   if (modelServer) return modelServerSource(modelServer, selfHostedMealModel, { needsImages: true });
   return {
-    load: (onProgress) => loadEmbeddedMealModel({ hub, folder: mealModelDir, onProgress }),
+    load: (onProgress, onLost) => loadEmbeddedMealModel({ hub, folder: mealModelDir, onProgress, onLost }),
     retrySeconds: 30,
   };
 }

@@ -1,5 +1,6 @@
 import type { MealAnalysis } from '@health-trends/core/contract';
 import type { Hub } from '../../config/config';
+import type { OnLost } from '../modelSlot';
 
 /** Decoded, upright sRGB pixels, three bytes each, at most 1024 px on the long edge. */
 export interface Photo {
@@ -19,4 +20,5 @@ export interface EmbeddedMealModelOptions {
   folder?: string | undefined;
   /** Called with the share that has been downloaded. */
   onProgress?: ((share: number) => void) | undefined;
+  onLost?: OnLost | undefined;
 }

@@ -1,4 +1,4 @@
-import { open } from 'node:fs/promises';
+import { closeSync, openSync, readSync } from 'node:fs';
 import * as z from 'zod';
 
 const LENGTH_BYTES = 8;
@@ -9,10 +9,10 @@ const tensorSchema = z.object({
   shape: z.array(z.int()),
   data_offsets: z.tuple([z.int(), z.int()]),
 });
-export type TensorEntry = z.infer<typeof tensorSchema>;
+type TensorEntry = z.infer<typeof tensorSchema>;
 
 /** A safetensors file's table of contents. Each tensor's offsets count from `dataStart`. */
-export interface Header {
+interface Header {
   tensors: Record<string, TensorEntry>;
   dataStart: number;
 }
@@ -25,15 +25,38 @@ export async function readHeader(read: (start: number, length: number) => Promis
   return { tensors: z.record(z.string(), tensorSchema).parse(tensors), dataStart: LENGTH_BYTES + length };
 }
 
-export async function readFileHeader(path: string): Promise<Header> {
-  const file = await open(path);
+function readRange(path: string, start: number, length: number): Buffer {
+  const bytes = Buffer.alloc(length);
+  const file = openSync(path, 'r');
   try {
-    return await readHeader(
-      async (start, length) => (await file.read(Buffer.alloc(length), 0, length, start)).buffer,
-    );
+    if (readSync(file, bytes, 0, length, start) < length) throw new Error(`${path} is cut short`);
+    return bytes;
   } finally {
-    await file.close();
+    closeSync(file);
   }
+}
+
+export const readFileHeader = (path: string): Promise<Header> =>
+  readHeader(async (start, length) => readRange(path, start, length));
+
+export interface Tensor {
+  shape: number[];
+  values: Float32Array;
+}
+
+export type ReadTensor = (name: string) => Tensor;
+
+export async function openTensors(path: string): Promise<ReadTensor> {
+  const { tensors, dataStart } = await readFileHeader(path);
+  return (name) => {
+    const tensor = tensors[name];
+    if (!tensor) throw new Error(`${path} has no tensor ${name}`);
+    const [start, end] = tensor.data_offsets;
+    return {
+      shape: tensor.shape,
+      values: new Float32Array(readRange(path, dataStart + start, end - start).buffer),
+    };
+  };
 }
 
 export function encodeHeader(tensors: Header['tensors']): Buffer {
@@ -43,4 +66,21 @@ export function encodeHeader(tensors: Header['tensors']): Buffer {
   const length = Buffer.alloc(LENGTH_BYTES);
   length.writeBigUInt64LE(BigInt(padded.length));
   return Buffer.concat([length, padded]);
+}
+
+/** Where the tensors whose names start with `prefix` lie, and the header that makes them a file of their own. */
+export function partOf({ tensors, dataStart }: Header, prefix: string) {
+  const wanted = Object.entries(tensors).filter(([name]) => name.startsWith(prefix));
+  if (wanted.length === 0) throw new Error(`The weights have no ${prefix}`);
+  const offsets = wanted.flatMap(([, tensor]) => tensor.data_offsets);
+  const first = Math.min(...offsets);
+  const moved = wanted.map(([name, { data_offsets, ...tensor }]): [string, TensorEntry] => [
+    name,
+    { ...tensor, data_offsets: [data_offsets[0] - first, data_offsets[1] - first] },
+  ]);
+  return {
+    head: encodeHeader(Object.fromEntries(moved)),
+    start: dataStart + first,
+    length: Math.max(...offsets) - first,
+  };
 }

@@ -1,88 +1,13 @@
 import sharp from 'sharp';
 import type { EmbeddedMealModelOptions, Photo } from '../../mealModel.types';
-import { ELEMENT, type OnnxGraph } from './onnxGraph';
-import { LAYERS, WIDTH, attention, encoderLayer, feedForward, layerNorm, linear } from './transformer';
-import { TOWERS, loadTower } from './weights';
-
-const { prefix } = TOWERS.vision;
-const SIDE_PX = 224;
-const PATCH_PX = 16;
-const GRID = SIDE_PX / PATCH_PX;
-const INPUT_SIZES = [1, SIDE_PX, SIDE_PX, 3];
-const REGION_SIDE = 4;
-const REGION_STARTS = [1, 4, 6, 9];
-const TEXTURE_LAYERS = [8, 10];
-const MASKED = -1e4;
+import { TOWERS } from './towers';
+import { WIDTH } from './transformer';
+import { startVisionThread } from './visionThread';
+import { REGIONS, SIDE_PX } from './visionTower';
+import { findWeights } from './weights';
 
 /** Gives the numbers that `toSight` lays out. */
 type EncodePhoto = (photo: Photo) => Promise<Float32Array>;
-
-function patchTokens(graph: OnnxGraph): string {
-  const bytes = graph.op('Cast', [graph.input('uint8', INPUT_SIZES)], { to: ELEMENT.float32 });
-  const centred = graph.op('Sub', [graph.op('Div', [bytes, graph.floats([127.5])]), graph.floats([1])]);
-  const weight = (name: string) => graph.weight(`${prefix}.embeddings.${name}`);
-  const planes = graph.op('Transpose', [centred], { perm: [0, 3, 1, 2] });
-  const patches = graph.op(
-    'Conv',
-    [planes, weight('patch_embedding.weight'), weight('patch_embedding.bias')],
-    {
-      strides: [PATCH_PX, PATCH_PX],
-    },
-  );
-  const tokens = graph.op('Transpose', [graph.op('Reshape', [patches, graph.ints(WIDTH, -1)])]);
-  return graph.op('Add', [tokens, weight('position_embedding.weight')]);
-}
-
-/** One row of attention biases for the whole photo, then one for each square region of patches. */
-function viewMasks(): number[][] {
-  const patches = Array.from({ length: GRID * GRID }, (_, at) => ({
-    x: at % GRID,
-    y: Math.floor(at / GRID),
-  }));
-  const covers = (start: number, at: number) => at >= start && at < start + REGION_SIDE;
-  const regions = REGION_STARTS.flatMap((top) =>
-    REGION_STARTS.map((left) => patches.map(({ x, y }) => (covers(left, x) && covers(top, y) ? 0 : MASKED))),
-  );
-  return [patches.map(() => 0), ...regions];
-}
-
-/** SigLIP's pooling head, run once for each view. Regions so cost almost nothing beyond the one pass. */
-function pooledViews(graph: OnnxGraph, tokens: string): string {
-  const head = `${prefix}.head`;
-  const project = (input: string, part: number) => {
-    const weights = ['weight', 'bias'].map((kind) =>
-      graph.weight(`${head}.attention.in_proj_${kind}`, part, 3),
-    );
-    return graph.op('Gemm', [input, ...weights], { transB: 1 });
-  };
-  const masks = viewMasks();
-  const probe = graph.op('Reshape', [graph.weight(`${head}.probe`), graph.ints(1, WIDTH)]);
-  const mixed = attention(graph, {
-    query: project(probe, 0),
-    key: project(tokens, 1),
-    value: project(tokens, 2),
-    bias: graph.floats(masks.flat(), [masks.length, GRID * GRID]),
-  });
-  const pooled = linear(graph, mixed, `${head}.attention.out_proj`);
-  return graph.op('LpNormalization', [feedForward(graph, pooled, `${head}.layernorm`, `${head}.mlp`)]);
-}
-
-/** An inner layer's mean token. It keeps how much of the photo each thing covers, which the head discards. */
-function texture(graph: OnnxGraph, tokens: string): string {
-  const scale = graph.floats(new Array<number>(WIDTH).fill(1), [WIDTH]);
-  return graph.op('ReduceMean', [graph.op('LayerNormalization', [tokens, scale]), graph.ints(0)]);
-}
-
-function describeVisionTower(graph: OnnxGraph): void {
-  let tokens = patchTokens(graph);
-  const textures = [];
-  for (let layer = 0; layer < LAYERS; layer++) {
-    tokens = encoderLayer(graph, tokens, `${prefix}.encoder.layers.${layer}`);
-    if (TEXTURE_LAYERS.includes(layer + 1)) textures.push(texture(graph, tokens));
-  }
-  const views = pooledViews(graph, layerNorm(graph, tokens, `${prefix}.post_layernorm`));
-  graph.output(graph.op('Concat', [views, ...textures], { axis: 0 }));
-}
 
 /** What the model makes of a photo. The embeddings have length 1. */
 export interface Sight {
@@ -94,18 +19,18 @@ export interface Sight {
 
 export function toSight(encoded: Float32Array): Sight {
   const row = (at: number) => encoded.subarray(at * WIDTH, (at + 1) * WIDTH);
-  const regions = Array.from({ length: REGION_STARTS.length ** 2 }, (_, at) => row(at + 1));
+  const regions = Array.from({ length: REGIONS }, (_, at) => row(at + 1));
   const textures = encoded.subarray((regions.length + 1) * WIDTH);
   return { whole: row(0), regions, features: Float32Array.from([...row(0), ...textures]) };
 }
 
 export async function loadVisionEncoder(options: EmbeddedMealModelOptions): Promise<EncodePhoto> {
-  const run = await loadTower(TOWERS.vision, options, describeVisionTower);
-  return async ({ pixels, width, height }) => {
-    const data = await sharp(pixels, { raw: { width, height, channels: 3 } })
-      .resize(SIDE_PX, SIDE_PX, { fit: 'fill', kernel: 'cubic' })
-      .raw()
-      .toBuffer();
-    return run(data, INPUT_SIZES);
-  };
+  const run = await startVisionThread(await findWeights(TOWERS.vision, options), options.onLost);
+  return async ({ pixels, width, height }) =>
+    run(
+      await sharp(pixels, { raw: { width, height, channels: 3 } })
+        .resize(SIDE_PX, SIDE_PX, { fit: 'fill', kernel: 'cubic' })
+        .raw()
+        .toBuffer(),
+    );
 }

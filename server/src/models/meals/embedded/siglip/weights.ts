@@ -1,50 +1,40 @@
-import { existsSync } from 'node:fs';
-import { realpath } from 'node:fs/promises';
-import { basename, dirname, resolve } from 'node:path';
+import { resolve } from 'node:path';
 import { messageOf } from '../../../../apiError';
-import type { Hub } from '../../../../config/config';
+import { ensureFile, fetchChunks, sha256Of } from '../../../download';
 import type { EmbeddedMealModelOptions } from '../../mealModel.types';
-import { downloadTower, type Tower } from './download';
-import { OnnxGraph } from './onnxGraph';
-import { startOnnxThread, type RunGraph } from './onnxThread';
-import { readFileHeader } from './safetensors';
+import { partOf, readFileHeader, readHeader } from './safetensors';
+import { MODEL_NAME, hubUrl, type Tower } from './towers';
 
-const MODEL_NAME = 'google/siglip-base-patch16-224';
-const REVISION = '7fd15f0689c79d79e38b1c2e2e2370a7bf2761ed';
 const WEIGHTS_FILE = 'model.safetensors';
 
-export const TOWERS = {
-  vision: {
-    prefix: 'vision_model',
-    sha256: '89850951e5b57d1446b847d41cc1bbb5290aa0cf75d58d6df26b9ad3245cb632',
-  },
-  text: { prefix: 'text_model', sha256: '9b4c6dbb7c7c8ab334bcfef5512c41fa61e9a02b088a650d848d15a432094244' },
-} satisfies Record<string, Tower>;
+async function fetchRange(url: string, start: number, length: number): Promise<Buffer> {
+  const chunks = [];
+  for await (const { bytes } of fetchChunks(url, { start, length })) chunks.push(bytes);
+  return Buffer.concat(chunks);
+}
 
-export const hubUrl = (hub: Hub, file: string): string =>
-  `${hub.url}/${MODEL_NAME}/resolve/${REVISION}/${file}`;
-
-async function findWeights(tower: Tower, options: EmbeddedMealModelOptions): Promise<string> {
-  if (options.folder) return resolve(options.folder, WEIGHTS_FILE);
-  const path = resolve(options.hub.cacheDir, MODEL_NAME, `${tower.prefix}.safetensors`);
-  if (existsSync(path)) return path;
-  try {
-    await downloadTower(hubUrl(options.hub, WEIGHTS_FILE), tower, path, options.onProgress);
-    return path;
-  } catch (cause) {
-    throw new Error(`${MODEL_NAME} could not be downloaded: ${messageOf(cause)}`, { cause });
+async function checkNamedWeights(path: string, { prefix, sha256 }: Tower): Promise<void> {
+  if ((await sha256Of(path, partOf(await readFileHeader(path), prefix))) !== sha256) {
+    throw new Error(`${path} is damaged, or is not ${MODEL_NAME}`);
   }
 }
 
-/** Runs the graph that `describe` lays out over one tower's published weights. */
-export async function loadTower(
+/** The path of a file with the tower's published weights, checked byte for byte. Only that tower is downloaded. */
+export async function findWeights(
   tower: Tower,
-  options: EmbeddedMealModelOptions,
-  describe: (graph: OnnxGraph) => void,
-): Promise<RunGraph> {
-  // The runtime refuses weights that a link leads out of their folder, as in the Hugging Face cache.
-  const path = await realpath(await findWeights(tower, options));
-  const graph = new OnnxGraph(basename(path), await readFileHeader(path));
-  describe(graph);
-  return startOnnxThread(graph.encode(), dirname(path));
+  { hub, folder, onProgress }: EmbeddedMealModelOptions,
+): Promise<string> {
+  if (folder) {
+    const path = resolve(folder, WEIGHTS_FILE);
+    await checkNamedWeights(path, tower);
+    return path;
+  }
+  const url = hubUrl(hub, WEIGHTS_FILE);
+  const path = resolve(hub.cacheDir, MODEL_NAME, `${tower.prefix}.safetensors`);
+  const findPart = async () =>
+    partOf(await readHeader((start, length) => fetchRange(url, start, length)), tower.prefix);
+  await ensureFile({ url, path, sha256: tower.sha256, findPart, onProgress }).catch((cause: unknown) => {
+    throw new Error(`${MODEL_NAME} could not be downloaded: ${messageOf(cause)}`, { cause });
+  });
+  return path;
 }
