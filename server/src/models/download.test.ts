@@ -3,7 +3,7 @@ import { mkdtemp, readFile, readdir, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { startFileServer } from '../../testing/fileServer';
-import { ensureFile } from './download';
+import { ensureFile, hasChecksum } from './download';
 
 const FILE = Buffer.from('0123456789'.repeat(10));
 const sha256 = (bytes) => createHash('sha256').update(bytes).digest('hex');
@@ -21,7 +21,8 @@ afterEach(async () => {
   await rm(folder, { recursive: true });
 });
 
-const download = (options = {}) => ensureFile({ url: server.url, path, sha256: sha256(FILE), ...options });
+const download = (options = {}) =>
+  ensureFile({ url: server.url, path, isSound: hasChecksum(sha256(FILE)), ...options });
 const stallAfter = (count) => (response, bytes) => response.writeHead(206).write(bytes.subarray(0, count));
 const refuse = (response) => response.writeHead(403).end();
 
@@ -50,7 +51,10 @@ test('resumes a part of a file behind its head', async () => {
   const head = Buffer.from('head');
   const wanted = Buffer.concat([head, FILE.subarray(13, 63)]);
   await writeFile(`${path}.unfinished`, wanted.subarray(0, 24));
-  await download({ sha256: sha256(wanted), findPart: async () => ({ head, start: 13, length: 50 }) });
+  await download({
+    isSound: hasChecksum(sha256(wanted)),
+    findPart: async () => ({ head, start: 13, length: 50 }),
+  });
   expect(server.starts).toEqual([33]);
   await expectOnly(wanted);
 });
@@ -86,7 +90,7 @@ test.each([
   ['refused', refuse, '403'],
   ['hung up on', (response) => response.destroy(), 'cannot be reached'],
   ['never answered', () => {}, 'stopped sending'],
-  ['altered', (response) => response.writeHead(206).end(Buffer.alloc(100)), 'checksum'],
+  ['altered', (response) => response.writeHead(206).end(Buffer.alloc(100)), 'damaged'],
 ])('a download that is %s says so and leaves no file', async (_, fault, message) => {
   server.faults.push(fault);
   await expect(download({ stallMs: 1000 })).rejects.toMatchObject({

@@ -16,8 +16,8 @@ export interface ByteRange {
 export interface RemoteFile {
   url: string;
   path: string;
-  /** Of the file as it is saved. */
-  sha256: string;
+  /** Asked of the cached file, and of a download before it takes that place. False for a missing file. */
+  isSound: (path: string) => Promise<boolean>;
   /** Saves `head` and then one range of the remote file, in place of all of it. */
   findPart?: () => Promise<ByteRange & { head: Uint8Array }>;
   onProgress?: ((share: number) => void) | undefined;
@@ -73,7 +73,9 @@ export async function sha256Of(path: string, part?: ByteRange & { head: Uint8Arr
   return hash.digest('hex');
 }
 
-const isSound = async (path: string, sha256: string) => (await sha256Of(path).catch(() => null)) === sha256;
+export const hasChecksum = (sha256: string) => async (path: string) =>
+  (await sha256Of(path).catch(() => null)) === sha256;
+
 const sizeOf = async (path: string) => (await stat(path).catch(() => null))?.size ?? 0;
 
 /** Each byte is written at its own place, so processes that share a cache can fill one file together. */
@@ -120,11 +122,11 @@ async function removeUnfinished(path: string): Promise<void> {
 }
 
 async function download(file: RemoteFile): Promise<void> {
-  const { path, sha256 } = file;
+  const { path, isSound } = file;
   const unfinished = path + UNFINISHED;
   const isResumed = (await sizeOf(unfinished)) > 0;
   await fetchAll(file, unfinished);
-  const isFetched = await isSound(unfinished, sha256);
+  const isFetched = await isSound(unfinished);
   // Another process may have finished first, and moved the file.
   const isMoved =
     isFetched &&
@@ -132,16 +134,16 @@ async function download(file: RemoteFile): Promise<void> {
       () => true,
       () => false,
     ));
-  if (isMoved || (await isSound(path, sha256))) return;
+  if (isMoved || (await isSound(path))) return;
   await rm(unfinished, { force: true });
   if (isFetched) throw new Error(`${path} cannot be written`);
   if (isResumed) return download(file);
-  throw new Error('the file does not match its checksum');
+  throw new Error('the downloaded file is damaged');
 }
 
 /** Leaves a sound file at `path`. A missing or damaged one is fetched, from where the last try ended. */
 export async function ensureFile(file: RemoteFile): Promise<void> {
-  if (!(await isSound(file.path, file.sha256))) {
+  if (!(await file.isSound(file.path))) {
     await mkdir(dirname(file.path), { recursive: true });
     await rm(file.path, { force: true });
     await download(file);

@@ -1,6 +1,6 @@
 import { resolve } from 'node:path';
 import { messageOf } from '../../../../apiError';
-import { ensureFile, fetchChunks, sha256Of } from '../../../download';
+import { ensureFile, fetchChunks, hasChecksum, sha256Of } from '../../../download';
 import type { EmbeddedMealModelOptions } from '../../mealModel.types';
 import { partOf, readFileHeader, readHeader } from './safetensors';
 import { MODEL_NAME, hubUrl, type Tower } from './towers';
@@ -33,8 +33,10 @@ export async function findWeights(
   const path = resolve(hub.cacheDir, MODEL_NAME, `${tower.prefix}.safetensors`);
   const findPart = async () =>
     partOf(await readHeader((start, length) => fetchRange(url, start, length)), tower.prefix);
-  await ensureFile({ url, path, sha256: tower.sha256, findPart, onProgress }).catch((cause: unknown) => {
-    throw new Error(`${MODEL_NAME} could not be downloaded: ${messageOf(cause)}`, { cause });
-  });
+  await ensureFile({ url, path, isSound: hasChecksum(tower.sha256), findPart, onProgress }).catch(
+    (cause: unknown) => {
+      throw new Error(`${MODEL_NAME} could not be downloaded: ${messageOf(cause)}`, { cause });
+    },
+  );
   return path;
 }
