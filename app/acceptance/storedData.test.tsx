@@ -160,7 +160,7 @@ test('settings that are not JSON lead through onboarding again, to the same meal
   phone.devices.health.set({ isLocked: false });
   await tap('Accept and continue');
   await tap('Continue');
-  await tap('Connect Health');
+  await tap('Continue to Health');
   await expectMealsInLog();
   await tap('Settings');
   expectText(/Active until 12 May 2027/);

@@ -49,7 +49,8 @@ export function createPhone({
 
   const server = createFakeServer();
   const openSettings = jest.fn(async () => undefined);
-  const devices = createLocalDevices(sendAsIphone(server), openSettings);
+  const openHealthApp = jest.fn(async () => undefined);
+  const devices = createLocalDevices(sendAsIphone(server), openSettings, openHealthApp);
   const alerts = jest.spyOn(Alert, 'alert').mockReset();
   const appState = jest.spyOn(AppState, 'addEventListener').mockClear();
 
@@ -70,6 +71,7 @@ export function createPhone({
     devices,
     server,
     openSettings,
+    openHealthApp,
     setNow,
     launch,
     /** For testing services and stores without any screen. */

@@ -1,3 +1,4 @@
+import { rm } from 'node:fs/promises';
 import BetterSqlite from 'better-sqlite3';
 import type { Sql } from '@/data/database';
 
@@ -11,6 +12,9 @@ export function replaceDatabaseFile(contents?: Buffer | string): void {
   file.close();
   file = new BetterSqlite(contents ?? ':memory:');
 }
+
+/** Rejects where there is no such file, as the library does. */
+export const deleteDatabaseAsync = (name: string, folder = ''): Promise<void> => rm(`${folder}/${name}`);
 
 /** expo-sqlite takes an array, an object with prefixed names or loose values, and turns booleans into numbers. */
 function bound(params: unknown[]): unknown[] {

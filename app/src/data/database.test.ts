@@ -45,6 +45,10 @@ test('the days of release 1.0.0 move whole to the cache, and leave no trace in t
   const released = await stored(await launch(MIGRATIONS.slice(0, 1)));
   expect([released.days.length, released.meals, holdsDays(backedUp())]).toEqual([21, MEALS, true]);
 
+  // That release had no second file.
+  rmSync(cache());
+  released.sync.fullReadStamp = null;
+  released.days.at(-1).isUnfinished = true;
   expect(await stored(await launch())).toEqual(released);
   expect(await stored(await launch())).toEqual(released);
   expect([holdsDays(backedUp()), holdsDays(cache())]).toEqual([false, true]);
@@ -83,4 +87,52 @@ test('opening again in one run keeps the cache', async () => {
 test('an erase overwrites the days in the cache', async () => {
   await (await launch()).write(emptyAllButPlan);
   expect(holdsDays(cache())).toBe(false);
+});
+
+const PAGE_BYTES = 4096;
+
+/** Leaves a cache of several pages, and gives a copy of it for each of them, with that page zeroed. */
+async function cachesWithOneZeroedPage() {
+  await launch();
+  replaceDatabaseFile();
+  const whole = readFileSync(cache());
+  return Array.from({ length: whole.length / PAGE_BYTES }, (_, page) =>
+    Buffer.from(whole).fill(0, page * PAGE_BYTES, (page + 1) * PAGE_BYTES),
+  );
+}
+
+test.each(['before', 'after'])(
+  'no page zeroed %s opening hides the meals or stops an erase',
+  async (when) => {
+    const caches = await cachesWithOneZeroedPage();
+    const main = readFileSync(backedUp());
+    const { days } = await stored(await launch());
+    expect(caches.length).toBeGreaterThan(4);
+
+    async function launchWith(damaged) {
+      replaceDatabaseFile();
+      writeFileSync(backedUp(), main);
+      if (when === 'before') writeFileSync(cache(), damaged);
+      const db = await launch();
+      if (when === 'after') writeFileSync(cache(), damaged);
+      databaseFile().pragma('shrink_memory');
+      return db;
+    }
+
+    for (const damaged of caches) {
+      await (await launchWith(damaged)).write(emptyAllButPlan);
+      expect(holdsDays(cache())).toBe(false);
+
+      const db = await launchWith(damaged);
+      expect((await stored(db)).meals).toEqual(MEALS);
+      await db.write((sql) => replaceDays(sql, { first: '', last: TODAY }, days, days[0].syncedAt));
+      expect((await stored(await launch())).days).toHaveLength(21);
+    }
+  },
+);
+
+test('a cache from a newer version is started afresh', async () => {
+  await launch();
+  databaseFile().pragma('cache.user_version = 999');
+  expect(await stored(await launch())).toEqual({ days: [], sync: null, meals: MEALS });
 });

@@ -1,5 +1,5 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
-import { attachCacheSql, recoverCache } from './healthCache';
+import { attachCacheSql, despiteDamagedCache, recoverCache, upgradeCache } from './healthCache';
 import { inTurn } from './inTurn';
 import { MIGRATIONS } from './migrations';
 
@@ -8,6 +8,7 @@ export type Sql = Pick<SQLiteDatabase, 'execAsync' | 'runAsync' | 'getAllAsync' 
 /**
  * All work takes its turn in one queue, since a transaction does not keep other queries out.
  * Work must not call `read` or `write` itself: it would wait for its own turn to end.
+ * It runs a second time if it finds the Health cache damaged.
  */
 export interface Database {
   read<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result>;
@@ -47,9 +48,12 @@ export async function openDatabase(migrations = MIGRATIONS): Promise<Database> {
   await connection
     .execAsync(`PRAGMA secure_delete = ON; ${attachCacheSql()}`)
     .catch(() => recoverCache(connection));
-  await migrate(connection, migrations);
+  await despiteDamagedCache(connection, () => migrate(connection, migrations));
+  await upgradeCache(connection);
+  const enqueue = <Result>(work: () => Promise<Result>) =>
+    inTurn(connection, () => despiteDamagedCache(connection, work));
   return {
-    read: (work) => inTurn(connection, () => work(connection)),
-    write: (work) => inTurn(connection, () => inTransaction(connection, work)),
+    read: (work) => enqueue(() => work(connection)),
+    write: (work) => enqueue(() => inTransaction(connection, work)),
   };
 }

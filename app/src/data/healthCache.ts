@@ -1,21 +1,71 @@
-import type { SQLiteDatabase } from 'expo-sqlite';
+import { deleteDatabaseAsync } from 'expo-sqlite';
 import { cachePathOf } from '@/device/files/cachePath';
-import { healthCacheTables } from './schema/days.schema';
+import type { Sql } from './database';
+import { CACHE_VERSION, healthCacheTables, markCacheOutdated } from './schema/days.schema';
 
 const FILE_NAME = 'health-days.db';
 
-/** Health's figures may not be stored in iCloud, so their tables are in a file that no backup holds. */
-export const attachCacheSql = (path = cachePathOf(FILE_NAME)): string =>
-  `ATTACH '${path.replace(/'/g, "''")}' AS cache; ${healthCacheTables}`;
+const attachSql = (path: string) => `ATTACH '${path.replace(/'/g, "''")}' AS cache; ${healthCacheTables}`;
 
-/** For when attaching has failed. */
-export async function recoverCache(connection: SQLiteDatabase): Promise<void> {
+/** Health's figures may not be stored in iCloud, so their tables are in a file that no backup holds. */
+export const attachCacheSql = (): string => attachSql(cachePathOf(FILE_NAME));
+
+const ignore = () => undefined;
+
+async function deleteCacheFile(): Promise<void> {
+  const folder = cachePathOf(FILE_NAME).slice(0, -FILE_NAME.length);
+  await deleteDatabaseAsync(FILE_NAME, folder || undefined);
+}
+
+/** Health can be read again, so nothing about its cache may shut the user out of their meals. */
+async function replaceCache(sql: Sql): Promise<void> {
+  const detach = () => sql.execAsync('DETACH cache').catch(ignore);
+  const attach = (path: string) =>
+    sql.execAsync(`${attachSql(path)} PRAGMA cache.user_version = ${CACHE_VERSION};`);
+  await detach();
   try {
-    // A database that is opened again in one run gets the same connection, which has the cache already.
-    await connection.execAsync(healthCacheTables);
+    await deleteCacheFile().catch(ignore);
+    await attach(cachePathOf(FILE_NAME));
   } catch {
-    // Health can be read again, so a damaged cache or a full disk must not shut the user out of their meals.
-    await connection.execAsync('DETACH cache').catch(() => undefined);
-    await connection.execAsync(attachCacheSql(':memory:'));
+    // The disk is full, or the file cannot be replaced.
+    await detach();
+    await attach(':memory:');
+  }
+}
+
+/** For when attaching has failed. A database that is opened again in one run has its cache already. */
+export const recoverCache = (sql: Sql): Promise<void> =>
+  sql.execAsync(healthCacheTables).catch(() => replaceCache(sql));
+
+/** An older version's days are shown until they have been read again. A newer one's are dropped. */
+export async function upgradeCache(sql: Sql): Promise<void> {
+  try {
+    const row = await sql.getFirstAsync<{ user_version: number }>('PRAGMA cache.user_version');
+    const version = row?.user_version ?? 0;
+    if (version > CACHE_VERSION) await replaceCache(sql);
+    else if (version < CACHE_VERSION)
+      await sql.execAsync(`${markCacheOutdated} PRAGMA cache.user_version = ${CACHE_VERSION};`);
+  } catch {
+    await replaceCache(sql);
+  }
+}
+
+/** No code survives the bridge but in the error's text. */
+const DAMAGE = /malformed|not a database|corrupt/i;
+
+const isCacheWhole = (sql: Sql) =>
+  sql.getFirstAsync<{ quick_check: string }>('PRAGMA cache.quick_check(1)').then(
+    (row) => row?.quick_check === 'ok',
+    () => false,
+  );
+
+/** SQLite finds a damaged page only on reaching it. Work that fails so runs once more, on an empty cache. */
+export async function despiteDamagedCache<Result>(sql: Sql, work: () => Promise<Result>): Promise<Result> {
+  try {
+    return await work();
+  } catch (error) {
+    if (!DAMAGE.test(String(error)) || (await isCacheWhole(sql))) throw error;
+    await replaceCache(sql);
+    return work();
   }
 }

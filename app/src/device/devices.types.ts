@@ -16,4 +16,6 @@ export interface Devices {
   photos: Photos;
   /** Opens the app's page in the phone's Settings. */
   openSettings(): Promise<void>;
+  /** That page has no Health switches: they are in the Health app. */
+  openHealthApp(): Promise<void>;
 }

@@ -1,4 +1,4 @@
-import { openSettings } from 'expo-linking';
+import { openSettings, openURL } from 'expo-linking';
 import { createLocalBilling } from './billing/localBilling';
 import { createIphoneClock } from './clock/iphoneClock';
 import type { Devices } from './devices.types';
@@ -15,9 +15,12 @@ export const iphoneDevices: Devices = {
   billing: createLocalBilling(clock),
   clock,
   files: createIphoneFiles(),
-  health: createIphoneHealth(),
+  health: createIphoneHealth(clock),
   library: createIphoneLibrary(),
   network: iphoneNetwork,
   photos: createIphonePhotos(),
   openSettings,
+  async openHealthApp() {
+    await openURL('x-apple-health://');
+  },
 };

@@ -9,7 +9,11 @@ import type { Network } from './network/network.types';
 import { createLocalPhotos } from './photos/localPhotos';
 
 /** The devices of the browser preview and the tests, each with controls that an iPhone lacks. */
-export function createLocalDevices(send: Network['send'], openSettings: Devices['openSettings']) {
+export function createLocalDevices(
+  send: Network['send'],
+  openSettings: Devices['openSettings'],
+  openHealthApp = openSettings,
+) {
   const clock = createLocalClock();
   return {
     billing: createLocalBilling(clock),
@@ -20,6 +24,7 @@ export function createLocalDevices(send: Network['send'], openSettings: Devices[
     network: createLocalNetwork(send),
     photos: createLocalPhotos(),
     openSettings,
+    openHealthApp,
   } satisfies Devices;
 }
 

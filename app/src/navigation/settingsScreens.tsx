@@ -1,4 +1,5 @@
 import { AboutScreen } from '@/screens/settings/About.screen';
+import { HealthAccessSheet } from '@/screens/settings/HealthAccess.sheet';
 import { SettingsScreen } from '@/screens/settings/Settings.screen';
 import { TargetsSheet } from '@/screens/settings/Targets.sheet';
 import { AS_SHEET, Stack } from './stack';
@@ -8,5 +9,6 @@ export const settingsScreens = (
     <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
     <Stack.Screen name="About" getComponent={() => AboutScreen} options={{ title: 'Data and credits' }} />
     <Stack.Screen name="Targets" getComponent={() => TargetsSheet} options={AS_SHEET} />
+    <Stack.Screen name="HealthAccess" getComponent={() => HealthAccessSheet} options={AS_SHEET} />
   </Stack.Group>
 );

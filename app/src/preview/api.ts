@@ -1,6 +1,6 @@
 import { devices } from './devices';
 import { loadExport, loadSample } from './loadSamples';
-import { changePhone, foreground, freshInstall, setNow } from './phone';
+import { changePhone, foreground, forgetAsking, freshInstall, setNow } from './phone';
 
 /** The panel's controls, for browser tests and benchmarks. Each resolves when the app has caught up. */
 export const previewApi = {
@@ -10,6 +10,7 @@ export const previewApi = {
   setNow,
   change: changePhone,
   foreground,
+  forgetAsking,
   freshInstall,
 };
 

@@ -53,6 +53,7 @@ export const devices: LocalDevices = {
     read: onceRestored(health.read),
     lastHeartRateAt: onceRestored(health.lastHeartRateAt),
     lastVo2maxBefore: onceRestored(health.lastVo2maxBefore),
+    savedEntryIds: onceRestored(health.savedEntryIds),
     saveNutrient: onceRestored(health.saveNutrient),
     deleteNutrient: onceRestored(health.deleteNutrient),
     deleteOwnSamples: onceRestored(health.deleteOwnSamples),

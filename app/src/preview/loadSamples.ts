@@ -2,9 +2,12 @@ import { datesOf, type HistoryKind, type SampleSet } from '@health-trends/core/l
 import { proxy, wrap, type Remote } from 'comlink';
 import { clearDays } from '@/data/days.repo';
 import { inTurn } from '@/data/inTurn';
+import { replaceStays } from '@/data/travel.repo';
 import { tick } from '@/stores/clock.store';
-import { loadHealth, stopRefresh } from '@/stores/health.store';
+import { loadHealth } from '@/stores/health.store';
+import { stopRefresh } from '@/stores/refresh.store';
 import { context } from '@/stores/runtime';
+import { loadTravel } from '@/stores/travel.store';
 import { browserZone, devices, whenRestored } from './devices';
 import { usePanel, usePhone, type PhoneState } from './panel.store';
 import { foreground, setPhone, whenLaunched } from './phone';
@@ -35,7 +38,9 @@ async function install({ samples, ...changes }: Loaded): Promise<void> {
   devices.health.set({ samples });
   setPhone(changes);
   try {
-    await context().db.write(clearDays);
+    // Other samples are another life, lived in the zone that the phone is in now.
+    await context().db.write((sql) => clearDays(sql).then(() => replaceStays(sql, [])));
+    await loadTravel();
   } finally {
     tick();
     await loadHealth();

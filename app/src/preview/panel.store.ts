@@ -1,8 +1,7 @@
-import { NUTRIENTS } from '@health-trends/core/model';
+import { HEALTH_TYPES, NUTRIENTS } from '@health-trends/core/model';
 import * as z from 'zod';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
-import { READ_TYPES } from '@/device/health/localHealth';
 
 export const PHONE_KEY = 'preview';
 
@@ -22,7 +21,7 @@ export type Source = z.infer<typeof sourceSchema>;
 
 const phoneSchema = z.object({
   source: sourceSchema.nullable().catch(null),
-  deniedReads: z.array(z.enum(READ_TYPES)).catch([]),
+  deniedReads: z.array(z.enum(HEALTH_TYPES)).catch([]),
   deniedWrites: z.array(z.enum(NUTRIENTS)).catch([]),
   isLocked: z.boolean().catch(false),
   isOnline: z.boolean().catch(true),

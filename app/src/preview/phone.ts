@@ -1,3 +1,4 @@
+import type { HealthType } from '@health-trends/core/model';
 import { resume, useLaunch } from '@/stores/lifecycle.store';
 import { applyToDevices, devices } from './devices';
 import { usePhone, type PhoneState } from './panel.store';
@@ -35,6 +36,12 @@ export async function setNow(wallClock: string | null): Promise<void> {
   const setTime = devices.clock.calendar().instantAt(date, Number(hours) * 60 + Number(minutes));
   if (!Number.isFinite(setTime)) throw new RangeError(`"${wallClock}" is not like 2026-05-12T09:00.`);
   return changePhone({ setTime });
+}
+
+/** As after an update that adds types, or on a new phone. It lasts until the app asks, or the page reloads. */
+export function forgetAsking(unasked: readonly HealthType[]): Promise<void> {
+  devices.health.set({ unasked });
+  return foreground();
 }
 
 export function freshInstall(): void {

@@ -24,6 +24,8 @@ const OLDER: readonly Slice[] = [
 const ALL_TIME: DateRange = { first: '0000-01-01', last: '9999-12-31' };
 
 interface RefreshOptions {
+  /** Cuts each date in the zone in which it was lived. */
+  calendar: Calendar;
   /** Read the older days even where nothing suggests that they have changed. */
   isFull: boolean;
   /** Once this is aborted, nothing more is stored. */
@@ -43,10 +45,9 @@ const stampOf = (today: LocalDate, calendar: Calendar, olderVo2max: QuantitySamp
  * Re-reads whole days into the cache. Every day that a chart can show is read each time. Older days are read
  * once a day, after a change of time zone, on request, and when settled days turn out to have changed.
  */
-export async function refreshDays({ db, devices }: Context, options: RefreshOptions): Promise<void> {
+async function readSlices({ db, devices }: Context, options: RefreshOptions): Promise<void> {
   const { health, clock } = devices;
-  const { isFull, signal, onStored } = options;
-  const calendar = clock.calendar();
+  const { calendar, isFull, signal, onStored } = options;
   const now = clock.now();
   const today = calendar.dateOf(now);
 
@@ -101,4 +102,10 @@ export async function refreshDays({ db, devices }: Context, options: RefreshOpti
   const vo2max = await health.lastVo2maxBefore(calendar.startOf(addDays(before.last, 1)));
   const kept = vo2max ? [{ ...emptyDay(calendar.dateOf(vo2max.start), now), vo2max: vo2max.value }] : [];
   await store(before, kept, (sql) => saveFullReadStamp(sql, stamp));
+}
+
+export async function refreshDays(context: Context, options: RefreshOptions): Promise<void> {
+  await readSlices(context, options);
+  // A cache that was found damaged on the way has been replaced, and has lost the slices before.
+  if (!options.signal.aborted && !(await context.db.read(healthSync))) await readSlices(context, options);
 }

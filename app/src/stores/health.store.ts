@@ -1,19 +1,23 @@
-import { withLoggedMeals } from '@health-trends/core/days';
-import type { DailyMetrics, LoggedDay } from '@health-trends/core/model';
+import { withChoices, withLoggedMeals } from '@health-trends/core/days';
+import { targetHistoryOf, type DailyMetrics, type LoggedDay } from '@health-trends/core/model';
 import { cardioCapacityOf, scoreDays, type CardioCapacity, type ScoredDay } from '@health-trends/core/scores';
 import { DAY_MS, isInRange, rangeEnding, type Instant } from '@health-trends/core/time';
-import { HealthLockedError } from '@/device/health/health.types';
 import { cachedDays, cachedMealDays, cachedSync } from '@/services/healthCache.service';
-import { CACHED_DAYS, refreshDays } from '@/services/refresh.service';
+import { CACHED_DAYS } from '@/services/refresh.service';
+import { useChoices } from './choices.store';
 import { useClock } from './clock.store';
 import { createStore } from './createStore';
 import { context } from './runtime';
 import { useSettings } from './settings.store';
+import { useTags } from './tags.store';
+
+export { allowHealthAccess, requestHealthAccess } from './access.store';
+export { refreshHealth, rereadHealth, stopRefresh } from './refresh.store';
 
 /** A heart-rate sample this recent means that there is a watch, even after a holiday without it. */
 const WATCH_SEEN_WITHIN = 14 * DAY_MS;
 
-interface HealthState {
+export interface HealthState {
   /** Every date from the first with data through today. It keeps its identity while no value changes. */
   days: ScoredDay[];
   /** Also knows a reading from before `days`. */
@@ -36,46 +40,39 @@ export const useHealth = createStore<HealthState>({
   hasWatch: false,
 });
 
-/** Lasts from `loadHealth` until `stopRefresh`. */
-interface Session {
-  stop: AbortController;
-  healthDays: DailyMetrics[];
-  mealDays: LoggedDay[];
-  hasRequestedAccess: boolean;
-  wanted: 'usual' | 'full' | null;
-  running: Promise<void> | null;
-}
-
-const newSession = (): Session => ({
-  stop: new AbortController(),
-  healthDays: [],
+/** What is stored, before the user's choices and the scores. Null until loaded. */
+const useStored = createStore<{ healthDays: DailyMetrics[] | null; mealDays: LoggedDay[] }>({
+  healthDays: null,
   mealDays: [],
-  hasRequestedAccess: false,
-  wanted: null,
-  running: null,
 });
 
-const useSession = createStore<{ session: Session | null }>({ session: null });
-const currentSession = () => useSession.getState().session;
 const today = () => useClock.getState().today;
 
-function score({ healthDays, mealDays }: Session): void {
+function score(): void {
+  const { healthDays, mealDays } = useStored.getState();
+  if (!healthDays) return;
   const span = rangeEnding(today(), CACHED_DAYS);
-  const targets = [{ ...useSettings.getState(), from: span.last }];
-  const shown = withLoggedMeals(healthDays, mealDays).filter((day) => isInRange(day.date, span));
-  const days = scoreDays(shown, { targets, through: span.last });
+  const { leftOutWorkouts, mutedFoodApps } = useChoices.getState();
+  const chosen = withChoices(healthDays, {
+    leftOutWorkouts: new Set(leftOutWorkouts),
+    mutedFoodApps: new Set(mutedFoodApps),
+  });
+  const shown = withLoggedMeals(chosen, mealDays).filter((day) => isInRange(day.date, span));
+  const days = scoreDays(shown, {
+    targets: targetHistoryOf(useSettings.getState()),
+    sickDates: useTags.getState().sickDates,
+    through: span.last,
+  });
   const lastVo2max = healthDays.filter((day) => day.vo2max !== null).slice(-1);
   const capacity = cardioCapacityOf(days, span.last);
   useHealth.setState({
     days,
-    cardioCapacity:
-      capacity.kind === 'none' ? cardioCapacityOf(scoreDays(lastVo2max), span.last) : capacity,
+    cardioCapacity: capacity.kind === 'none' ? cardioCapacityOf(scoreDays(lastVo2max), span.last) : capacity,
   });
 }
 
-async function showSync(session: Session): Promise<void> {
+export async function loadSync(): Promise<void> {
   const sync = await cachedSync(context());
-  if (session !== currentSession()) return;
   useHealth.setState({
     lastSyncAt: sync?.syncedAt ?? null,
     hasRead: sync !== null,
@@ -83,105 +80,40 @@ async function showSync(session: Session): Promise<void> {
   });
 }
 
-async function showCache(session: Session): Promise<void> {
-  [session.healthDays, session.mealDays] = await Promise.all([
+async function loadDays(): Promise<void> {
+  const [healthDays, mealDays] = await Promise.all([
     cachedDays(context(), today()),
     cachedMealDays(context(), today()),
   ]);
-  if (session === currentSession()) score(session);
+  useStored.setState({ healthDays, mealDays });
+  score();
 }
 
-/** Ends any refresh, which stores nothing from now on. None starts again until `loadHealth`. */
-export function stopRefresh(): void {
-  currentSession()?.stop.abort();
-  useSession.setState({ session: null });
-  useHealth.setState({ isRefreshing: false, failure: null });
-}
-
+/** Shows what the cache holds, without reading Health. */
 export async function loadHealth(): Promise<void> {
-  stopRefresh();
-  const session = newSession();
-  useSession.setState({ session });
-  await showCache(session);
-  await showSync(session);
+  await Promise.all([loadDays(), loadSync()]);
 }
 
 export async function reloadLoggedMeals(): Promise<void> {
-  const session = currentSession();
-  if (!session) return;
   const mealDays = await cachedMealDays(context(), today());
-  if (session !== currentSession() || JSON.stringify(mealDays) === JSON.stringify(session.mealDays)) return;
-  session.mealDays = mealDays;
-  score(session);
+  if (JSON.stringify(mealDays) === JSON.stringify(useStored.getState().mealDays)) return;
+  useStored.setState({ mealDays });
+  score();
 }
 
-async function refreshOnce(session: Session, isFull: boolean): Promise<HealthState['failure']> {
-  try {
-    await refreshDays(context(), {
-      isFull,
-      signal: session.stop.signal,
-      async onStored(hasChanged) {
-        if (hasChanged) await showCache(session);
-        await showSync(session);
-      },
-    });
-    return null;
-  } catch (error) {
-    return error instanceof HealthLockedError ? 'locked' : 'failed';
-  }
-}
+useChoices.subscribe(score);
 
-async function refreshWhileWanted(session: Session): Promise<void> {
-  useHealth.setState({ isRefreshing: true });
-  while (session.wanted) {
-    const isFull = session.wanted === 'full';
-    session.wanted = null;
-    const failure = await refreshOnce(session, isFull);
-    if (session !== currentSession()) return;
-    useHealth.setState({ failure });
-  }
-  session.running = null;
-  useHealth.setState({ isRefreshing: false });
-}
-
-/** One refresh runs at a time. Requests made during it share one more, and resolve when that ends. */
-async function requestRefresh(depth: 'usual' | 'full'): Promise<void> {
-  const session = currentSession();
-  if (!session || !(session.hasRequestedAccess || useSettings.getState().onboarded)) return;
-  if (session.wanted !== 'full') session.wanted = depth;
-  await (session.running ??= refreshWhileWanted(session));
-}
-
-/** For launch, foreground and midnight. */
-export const refreshHealth = (): Promise<void> => requestRefresh('usual');
-
-/** For a pull-down: also reads the days that are older than any chart. */
-export const rereadHealth = (): Promise<void> => requestRefresh('full');
-
-/** Resolves once the user has answered. The read goes on behind the screen. */
-export async function requestHealthAccess(): Promise<void> {
-  await context().devices.health.requestAccess();
-  const session = currentSession();
-  if (session) session.hasRequestedAccess = true;
-  void rereadHealth();
-}
-
-/** Settings lists the app under Health only once it has asked, which after a move to a new phone it has not. */
-export async function allowHealthAccess(): Promise<void> {
-  const { devices } = context();
-  await ((await devices.health.hasAsked()) ? devices.openSettings() : requestHealthAccess());
-}
-
-useSettings.subscribe((now, before) => {
-  const session = currentSession();
-  if (session && (now.kcalTarget !== before.kcalTarget || now.proteinTarget !== before.proteinTarget)) {
-    score(session);
-  }
+useTags.subscribe((now, before) => {
+  if (now.sickDates !== before.sickDates) score();
 });
 
-useClock.subscribe((now, before) => {
-  const session = currentSession();
-  if (!session || now.today === before.today) return;
-  score(session);
-  showCache(session).catch(() => useHealth.setState({ failure: 'failed' }));
+useSettings.subscribe((now, before) => {
+  if (JSON.stringify(targetHistoryOf(now)) !== JSON.stringify(targetHistoryOf(before))) score();
+});
+
+useClock.subscribe(({ now, today }, before) => {
+  // The clock stands at zero before the launch.
+  if (now === 0 || today === before.today || !useStored.getState().healthDays) return;
+  score();
+  loadDays().catch(() => useHealth.setState({ failure: 'failed' }));
 });

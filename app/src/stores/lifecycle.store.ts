@@ -3,16 +3,21 @@ import { AppState } from 'react-native';
 import type { Devices } from '@/device/devices.types';
 import { finishErase } from '@/services/erase.service';
 import { letScreenUpdate } from '@/services/letScreenUpdate';
+import { checkHealthAccess } from './access.store';
+import { loadChoices } from './choices.store';
 import { tick, useClock } from './clock.store';
 import { checkConnection } from './connection.store';
 import { createStore } from './createStore';
-import { loadHealth, refreshHealth } from './health.store';
+import { loadHealth } from './health.store';
 import { loadMeals, resumeMeals } from './meals.store';
 import { loadPlan, verifyPlan } from './plan.store';
+import { refreshHealth } from './refresh.store';
 import { loadReports } from './reports.store';
 import { context, openRuntime } from './runtime';
 import { loadScan, runAutoScan } from './scan.store';
 import { forgetSettings, loadSettings } from './settings.store';
+import { loadTags } from './tags.store';
+import { loadTravel } from './travel.store';
 
 type Launch = { phase: 'opening' } | { phase: 'ready' } | { phase: 'failed'; cause: string };
 
@@ -22,7 +27,7 @@ export const useLaunch = createStore<Launch>({ phase: 'opening' });
 export async function resume(): Promise<void> {
   tick();
   const scanOncePermitted = Promise.allSettled([verifyPlan(), checkConnection()]).then(runAutoScan);
-  await Promise.allSettled([refreshHealth(), resumeMeals(), scanOncePermitted]);
+  await Promise.allSettled([refreshHealth(), checkHealthAccess(), resumeMeals(), scanOncePermitted]);
 }
 
 /** Reads what is stored, Today's part first. Screens open from this, and never wait for Health or the network. */
@@ -31,8 +36,10 @@ export async function launch(devices: Devices): Promise<void> {
   try {
     await Promise.all([loadSettings(), openRuntime(devices)]);
     await finishErase(context(), forgetSettings);
+    await loadTravel();
     tick();
-    await Promise.all([loadHealth(), loadPlan()]);
+    // The days come after what their scores depend on, so that they are scored once.
+    await Promise.all([loadTags(), loadChoices(), loadHealth(), loadPlan()]);
     useLaunch.setState({ phase: 'ready' }, true);
     await letScreenUpdate();
     await Promise.all([loadMeals(), loadReports(), loadScan()]);
@@ -61,9 +68,10 @@ export function followDevice(): () => void {
     timer = setTimeout(onMinute, MINUTE_MS - (clock.now() % MINUTE_MS));
   }
   function onMinute() {
-    const { today } = useClock.getState();
+    const before = useClock.getState();
     tick();
-    if (useClock.getState().today !== today) void refreshHealth();
+    const { today, calendar } = useClock.getState();
+    if (today !== before.today || calendar !== before.calendar) void refreshHealth();
     waitForNextMinute();
   }
   waitForNextMinute();

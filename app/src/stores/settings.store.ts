@@ -1,4 +1,11 @@
-import { DEFAULT_TARGETS, TARGET_LIMITS, type Settings, type UploadKind } from '@health-trends/core/model';
+import {
+  DEFAULT_TARGETS,
+  HEALTH_TYPES,
+  TARGET_LIMITS,
+  WINDOWS,
+  type Settings,
+  type UploadKind,
+} from '@health-trends/core/model';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
@@ -11,10 +18,14 @@ const flag = z.boolean().catch(false);
 const target = (name: keyof typeof TARGET_LIMITS) =>
   z.int().min(TARGET_LIMITS[name].min).max(TARGET_LIMITS[name].max).catch(DEFAULT_TARGETS[name]);
 
+const targets = { kcalTarget: target('kcalTarget'), proteinTarget: target('proteinTarget') };
+
 // Each value falls back by itself, so one corrupt value costs no other.
 const settingsSchema = z.object({
-  kcalTarget: target('kcalTarget'),
-  proteinTarget: target('proteinTarget'),
+  ...targets,
+  pastTargets: z.array(z.object({ ...targets, until: z.iso.date() })).catch([]),
+  windowDays: z.literal(WINDOWS).catch(WINDOWS[0]),
+  declinedHealthTypes: z.array(z.enum(HEALTH_TYPES)).catch([]),
   units: z
     .enum(['metric', 'imperial'])
     .catch(() => (getLocales()[0].measurementSystem === 'us' ? 'imperial' : 'metric')),

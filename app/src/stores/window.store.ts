@@ -1,16 +1,14 @@
-import { WINDOWS, type WindowDays } from '@health-trends/core/model';
+import type { WindowDays } from '@health-trends/core/model';
 import { allowedWindow } from '@health-trends/core/plan';
 import { useDeferredValue } from 'react';
-import { createStore } from './createStore';
 import { whenAllowed, type PaywallOpener } from './paywall.store';
 import { useTier } from './plan.store';
-
-const useChoice = createStore<{ chosen: WindowDays }>({ chosen: WINDOWS[0] });
+import { updateSettings, useSettings } from './settings.store';
 
 /** The window of every trend. Whatever was chosen while Pro, it is one that the tier allows. */
 export const useWindow = (): WindowDays =>
   allowedWindow(
-    useChoice((state) => state.chosen),
+    useSettings((settings) => settings.windowDays),
     useTier(),
   );
 
@@ -23,4 +21,4 @@ export function useWindows(screen: { isFocused(): boolean }): Record<'top' | 'be
 
 /** A locked window opens the Paywall, and is chosen after a purchase. */
 export const chooseWindow = (navigation: PaywallOpener, chosen: WindowDays): void =>
-  whenAllowed(navigation, chosen, () => useChoice.setState({ chosen }));
+  whenAllowed(navigation, chosen, () => updateSettings({ windowDays: chosen }));

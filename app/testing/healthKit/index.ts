@@ -1,21 +1,19 @@
 import { sampleSetOf, type LocalSample } from '@health-trends/core/localHealth';
-import { NUTRIENTS } from '@health-trends/core/model';
+import { HEALTH_TYPES, NUTRIENTS, type HealthType } from '@health-trends/core/model';
 import type { Clock } from '@/device/clock/clock.types';
 import type { HealthDevice } from '@/device/health/health.types';
 import { createHealthKitDevice } from '@/device/health/healthKit/device';
-import {
-  createLocalHealth,
-  type LocalHealthSetup,
-  type OwnSample,
-  type ReadType,
-} from '@/device/health/localHealth';
+import { createLocalHealth, type LocalHealthSetup, type OwnSample } from '@/device/health/localHealth';
 import { createFakeHealthKit } from './fakeHealthKit';
 import { FakeStore, isOwn } from './fakeStore';
-import { IDENTIFIERS, WORKOUT, recordOf } from './records';
+import { IDENTIFIERS, WORKOUT, seededRecord } from './records';
 
 export const HEALTH_VERSIONS = ['local', 'iphone'] as const;
 
-type Switches = Pick<LocalHealthSetup, 'deniedReads' | 'deniedWrites' | 'isLocked' | 'failingWrites'>;
+type Switches = Pick<
+  LocalHealthSetup,
+  'unasked' | 'deniedReads' | 'deniedWrites' | 'isLocked' | 'failingWrites'
+>;
 
 /** Either version of the health store, behind the same controls. */
 interface TestHealth {
@@ -28,12 +26,12 @@ interface TestHealth {
 
 function localVersion(clock: Clock): TestHealth {
   const device = createLocalHealth(clock);
-  device.set({ isAsked: false });
+  device.set({ unasked: HEALTH_TYPES });
   const { set, ownSamples } = device;
   return { device, set, ownSamples, seed: (samples) => set({ samples: sampleSetOf(samples) }) };
 }
 
-function identifiersOf(type: ReadType): string[] {
+function identifiersOf(type: HealthType): string[] {
   if (type === 'diet') return NUTRIENTS.map((nutrient) => IDENTIFIERS[nutrient]);
   return [type === 'workouts' ? WORKOUT : IDENTIFIERS[type]];
 }
@@ -42,11 +40,12 @@ export function iphoneVersion(clock: Clock): TestHealth & { store: FakeStore } {
   const store = new FakeStore();
   return {
     store,
-    device: createHealthKitDevice(createFakeHealthKit(store, clock.calendar)),
+    device: createHealthKitDevice(createFakeHealthKit(store, clock.calendar), clock),
     seed(samples) {
-      store.records = [...store.records.filter(isOwn), ...samples.map(recordOf)];
+      store.records = [...store.records.filter(isOwn), ...samples.map(seededRecord)];
     },
-    set({ deniedReads, deniedWrites, ...rest }) {
+    set({ unasked, deniedReads, deniedWrites, ...rest }) {
+      unasked?.flatMap(identifiersOf).forEach((type) => store.askedToRead.delete(type));
       if (deniedReads) store.deniedReads = new Set(deniedReads.flatMap(identifiersOf));
       if (deniedWrites) store.deniedWrites = new Set(deniedWrites.map((nutrient) => IDENTIFIERS[nutrient]));
       Object.assign(store, rest);

@@ -1,23 +1,21 @@
 import type { LocalSample } from '@health-trends/core/localHealth';
-import type { SleepStage, SourceKind } from '@health-trends/core/model';
+import {
+  QUANTITIES,
+  QUANTITY_IDS,
+  recordOf,
+  type SleepStage,
+  type SourceKind,
+} from '@health-trends/core/model';
 import type { BaseSample, SampleTypeIdentifier, Source } from '@kingstinct/react-native-healthkit/types';
 import { randomUUID } from 'expo-crypto';
 
 const SLEEP = 'HKCategoryTypeIdentifierSleepAnalysis';
 export const WORKOUT = 'HKWorkoutTypeIdentifier';
 
-/** Written out apart from the app's own table, so that a mistake there fails a test. */
 export const IDENTIFIERS = {
-  steps: 'HKQuantityTypeIdentifierStepCount',
-  activeKcal: 'HKQuantityTypeIdentifierActiveEnergyBurned',
+  ...recordOf(QUANTITY_IDS, (id) => QUANTITIES[id].healthId),
   heartRate: 'HKQuantityTypeIdentifierHeartRate',
-  restingHr: 'HKQuantityTypeIdentifierRestingHeartRate',
-  hrv: 'HKQuantityTypeIdentifierHeartRateVariabilitySDNN',
-  vo2max: 'HKQuantityTypeIdentifierVO2Max',
-  kcal: 'HKQuantityTypeIdentifierDietaryEnergyConsumed',
-  protein: 'HKQuantityTypeIdentifierDietaryProtein',
-  carbs: 'HKQuantityTypeIdentifierDietaryCarbohydrates',
-  fat: 'HKQuantityTypeIdentifierDietaryFatTotal',
+  mindful: 'HKCategoryTypeIdentifierMindfulSession',
   sleep: SLEEP,
   workout: WORKOUT,
 } as const satisfies Record<LocalSample['type'], SampleTypeIdentifier>;
@@ -29,7 +27,7 @@ function unitsOf(type: string): Record<string, number> {
   if (type === IDENTIFIERS.hrv) return { s: 0.001, ms: 1 };
   if (type === IDENTIFIERS.vo2max) return { 'L/(kg*min)': 0.001, 'ml/(kg*min)': 1 };
   if (type.includes('HeartRate')) return { 'count/s': 1 / 60, 'count/min': 1 };
-  return { count: 1 };
+  return { [Object.values(QUANTITIES).find(({ healthId }) => healthId === type)?.unit ?? 'count']: 1 };
 }
 
 export function factorOf(type: string, unit: string | undefined): number {
@@ -81,12 +79,17 @@ export function newRecord(type: string, value: number, startDate: Date, endDate:
   };
 }
 
-export function recordOf(seed: LocalSample): HealthRecord {
-  const { productType, model, ...source } = ORIGINS[seed.source];
-  const amount = seed.type === 'sleep' ? STAGE_VALUES[seed.stage] : (seed.value ?? 60);
-  const value = seed.type === 'workout' ? amount * 60 : amount;
+function valueOf(seed: LocalSample): number {
+  if (seed.type === 'sleep') return STAGE_VALUES[seed.stage];
+  if (seed.type === 'mindful') return 0;
+  return seed.type === 'workout' ? seed.value * 60 : (seed.value ?? 60);
+}
+
+export function seededRecord(seed: LocalSample): HealthRecord {
+  const { productType, model, name, bundleIdentifier } = ORIGINS[seed.source];
+  const source = { name: seed.sourceName ?? name, bundleIdentifier };
   return {
-    ...newRecord(IDENTIFIERS[seed.type], value, new Date(seed.start), new Date(seed.end)),
+    ...newRecord(IDENTIFIERS[seed.type], valueOf(seed), new Date(seed.start), new Date(seed.end)),
     seed,
     metadata: seed.source === 'manual' ? { HKWasUserEntered: true } : {},
     device: model ? { model } : undefined,

@@ -1,12 +1,36 @@
 import { datesOf, readingOf, sampleSetOf } from '@health-trends/core/localHealth';
 import { sum } from '@health-trends/core/numbers';
-import { addDays, type Calendar } from '@health-trends/core/time';
-import type { QueryStatisticsResponse, Source } from '@kingstinct/react-native-healthkit/types';
+import {
+  MINUTE_MS,
+  addDays,
+  dateOfDayNumber,
+  dayNumber,
+  type Calendar,
+  type Instant,
+} from '@health-trends/core/time';
+import type {
+  IntervalComponents,
+  QueryStatisticsResponse,
+  Source,
+} from '@kingstinct/react-native-healthkit/types';
 import type { HealthRecord } from './records';
 
 export const sourcesOf = (records: readonly HealthRecord[]): Source[] => [
   ...new Map(records.map(({ sourceRevision: { source } }) => [source.bundleIdentifier, source])).values(),
 ];
+
+/** A calendar whose dates are the query's buckets. A bucket of a day is one in the phone's present zone. */
+export function bucketsOf(anchor: Instant, interval: IntervalComponents, phone: Calendar): Calendar {
+  const { day, hour = 0, minute = 0 } = interval;
+  const length = (hour * 60 + minute) * MINUTE_MS;
+  if (day === 1 && length === 0 && phone.minuteOf(anchor) === 0) return phone;
+  if (day || length === 0) throw new Error('These would be neither dates nor parts of a day.');
+  return {
+    ...phone,
+    dateOf: (instant) => dateOfDayNumber(Math.floor((instant - anchor) / length)),
+    startOf: (date) => anchor + dayNumber(date) * length,
+  };
+}
 
 interface Query {
   calendar: Calendar;
@@ -16,8 +40,8 @@ interface Query {
   factor: number;
 }
 
-/** One row for each day that the records touch, also outside the dates that they were filtered by. */
-export function dailyStatistics(records: readonly HealthRecord[], query: Query): QueryStatisticsResponse[] {
+/** One row for each bucket that the records touch, also outside the dates that they were filtered by. */
+export function statisticsOf(records: readonly HealthRecord[], query: Query): QueryStatisticsResponse[] {
   const { calendar, isMerged, unit, factor } = query;
   const samples = sampleSetOf(records.flatMap(({ seed }) => seed ?? []));
   const dates = datesOf(samples, calendar);

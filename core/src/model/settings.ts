@@ -1,4 +1,6 @@
-import type { Instant } from '../time';
+import type { Instant, LocalDate } from '../time';
+import type { HealthType } from './healthTypes';
+import type { WindowDays } from './report';
 
 export const TARGET_LIMITS = {
   kcalTarget: { min: 1000, max: 5000 },
@@ -18,6 +20,12 @@ export type Units = 'metric' | 'imperial';
 export type UploadKind = 'mealPhoto' | 'autoScan' | 'report';
 
 export interface Settings extends Targets {
+  /** In date order. Each held up to, but without, its date. */
+  pastTargets: (Targets & { until: LocalDate })[];
+  /** The window last chosen, which may be one that the tier no longer allows. */
+  windowDays: WindowDays;
+  /** New types that the user does not want to be offered again. */
+  declinedHealthTypes: HealthType[];
   units: Units;
   autoScan: boolean;
   lastScanAt: Instant | null;

@@ -4,7 +4,7 @@ import { DAY_MS, MINUTE_MS, dateOfDayNumber, dayNumber, type Instant, type Local
 /** Converts between instants and the wall clock of one time zone. */
 export interface Calendar {
   dateOf(instant: Instant): LocalDate;
-  /** Wall-clock minutes after midnight. */
+  /** Wall-clock minutes after the midnight of the instant's date. */
   minuteOf(instant: Instant): number;
   /** The date's first instant. */
   startOf(date: LocalDate): Instant;
@@ -39,4 +39,15 @@ export const systemCalendar: Calendar = calendarWith((instant) => -new Date(inst
 export function zoneCalendar(zone: string): Calendar {
   const { timeZone } = new Intl.DateTimeFormat('en', { timeZone: zone }).resolvedOptions();
   return calendarWith((instant) => tzOffset(timeZone, new Date(instant)));
+}
+
+/** For a zone that came from the phone, whose offsets the JavaScript engine may not know. */
+export function zoneCalendarOr(zone: string, fallback: Calendar): Calendar {
+  try {
+    const calendar = zoneCalendar(zone);
+    calendar.dateOf(0);
+    return calendar;
+  } catch {
+    return fallback;
+  }
 }

@@ -29,6 +29,16 @@ CREATE TABLE IF NOT EXISTS cache.health_sync (
 );
 `;
 
+/** Raise it whenever the same samples would give another day, so that every day is read again. */
+export const CACHE_VERSION = 1;
+
+/** The newest day was read before it ended, which the first versions did not store. */
+export const markCacheOutdated = `
+UPDATE cache.health_sync SET full_read_stamp = NULL;
+UPDATE cache.days SET metrics = json_insert(metrics, '$.isUnfinished', json('true'))
+  WHERE date = (SELECT MAX(date) FROM cache.days) AND json_valid(metrics);
+`;
+
 export const daysToCacheV2 = `
 INSERT OR REPLACE INTO cache.days (date, metrics, synced_at)
   SELECT date, metrics, synced_at FROM main.days;
@@ -38,4 +48,8 @@ DROP TABLE main.days;
 DROP TABLE main.health_sync;
 `;
 
-export const daysV3 = ``;
+export const daysV3 = `
+CREATE TABLE zone_stays (since INTEGER PRIMARY KEY, zone TEXT NOT NULL);
+CREATE TABLE left_out_workouts (id TEXT PRIMARY KEY) WITHOUT ROWID;
+CREATE TABLE muted_food_apps (name TEXT PRIMARY KEY) WITHOUT ROWID;
+`;

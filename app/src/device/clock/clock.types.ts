@@ -2,6 +2,8 @@ import type { Calendar, Instant } from '@health-trends/core/time';
 
 export interface Clock {
   now(): Instant;
-  /** The phone's current time zone. */
+  /** The name of the phone's current time zone. */
+  zone(): string;
+  /** That zone's calendar, for all time. `useClock` has the one that remembers travel. */
   calendar(): Calendar;
 }

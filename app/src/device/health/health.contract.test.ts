@@ -1,10 +1,10 @@
 import { buildDays } from '@health-trends/core/days';
 import type { LocalSample } from '@health-trends/core/localHealth';
-import { NUTRIENTS } from '@health-trends/core/model';
+import { HEALTH_TYPES, NUTRIENTS, emptyReading } from '@health-trends/core/model';
 import { HOUR_MS, zoneCalendar } from '@health-trends/core/time';
 import fc from 'fast-check';
 import { HEALTH_VERSIONS, createTestHealth } from '../../../testing/healthKit';
-import { HealthLockedError, emptyReading } from './health.types';
+import { HealthLockedError } from './health.types';
 
 const DAY = { first: '2026-03-29', last: '2026-03-29' }; // The clocks go forward in Prague.
 const prague = zoneCalendar('Europe/Prague');
@@ -24,7 +24,10 @@ const lunch = {
   version: 1,
 };
 
+const BREATHING = sample('mindful', 0, at('15:00'), at('15:05'));
+
 const FULL_DAY = [
+  BREATHING,
   sample('steps', 1000, at('10:00'), at('11:00')),
   sample('steps', 1800, at('10:00'), at('12:00'), 'phone'),
   sample('steps', 200, at('23:00', EVE), at('01:00')),
@@ -61,12 +64,12 @@ describe.each(HEALTH_VERSIONS)('the %s health store', (version) => {
   it('reads and writes nothing until the user has been asked', async () => {
     const { device, seed } = createTestHealth(version, { now: () => NOW, calendar: () => prague });
     seed(FULL_DAY);
-    expect(await device.hasAsked()).toBe(false);
+    expect(await device.unaskedTypes()).toEqual(HEALTH_TYPES);
     expect(await device.read(DAY, prague)).toEqual(emptyReading());
     expect(await device.lastHeartRateAt()).toBeNull();
     expect(device.writableNutrients()).toEqual([]);
     await device.requestAccess();
-    expect(await device.hasAsked()).toBe(true);
+    expect(await device.unaskedTypes()).toEqual([]);
     expect(device.writableNutrients()).toEqual(NUTRIENTS);
   });
 
@@ -116,6 +119,39 @@ describe.each(HEALTH_VERSIONS)('the %s health store', (version) => {
     expect(await device.lastVo2maxBefore(NOW)).toBeNull();
   });
 
+  it.each(HEALTH_TYPES)('reads every other type while %s has not been asked for', async (type) => {
+    const { device, set } = await open(version);
+    const whole = await device.read(DAY, prague);
+    set({ unasked: [type] });
+    expect(await device.unaskedTypes()).toEqual([type]);
+    expect(await device.read(DAY, prague)).toEqual({ ...whole, [type]: emptyReading()[type] });
+    expect((await device.lastHeartRateAt()) === null).toBe(type === 'heartRate');
+    await device.requestAccess();
+    expect(await device.read(DAY, prague)).toEqual(whole);
+  });
+
+  it('gives a workout with its own statistics and its source’s name', async () => {
+    const own = { sport: 'cycling', kcal: 640, distanceKm: 31.5, averageHr: 141, maxHr: 172 };
+    const ride = { ...sample('workout', 75, at('10:00'), at('11:30'), 'other'), sourceName: 'Strava' };
+    const { days } = await open(version, [
+      { ...ride, ...own },
+      sample('workout', 20, at('18:00'), at('18:20')),
+    ]);
+    expect((await days())[0].workouts).toMatchObject([
+      { ...own, minutes: 75, source: 'other', sourceName: 'Strava' },
+      { sport: 'other', kcal: null, distanceKm: null, averageHr: null, maxHr: null },
+    ]);
+  });
+
+  it('tells HRV in a mindful session from the rest of the day’s', async () => {
+    const { days } = await open(version, [
+      BREATHING,
+      sample('hrv', 90, at('15:02')),
+      sample('hrv', 40, at('17:00')),
+    ]);
+    expect(await days()).toMatchObject([{ hrvMs: 90, hrvTiming: 'mindful' }]);
+  });
+
   it('finds the newest heart rate, and the last VO2max before an instant', async () => {
     const old = [38, 41].map((value, year) => sample('vo2max', value, at('09:00', `${2019 + year}-05-01`)));
     const { device } = await open(version, [...FULL_DAY, ...old]);
@@ -136,6 +172,7 @@ describe.each(HEALTH_VERSIONS)('the %s health store', (version) => {
     const { device, days, ownSamples } = await open(version);
     const id = await device.saveNutrient(lunch);
     expect(ownSamples()).toEqual([{ ...lunch, id }]);
+    expect(await device.savedEntryIds()).toEqual(new Set(['a']));
     expect(await days()).toMatchObject([{ dietKcal: 600 }]);
   });
 
@@ -206,10 +243,12 @@ it('builds the same days from both versions', async () => {
         'vo2max',
         'workout',
         'sleep',
+        'mindful',
         ...NUTRIENTS,
       ),
       stage: fc.constantFrom('inBed', 'asleep', 'awake', 'core', 'deep', 'rem'),
       source: fc.constantFrom('watch', 'phone', 'manual', 'other'),
+      sourceName: fc.constantFrom('Oura', 'Zepp'),
       value: fc.integer({ min: 1, max: 200 }),
       hour: fc.integer({ min: -72, max: 96 }),
       hours: fc.constantFrom(0, 1, 2, 4, 8),

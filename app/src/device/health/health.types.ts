@@ -1,4 +1,4 @@
-import type { HealthReading, Nutrient, QuantitySample } from '@health-trends/core/model';
+import type { HealthReading, HealthType, Nutrient, QuantitySample } from '@health-trends/core/model';
 import type { Calendar, DateRange, Instant } from '@health-trends/core/time';
 
 export interface NutrientSample {
@@ -18,11 +18,11 @@ export class HealthLockedError extends Error {
   }
 }
 
-/** Until the user has been asked, reads come back empty. On a locked phone they reject with `HealthLockedError`. */
+/** A type reads as empty until the user has been asked for it. On a locked phone reads reject with `HealthLockedError`. */
 export interface HealthDevice {
-  /** Whether the permission sheet has been answered, whatever the answer was. */
-  hasAsked(): Promise<boolean>;
-  /** Shows the permission sheet where the user has not been asked. Refusal cannot be detected for reading. */
+  /** The types that the permission sheet has never been answered for, whatever the answer would be. */
+  unaskedTypes(): Promise<readonly HealthType[]>;
+  /** Shows the permission sheet for the unasked types. Refusal cannot be detected for reading. */
   requestAccess(): Promise<void>;
   /** Everything needed to build the range's days, in a number of queries that does not grow with the range. */
   read(range: DateRange, calendar: Calendar): Promise<HealthReading>;
@@ -31,6 +31,8 @@ export interface HealthDevice {
   /** The newest VO2max sample that starts before the instant, however old. */
   lastVo2maxBefore(instant: Instant): Promise<QuantitySample | null>;
   writableNutrients(): Nutrient[];
+  /** The entries that Health holds the app's own samples of. */
+  savedEntryIds(): Promise<Set<string>>;
   /** Resolves to the new sample's ID. */
   saveNutrient(sample: NutrientSample): Promise<string>;
   /** Removes the app's own samples of one nutrient that carry the entry's ID. None is not an error. */

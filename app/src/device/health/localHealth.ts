@@ -1,24 +1,17 @@
 import { EMPTY_SAMPLES, latestVo2max, readingOf, type SampleSet } from '@health-trends/core/localHealth';
-import { NUTRIENTS, emptyReading, type HealthReading, type Nutrient } from '@health-trends/core/model';
+import {
+  HEALTH_TYPES,
+  NUTRIENTS,
+  emptyReading,
+  type HealthReading,
+  type HealthType,
+  type Nutrient,
+} from '@health-trends/core/model';
 import type { Instant } from '@health-trends/core/time';
 import { randomUUID } from 'expo-crypto';
 import type { Clock } from '../clock/clock.types';
 import { HealthLockedError, type HealthDevice, type NutrientSample } from './health.types';
 import { assertEntryId, assertNoneLeft, assertSavable, assertWritable } from './writeRules';
-
-export const READ_TYPES = [
-  'steps',
-  'activeKcal',
-  'heartRate',
-  'restingHr',
-  'hrv',
-  'sleep',
-  'workouts',
-  'vo2max',
-  'diet',
-] as const;
-
-export type ReadType = (typeof READ_TYPES)[number];
 
 export interface OwnSample extends NutrientSample {
   id: string;
@@ -31,9 +24,9 @@ export interface LocalHealthSetup {
   /** What the app has written. */
   ownSamples: readonly OwnSample[];
   /** Kinds that the user has refused. As on an iPhone, they read as empty. */
-  deniedReads: readonly ReadType[];
+  deniedReads: readonly HealthType[];
   deniedWrites: readonly Nutrient[];
-  isAsked: boolean;
+  unasked: readonly HealthType[];
   isLocked: boolean;
   /** This many of the coming saves and deletes are rejected. */
   failingWrites: number;
@@ -52,14 +45,16 @@ export function createLocalHealth(clock: Clock): LocalHealth {
     ownSamples: [],
     deniedReads: [],
     deniedWrites: [],
-    isAsked: true,
+    unasked: [],
     isLocked: false,
     failingWrites: 0,
   };
   let onOwnSamplesChange: ((samples: readonly OwnSample[]) => void) | undefined;
 
-  const canRead = (type: ReadType) => setup.isAsked && !setup.deniedReads.includes(type);
-  const writableNutrients = () => NUTRIENTS.filter((it) => setup.isAsked && !setup.deniedWrites.includes(it));
+  const isAsked = (type: HealthType) => !setup.unasked.includes(type);
+  const canRead = (type: HealthType) => isAsked(type) && !setup.deniedReads.includes(type);
+  const writableNutrients = () =>
+    NUTRIENTS.filter((it) => isAsked('diet') && !setup.deniedWrites.includes(it));
 
   function assertUnlocked() {
     if (setup.isLocked) throw new HealthLockedError();
@@ -84,24 +79,17 @@ export function createLocalHealth(clock: Clock): LocalHealth {
   }
 
   function permitted(reading: HealthReading): HealthReading {
-    const only = <Item>(type: ReadType, items: Item[]) => (canRead(type) ? items : []);
-    return {
-      steps: only('steps', reading.steps),
-      activeKcal: only('activeKcal', reading.activeKcal),
-      restingHr: only('restingHr', reading.restingHr),
-      hrv: only('hrv', reading.hrv),
-      vo2max: only('vo2max', reading.vo2max),
-      sleep: only('sleep', reading.sleep),
-      mindful: reading.mindful,
-      workouts: only('workouts', reading.workouts),
-      diet: canRead('diet') ? reading.diet : emptyReading().diet,
-    };
+    const empty = emptyReading();
+    const withheld = HEALTH_TYPES.flatMap((type) =>
+      type === 'heartRate' || canRead(type) ? [] : [[type, empty[type]] as const],
+    );
+    return { ...reading, ...Object.fromEntries(withheld) };
   }
 
   return {
-    hasAsked: async () => setup.isAsked,
+    unaskedTypes: async () => setup.unasked,
     async requestAccess() {
-      setup.isAsked = true;
+      setup.unasked = [];
     },
     async read(range, calendar) {
       assertUnlocked();
@@ -118,6 +106,10 @@ export function createLocalHealth(clock: Clock): LocalHealth {
       return canRead('vo2max') ? latestVo2max(setup.samples, instant) : null;
     },
     writableNutrients,
+    async savedEntryIds() {
+      assertUnlocked();
+      return new Set(isAsked('diet') ? setup.ownSamples.map(({ entryId }) => entryId) : []);
+    },
     async saveNutrient(sample) {
       assertSavable(sample);
       const saved = { ...sample, id: randomUUID() };

@@ -2,7 +2,7 @@ import { addDays } from '@health-trends/core/time';
 import { useState } from 'react';
 import { useClock } from '@/stores/clock.store';
 import { Action, Choice, Hint, Row, Section } from '../controls';
-import { browserZone } from '../devices';
+import { browserZone, devices } from '../devices';
 import { usePhone } from '../panel.store';
 import { changePhone, setNow } from '../phone';
 
@@ -42,7 +42,10 @@ function ClockControls({ wallClock, zone }: { wallClock: string; zone: string })
         <Action label="Next week" onPress={() => morningIn(7)} />
         <Action label="Real time" onPress={() => changePhone({ setTime: null, zone: null })} />
       </Row>
-      <Hint>Health shows what it held at that time. A sample carries on for four months.</Hint>
+      <Hint>
+        Health shows what it held at that time. A sample carries on for four months. Choosing a time zone is a
+        flight: past days stay as they were, until data is loaded again.
+      </Hint>
     </>
   );
 }
@@ -50,7 +53,7 @@ function ClockControls({ wallClock, zone }: { wallClock: string; zone: string })
 export function ClockSection() {
   const now = useClock((clock) => clock.now);
   const zone = usePhone((phone) => phone.zone) ?? browserZone();
-  const { calendar } = useClock.getState();
+  const calendar = devices.clock.calendar();
   const time = new Date(calendar.minuteOf(now) * 60_000).toISOString().slice(11, 16);
   const status = new Date(now).toLocaleString('en-GB', {
     dateStyle: 'medium',

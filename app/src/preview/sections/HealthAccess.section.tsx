@@ -1,21 +1,9 @@
-import { NUTRIENTS, type Nutrient } from '@health-trends/core/model';
-import { READ_TYPES, type ReadType } from '@/device/health/localHealth';
+import { HEALTH_TYPES, NUTRIENTS, type Nutrient } from '@health-trends/core/model';
+import { HEALTH_TYPE_WORDING } from '@/format/healthTypes';
 import { Action, Hint, Row, Section, Toggle } from '../controls';
 import { ACCESS_SECTION_ID } from '../devices';
 import { usePhone } from '../panel.store';
-import { changePhone } from '../phone';
-
-const READ_NAMES: Record<ReadType, string> = {
-  steps: 'steps',
-  activeKcal: 'active energy',
-  heartRate: 'heart rate',
-  restingHr: 'resting heart rate',
-  hrv: 'HRV',
-  sleep: 'sleep',
-  workouts: 'workouts',
-  vo2max: 'VO2max',
-  diet: 'nutrition',
-};
+import { changePhone, forgetAsking } from '../phone';
 
 const WRITE_NAMES: Record<Nutrient, string> = {
   kcal: 'calories',
@@ -34,20 +22,20 @@ export function HealthAccessSection() {
   return (
     <Section id={ACCESS_SECTION_ID} title="Health access" status={isLocked ? 'Locked' : status}>
       <Hint>
-        This stands in for the iPhone’s Settings. A denied kind looks to the app as if it had no data.
+        This stands in for the Health app’s switches. A denied kind looks to the app as if it had no data.
       </Hint>
       <Row>
         <Action label="Allow all" onPress={() => changePhone({ deniedReads: [], deniedWrites: [] })} />
         <Action
           label="Deny all"
-          onPress={() => changePhone({ deniedReads: [...READ_TYPES], deniedWrites: [...NUTRIENTS] })}
+          onPress={() => changePhone({ deniedReads: [...HEALTH_TYPES], deniedWrites: [...NUTRIENTS] })}
         />
       </Row>
       <div>
-        {READ_TYPES.map((type) => (
+        {HEALTH_TYPES.map((type) => (
           <Toggle
             key={type}
-            label={`Read ${READ_NAMES[type]}`}
+            label={`Read ${HEALTH_TYPE_WORDING[type].name}`}
             isOn={!deniedReads.includes(type)}
             onChange={(isOn) => changePhone({ deniedReads: withAnswer(deniedReads, type, isOn) })}
           />
@@ -66,6 +54,10 @@ export function HealthAccessSection() {
           onChange={(isOn) => changePhone({ isLocked: isOn })}
         />
       </div>
+      <Row>
+        <Action label="Never asked for mindful sessions" onPress={() => forgetAsking(['mindful'])} />
+        <Action label="Never asked at all" onPress={() => forgetAsking(HEALTH_TYPES)} />
+      </Row>
     </Section>
   );
 }

@@ -9,7 +9,8 @@ import { Text } from '@/components/Text';
 import { useFormExit } from '@/components/useFormExit';
 import { Sheet } from '@/layouts/Sheet.layout';
 import type { ScreenProps } from '@/routes';
-import { updateSettings, useSettings } from '@/stores/settings.store';
+import { setTargets } from '@/stores/days.store';
+import { useSettings } from '@/stores/settings.store';
 
 const FIELDS = [
   { name: 'kcalTarget', label: 'Calories', unit: 'kcal' },
@@ -26,7 +27,7 @@ export function TargetsSheet({ navigation }: ScreenProps<'Targets'>) {
   const finish = useFormExit(formState.isDirty);
 
   function save(targets: Targets) {
-    updateSettings(targets);
+    setTargets(targets);
     finish();
   }
 
@@ -58,7 +59,8 @@ export function TargetsSheet({ navigation }: ScreenProps<'Targets'>) {
         ))}
       </Card>
       <Text variant="secondary" className="px-2">
-        The Log and the Nutrition score compare what you eat with these. A change applies to past days too.
+        The Log and the Nutrition score compare what you eat with these. A change holds from today on: past
+        days keep the targets that they had.
       </Text>
     </Sheet>
   );

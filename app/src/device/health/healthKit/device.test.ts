@@ -1,7 +1,8 @@
+import { emptyReading } from '@health-trends/core/model';
 import { HOUR_MS, datesIn, rangeEnding, zoneCalendar } from '@health-trends/core/time';
 import { iphoneVersion } from '../../../../testing/healthKit';
 import { IDENTIFIERS } from '../../../../testing/healthKit/records';
-import { HealthLockedError, emptyReading } from '../health.types';
+import { HealthLockedError } from '../health.types';
 
 const calendar = zoneCalendar('UTC');
 const TODAY = '2026-05-12';
@@ -32,8 +33,8 @@ it('makes as many queries for a year as for a week, and frees every workout', as
     expect([reading.steps.length, reading.hrv.length, store.undisposedWorkouts]).toEqual([days, days * 2, 0]);
     counts.push(store.queries);
   }
-  // Eleven types, and two to learn that the steps' source is a watch.
-  expect(counts).toEqual([13, 13]);
+  // Twelve types, and two to learn that the steps' source is a watch.
+  expect(counts).toEqual([14, 14]);
 });
 
 it('leaves a day unknown when limited access cuts it in two', async () => {

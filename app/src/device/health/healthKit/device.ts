@@ -1,48 +1,47 @@
-import { NUTRIENTS, emptyReading, type Nutrient } from '@health-trends/core/model';
 import {
-  AuthorizationRequestStatus,
-  AuthorizationStatus,
-  type FilterForSamples,
-} from '@kingstinct/react-native-healthkit/types';
-import { type HealthDevice } from '../health.types';
+  HEALTH_TYPES,
+  NUTRIENTS,
+  QUANTITIES,
+  type HealthType,
+  type Nutrient,
+} from '@health-trends/core/model';
+import { AuthorizationStatus, type FilterForSamples } from '@kingstinct/react-native-healthkit/types';
+import type { Clock } from '../../clock/clock.types';
+import type { HealthDevice } from '../health.types';
 import { assertEntryId, assertNoneLeft, assertSavable, assertWritable } from '../writeRules';
+import { accessTo, askedTypes, isAsked } from './access';
 import { isHealthKitError, whileUnlocked } from './errors';
-import { ACCESS, QUANTITIES, type HealthKit } from './library';
-import { quantitySamples } from './queries';
+import type { HealthKit, Quantity } from './library';
+import { NO_LIMIT, quantitySamples } from './queries';
 import { readHealthKit } from './reading';
 import { createSourceKinds } from './sources';
 
-export function createHealthKitDevice(kit: HealthKit): HealthDevice {
+export function createHealthKitDevice(kit: HealthKit, clock: Clock): HealthDevice {
   const sourceKinds = createSourceKinds(kit);
   const ownSource = () => ({ sources: [kit.currentAppSource()] });
 
-  async function hasAsked(): Promise<boolean> {
-    if (!kit.isHealthDataAvailable()) return false;
-    const status = await kit.getRequestStatusForAuthorization(ACCESS);
-    // Reading this as "not asked" would replace the cached days with empty ones.
-    if (status === AuthorizationRequestStatus.unknown) throw new Error('Health did not answer.');
-    return status === AuthorizationRequestStatus.unnecessary;
+  async function newest(type: HealthType, quantity: Quantity, filter?: FilterForSamples) {
+    if (!(await isAsked(kit, type))) return null;
+    return (await whileUnlocked(kit, () => quantitySamples(kit, quantity, filter, 1)))[0] ?? null;
   }
 
-  /** Querying a type that was never asked for is an error. */
-  const ifAsked = async <Result>(query: () => Promise<Result>, otherwise: Result) =>
-    (await hasAsked()) ? whileUnlocked(kit, query) : otherwise;
-
-  const newest = (quantity: 'heartRate' | 'vo2max' | Nutrient, filter?: FilterForSamples) =>
-    ifAsked(async () => (await quantitySamples(kit, quantity, filter, 1))[0] ?? null, null);
+  async function unaskedTypes(): Promise<HealthType[]> {
+    const asked = await askedTypes(kit);
+    return HEALTH_TYPES.filter((type) => !asked.includes(type));
+  }
 
   const writableNutrients = () =>
     NUTRIENTS.filter(
       (nutrient) =>
         kit.isHealthDataAvailable() &&
-        kit.authorizationStatusFor(QUANTITIES[nutrient].id) === AuthorizationStatus.sharingAuthorized,
+        kit.authorizationStatusFor(QUANTITIES[nutrient].healthId) === AuthorizationStatus.sharingAuthorized,
     );
 
   async function deleteOwn(nutrient: Nutrient, filter?: Pick<FilterForSamples, 'metadata'>): Promise<void> {
     assertWritable(nutrient, writableNutrients());
     try {
       await whileUnlocked(kit, () =>
-        kit.deleteObjects(QUANTITIES[nutrient].id, { ...filter, ...ownSource() }),
+        kit.deleteObjects(QUANTITIES[nutrient].healthId, { ...filter, ...ownSource() }),
       );
     } catch (error) {
       if (!isHealthKitError(error, 'noData')) throw error;
@@ -50,25 +49,38 @@ export function createHealthKitDevice(kit: HealthKit): HealthDevice {
   }
 
   return {
-    hasAsked,
+    unaskedTypes,
     async requestAccess() {
-      // The result is true after a refusal too, so it says nothing.
-      if (kit.isHealthDataAvailable()) await kit.requestAuthorization(ACCESS);
+      // The sheet lists only the unasked types. The result is true after a refusal too, so it says nothing.
+      if (kit.isHealthDataAvailable()) await kit.requestAuthorization(accessTo(HEALTH_TYPES));
     },
     read: (range, calendar) =>
-      ifAsked(() => readHealthKit(kit, sourceKinds, range, calendar), emptyReading()),
-    lastHeartRateAt: async () => (await newest('heartRate'))?.end ?? null,
+      whileUnlocked(kit, () =>
+        readHealthKit(kit, sourceKinds, { range, calendar, phoneCalendar: clock.calendar() }),
+      ),
+    lastHeartRateAt: async () => (await newest('heartRate', 'heartRate'))?.end ?? null,
     async lastVo2maxBefore(instant) {
-      const sample = await newest('vo2max', { date: { endDate: new Date(instant), strictStartDate: true } });
+      const sample = await newest('vo2max', 'vo2max', {
+        date: { endDate: new Date(instant), strictStartDate: true },
+      });
       return sample && sample.value > 0 ? sample : null;
     },
     writableNutrients,
+    async savedEntryIds() {
+      if (!(await isAsked(kit, 'diet'))) return new Set();
+      // An entry has a sample of each nutrient that may be written, so one nutrient tells.
+      const { healthId, unit } = QUANTITIES[writableNutrients()[0] ?? 'kcal'];
+      const samples = await whileUnlocked(kit, () =>
+        kit.queryQuantitySamples(healthId, { limit: NO_LIMIT, unit, filter: ownSource() }),
+      );
+      return new Set(samples.flatMap(({ metadata }) => metadata.HKExternalUUID ?? []));
+    },
     async saveNutrient(sample) {
       assertSavable(sample);
       assertWritable(sample.nutrient, writableNutrients());
-      const { id, unit } = QUANTITIES[sample.nutrient];
+      const { healthId, unit } = QUANTITIES[sample.nutrient];
       const time = new Date(sample.takenAt);
-      const saved = await kit.saveQuantitySample(id, unit, sample.value, time, time, {
+      const saved = await kit.saveQuantitySample(healthId, unit, sample.value, time, time, {
         HKExternalUUID: sample.entryId,
         HKFoodType: sample.mealName,
         // The library's typed keys for these two are misspelt, and Health would ignore them.
@@ -86,7 +98,7 @@ export function createHealthKitDevice(kit: HealthKit): HealthDevice {
       const writable = writableNutrients();
       for (const nutrient of writable) await deleteOwn(nutrient);
       const denied = NUTRIENTS.filter((nutrient) => !writable.includes(nutrient));
-      const left = await Promise.all(denied.map((nutrient) => newest(nutrient, ownSource())));
+      const left = await Promise.all(denied.map((nutrient) => newest('diet', nutrient, ownSource())));
       assertNoneLeft(left.filter((sample) => sample !== null));
     },
   };

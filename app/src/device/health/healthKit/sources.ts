@@ -1,6 +1,6 @@
 import type { Sample, SourceKind } from '@health-trends/core/model';
 import type { BaseSample, Source } from '@kingstinct/react-native-healthkit/types';
-import { QUANTITIES, type HealthKit, type Quantity } from './library';
+import { KIT_QUANTITIES, type HealthKit, type Quantity } from './library';
 
 const HEALTH_APP = 'com.apple.Health';
 /** An iPhone or a watch records under this, followed by an ID of its own. */
@@ -19,6 +19,7 @@ export const sampleOf = (sample: Origin & Pick<BaseSample, 'startDate' | 'endDat
   start: sample.startDate.getTime(),
   end: sample.endDate.getTime(),
   source: sample.metadata.HKWasUserEntered ? 'manual' : deviceKindOf(sample),
+  sourceName: sample.sourceRevision.source.name,
 });
 
 /**
@@ -32,11 +33,15 @@ export function createSourceKinds(kit: HealthKit) {
   async function learn(quantity: Quantity, sources: readonly Source[]): Promise<void> {
     const unknown = new Set(sources.map((source) => source.bundleIdentifier).filter(isUnknownDevice));
     if (unknown.size === 0) return;
-    const { id, unit } = QUANTITIES[quantity];
+    const { healthId, unit } = KIT_QUANTITIES[quantity];
     // A filter takes only the library's own source objects.
-    const proxies = (await kit.querySources(id)).filter((proxy) => unknown.has(proxy.bundleIdentifier));
+    const proxies = (await kit.querySources(healthId)).filter((proxy) => unknown.has(proxy.bundleIdentifier));
     for (const proxy of proxies) {
-      const [sample] = await kit.queryQuantitySamples(id, { limit: 1, unit, filter: { sources: [proxy] } });
+      const [sample] = await kit.queryQuantitySamples(healthId, {
+        limit: 1,
+        unit,
+        filter: { sources: [proxy] },
+      });
       if (sample) kinds.set(proxy.bundleIdentifier, deviceKindOf(sample));
     }
   }

@@ -1,0 +1,1 @@
+export const phoneZone = (): string => new Intl.DateTimeFormat().resolvedOptions().timeZone;
