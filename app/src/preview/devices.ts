@@ -1,6 +1,7 @@
 import { EMPTY_SAMPLES } from '@health-trends/core/localHealth';
 import { createLocalDevices, type LocalDevices } from '@/device/localDevices';
 import { usePanel, usePhone, type PhoneState } from './panel.store';
+import { upgradeSamples } from './upgradeSamples';
 import { storeHealth, storedHealth } from './storage';
 
 export const ACCESS_SECTION_ID = 'preview-access';
@@ -32,7 +33,7 @@ async function restoreHealth(): Promise<void> {
     storedHealth('samples'),
     storedHealth('ownSamples'),
   ]);
-  health.set({ samples, ownSamples, visibleUntil });
+  health.set({ samples: upgradeSamples(samples), ownSamples, visibleUntil });
   health.onOwnSamplesChange((written) => void storeHealth('ownSamples', written));
 }
 

@@ -83,7 +83,11 @@ export async function createWorld() {
   const local = createLocalDevices(unused, unused);
   const devices: Devices = {
     ...local,
-    clock: { now: () => world.now, calendar: () => ZONES[world.zone]?.calendar ?? local.clock.calendar() },
+    clock: {
+      now: () => world.now,
+      zone: () => String(world.zone),
+      calendar: () => ZONES[world.zone]?.calendar ?? local.clock.calendar(),
+    },
     billing: { getProducts: unused, purchase: answer, restore: answer, getEntitlement: answer },
   };
 

@@ -1,6 +1,6 @@
 export { buildDays, readingSpan } from './buildDays';
 export { withChoices, type Choices } from './choices';
-export { dayGrid, type GridDay } from './dayGrid';
+export { dayGrid, groupByDate, type GridDay } from './dayGrid';
 export { groupBy } from './groupBy';
 export { hasData } from './hasData';
 export { rarerHrvTiming } from './hrvTiming';

@@ -1,4 +1,4 @@
-import { dayGrid, distinctSources, groupBy, type GridDay } from '@health-trends/core/days';
+import { dayGrid, distinctSources, groupByDate, type GridDay } from '@health-trends/core/days';
 import { QUANTITIES, type DailyTotal, type TotalId } from '@health-trends/core/model';
 import { sum } from '@health-trends/core/numbers';
 import {
@@ -72,12 +72,9 @@ export async function dailyTotals(
     // The middle stays on its date even if a clock change moves a day's bucket by an hour.
     return [{ middle: (startDate.getTime() + endDate.getTime()) / 2, value: sumQuantity.quantity, sources }];
   });
-  const sumsOn = groupBy(
-    sums,
-    ({ middle }) => grid.find(({ start, end }) => start <= middle && middle < end)?.date,
-  );
+  const sumsOn = groupByDate(sums, grid, ({ middle }) => middle);
   return grid.flatMap(({ date }) => {
-    const parts = sumsOn.get(date) ?? [];
+    const parts = sumsOn(date);
     if (parts.length === 0) return [];
     const sources = distinctSources(parts.flatMap((part) => part.sources.map(sourceKinds.kindOf)));
     return [{ date, value: sum(parts.map((part) => part.value)), sources }];
