@@ -2,7 +2,9 @@ import { createHash } from 'node:crypto';
 import { reportRequestSchema } from '@health-trends/core/contract';
 import { sampleHistory } from '@health-trends/core/localHealth';
 import { DISCLAIMER, REPORT_SECTION_TITLES } from '@health-trends/core/model';
+import { CANNED_REPORT } from '@health-trends/server/fake';
 import { act, screen, userEvent } from '@testing-library/react-native';
+import { Share } from 'react-native';
 import { FAILURES, heldReply, withoutWaiting } from '../testing/failures';
 import { createPhone, settle, tap } from '../testing/phone';
 import { databaseFile } from '../testing/sqlite';
@@ -57,6 +59,52 @@ test('check 6: malformed output shows as a failed report, and the quota is uncha
   expect(generateButton()).toBeEnabled();
   await tap('Remove failed report');
   expect(screen.getByText('No reports yet')).toBeOnTheScreen();
+});
+
+test('an answer with only a Summary fails, and costs nothing', async () => {
+  const phone = await openReports();
+  phone.server.replyOnce('/reports', { json: { sections: CANNED_REPORT.sections.slice(0, 1) } });
+  await tap('Generate');
+  expect(storedReports()).toMatchObject([{ status: 'failed', sections: '[]' }]);
+  expect(screen.getByText('1 report available')).toBeOnTheScreen();
+});
+
+test('a report keeps its charts when Health changes, and is shared as text', async () => {
+  const phone = await openReports();
+  await tap('Generate');
+  const charts = () =>
+    screen.getAllByRole('img', { name: /over 7 days, from/ }).map(({ props }) => props['aria-label']);
+  const drawn = charts();
+  expect(drawn).toHaveLength(5);
+
+  phone.devices.health.set({
+    samples: sampleHistory('phone', '2026-05-12', phone.devices.clock.now(), phone.devices.clock.calendar()),
+  });
+  await phone.restart();
+  await tap('Reports');
+  await tap(THIS_WEEK);
+  expect(charts()).toEqual(drawn);
+
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await tap('Share report');
+  const [[{ message }]] = share.mock.calls;
+  expect(message).toMatch(/^7-day report, 6 May 2026 – 12 May 2026\n\nSUMMARY \(AI-worded\)\nCanned/);
+  expect(message.endsWith(DISCLAIMER)).toBe(true);
+});
+
+test('an unreadable report is counted and kept, and an old one without charts still opens', async () => {
+  const phone = await openReports();
+  const insert = databaseFile().prepare(
+    `INSERT INTO reports VALUES (?, 1, '2026-05-12', 7, 'free', ?, 'digest', 'done', NULL)`,
+  );
+  insert.run('old', '[{"title": "Summary", "body": "Only a Summary."}]');
+  insert.run('torn', '[{"title": "Summ');
+  await phone.restart();
+  await tap('Reports');
+  expect(screen.getByText('1 report could not be read')).toBeOnTheScreen();
+  await tap(THIS_WEEK);
+  expect(screen.getByText('Only a Summary.')).toBeOnTheScreen();
+  expect(storedReports()).toHaveLength(2);
 });
 
 test('check 10: offline, the HRV chart is drawn from the cache and Generate needs a connection', async () => {
@@ -120,7 +168,7 @@ test('nothing is sent before consent, and then only the window’s numbers and t
   await phone.answer('Allow');
   const [{ json, installId }] = phone.server.calls;
   const request = reportRequestSchema.parse(json);
-  expect(json).toEqual({ installId, windowDays: 7, days: request.days });
+  expect(json).toEqual({ ...request, installId, windowDays: 7 });
   expect([request.days.length, request.days[0].date]).toEqual([7, '2026-05-06']);
   const inputsDigest = createHash('sha256').update(JSON.stringify(request.days)).digest('hex');
   expect(storedReports()).toMatchObject([{ inputsDigest, tier: 'free', windowDays: 7 }]);
@@ -157,7 +205,8 @@ test('progress leads to the six sections and the disclaimer, and deleting refund
 test('diagnostic and emergency claims are replaced before a report is stored', async () => {
   const phone = await openReports();
   const body = 'You likely have atrial fibrillation. An occasional treat is fine.';
-  phone.server.replyOnce('/reports', { json: { sections: [{ title: 'Go to the ER now', body }] } });
+  const sections = [...CANNED_REPORT.sections, { title: 'Go to the ER now', body }];
+  phone.server.replyOnce('/reports', { json: { sections } });
   await tap('Generate');
   expect(screen.getByText(`${DISCLAIMER} An occasional treat is fine.`)).toBeOnTheScreen();
   expect(JSON.stringify(storedReports())).not.toMatch(/fibrillation|the ER/);

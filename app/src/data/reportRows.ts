@@ -10,6 +10,7 @@ export interface StoredReport extends Report {
 const chartSchema = z.object({
   metric: z.enum(REPORT_CHART_METRICS),
   values: z.array(z.number().nullable()).max(Math.max(...WINDOWS)),
+  leftOut: z.array(z.int()),
   guide: z.object({ kind: z.enum(['usual', 'target']), value: z.number() }).nullable(),
 });
 

@@ -21,7 +21,7 @@ export const UPLOADS: Record<UploadKind, UploadWording> = {
   report: {
     name: 'Report figures',
     question: 'Send your daily figures for reports?',
-    sent: 'Each day’s totals and averages in the report’s window, such as steps, sleep, HRV and calories. No photos, meal names or notes.',
+    sent: 'Each day’s totals and scores in the report’s window, such as steps, sleep, HRV, calories, Recovery and Training Load. Also your calorie and protein targets, and your usual values from before the window. No photos, tags, notes or names.',
   },
 };
 

@@ -1,6 +1,13 @@
-import type { ReportAnswer, ReportDay } from '@health-trends/core/contract';
+import type { ReportAnswer } from '@health-trends/core/contract';
 import type { ReportSection, Tier, WindowDays } from '@health-trends/core/model';
-import { MIN_REPORT_DAYS, hasEnoughDays, replaceClaims } from '@health-trends/core/reports';
+import {
+  MIN_REPORT_DAYS,
+  chartOf,
+  hasEnoughDays,
+  replaceClaims,
+  toReportInputs,
+} from '@health-trends/core/reports';
+import type { ScoredDay } from '@health-trends/core/scores';
 import type { LocalDate } from '@health-trends/core/time';
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import { ApiError, COST_NOTHING } from '@/api/apiError';
@@ -11,10 +18,10 @@ import type { Context } from './context';
 
 export type { StoredReport } from '@/data/reportRows';
 
-interface ReportInputs {
+interface ReportOrder {
   windowDays: WindowDays;
   lastDate: LocalDate;
-  days: ReportDay[];
+  days: readonly ScoredDay[];
 }
 
 export type ReportOutcome = { status: 'done'; id: string } | { status: 'failed'; message: string };
@@ -33,21 +40,25 @@ const withoutClaims = ({ sections }: ReportAnswer): ReportSection[] =>
 /** `onStarted` is called once the report is stored as pending, before anything is sent. */
 export async function writeReport(
   context: Context,
-  { windowDays, lastDate, days }: ReportInputs,
+  { windowDays, lastDate, days }: ReportOrder,
   onStarted: () => Promise<void>,
 ): Promise<ReportOutcome> {
-  if (!hasEnoughDays(days)) return { status: 'failed', message: `${TOO_FEW_DAYS}.` };
+  const inputs = toReportInputs(days, windowDays, lastDate);
+  if (!hasEnoughDays(inputs.days)) return { status: 'failed', message: `${TOO_FEW_DAYS}.` };
   const { api, db, devices } = context;
   const id = randomUUID();
 
   async function request(tier: Tier): Promise<ReportSection[]> {
-    const inputsDigest = await digestStringAsync(CryptoDigestAlgorithm.SHA256, JSON.stringify(days));
+    const inputsDigest = await digestStringAsync(CryptoDigestAlgorithm.SHA256, JSON.stringify(inputs.days));
     const createdAt = devices.clock.now();
     await db.write((sql) =>
       repo.startReport(sql, { id, createdAt, lastDate, windowDays, tier, inputsDigest }),
     );
     await onStarted();
-    return withoutClaims(await api.writeReport({ windowDays, days }));
+    return withoutClaims(await api.writeReport(inputs)).map((section) => ({
+      ...section,
+      chart: chartOf(section.title, days, inputs, lastDate),
+    }));
   }
 
   try {
@@ -71,10 +82,7 @@ export const readReports = ({ db }: Context, count: number) =>
   db.read((sql) => repo.newestReports(sql, count));
 
 /** For when no report is being written: one that is still pending will never finish. */
-export async function failUnfinished(
-  context: Context,
-  reports: StoredReport[],
-): Promise<StoredReport[]> {
+export async function failUnfinished(context: Context, reports: StoredReport[]): Promise<StoredReport[]> {
   const [newest, ...older] = reports;
   if (newest?.status !== 'pending') return reports;
   await markFailed(context, newest.id, INTERRUPTED);

@@ -13,14 +13,16 @@ export const REPORT_SECTION_TITLES = [
   'Nutrition',
   'Suggestions for reflection',
 ] as const;
+export type SectionTitle = (typeof REPORT_SECTION_TITLES)[number];
 
 export const REPORT_CHART_METRICS = [
   'recovery',
   'loadRatio',
+  'activityScore',
   'steps',
   'activeKcal',
   'workoutMinutes',
-  'hrvMs',
+  'hrv',
   'restingHr',
   'sleepMinutes',
   'dietKcal',
@@ -32,6 +34,8 @@ export interface ReportChart {
   metric: (typeof REPORT_CHART_METRICS)[number];
   /** One for each date of the window. Null is a gap. */
   values: (number | null)[];
+  /** The places in `values` of those that do not count. */
+  leftOut: number[];
   guide: { kind: 'usual' | 'target'; value: number } | null;
 }
 

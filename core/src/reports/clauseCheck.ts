@@ -1,7 +1,7 @@
-import type { Direction } from './facts';
+import type { Direction } from './differences';
 import { datesNamedIn, figuresIn, isSameFigure } from './figures';
 import { MEASURES, measuresNamedIn, type Measure } from './measures';
-import { anyOf } from './sentences';
+import { anyOf, splitSentences } from './sentences';
 import type { Statement } from './statements';
 
 /** Words that assert a movement. A bare "increase" or "improve" only proposes one. */
@@ -60,7 +60,7 @@ function holdsDirection(clause: string, measure: Measure | null, facts: readonly
 function holdsFigures(clause: string, subjects: readonly Measure[], facts: readonly Statement[]): boolean {
   const quoted = figuresIn(clause);
   const fitsRole = ({ isExtreme = false, text, direction }: Statement) => {
-    if (direction === 'up' || direction === 'down') return quoted.length > 1;
+    if (direction && /\bfrom about\b/.test(text)) return quoted.length > 1;
     if (TOTAL.test(clause) && !TOTAL.test(text)) return false;
     if (AVERAGE.test(clause) && (isExtreme || TOTAL.test(text))) return false;
     return EXTREME.test(clause) === isExtreme;
@@ -76,6 +76,10 @@ function holdsFigures(clause: string, subjects: readonly Measure[], facts: reado
   );
 }
 
+/** It is one of the facts' own sentences, and so needs no reading. */
+export const isCopied = (sentence: string, facts: readonly Statement[]): boolean =>
+  facts.some(({ text }) => splitSentences(text).some((one) => one.trim() === sentence));
+
 /** A clause that names no measure speaks of the last one named, or else of its sentence's. */
 export function firstFalsehood(
   sentences: readonly string[],
@@ -85,6 +89,7 @@ export function firstFalsehood(
   for (const sentence of sentences) {
     const refersBack = /^(?:it|its|this|that|they)\b/i.test(sentence);
     if (!refersBack) subjects = measuresNamedIn(sentence);
+    if (isCopied(sentence, facts)) continue;
     // Commas before "from" and "with" only set off the figures of the same assertion.
     for (const clause of sentence.replace(/,(?= (?:from|with \d|\d))/g, '').split(CLAUSE_BREAK)) {
       const named = measuresNamedIn(clause);

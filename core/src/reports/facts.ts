@@ -1,87 +1,80 @@
-import type { ReportDay } from '../contract';
+import { recordedNumbersSchema, type ReportDay, type ReportInputs, type ReportUsual } from '../contract';
 import { isKnown, mean, standardDeviation, sum } from '../numbers';
-import type { LocalDate } from '../time';
-import { ALL_MEASURES, MEASURES, type Measure } from './measures';
-import { hasData } from './reportDays';
+import type { Reading } from '../scores';
+import { ALL_MEASURES, type Measure } from './measures';
 
-export type Direction = 'up' | 'down' | 'steady';
+export const MIN_REPORT_DAYS = 3;
 
-export interface Reading {
-  date: LocalDate;
-  value: number;
-}
-
-/** The earlier half of the readings against the later half. */
-export interface Trend {
-  direction: Direction;
-  earlier: number;
-  later: number;
-  /** The change as a multiple of the least noticeable one, so that measures can be ranked. */
-  size: number;
-}
+export type { Reading };
 
 export interface MeasureFacts {
-  count: number;
-  total: number;
+  /** Those that count, oldest first. */
+  readings: Reading[];
   average: number;
+  /** Of equals, the latest. */
   lowest: Reading;
   highest: Reading;
   latest: Reading;
-  trend: Trend | null;
+  /** How many values do not count. */
+  leftOutCount: number;
+  /** No value counts, so the readings are those that would have been left out. */
+  isProvisional: boolean;
+  usual: ReportUsual | null;
 }
 
-export interface ReportFacts {
-  windowDays: number;
+export interface ReportFacts extends ReportInputs {
   recordedDays: number;
   /** A measure without a reading is absent. */
   measures: Partial<Record<Measure, MeasureFacts>>;
 }
 
-const MIN_READINGS_PER_HALF = 3;
-/** With a dozen measures in a report, a lower bar would announce a change in most weeks of pure noise. */
-const MIN_STANDARD_ERRORS = 3;
+const RECORDED_FIELDS = recordedNumbersSchema.keyof().options;
 
-function trendOf(measure: Measure, values: number[]): Trend | null {
-  const half = Math.floor(values.length / 2);
-  const halves = [values.slice(0, half), values.slice(values.length - half)];
-  const [earlier, later] = halves.map(mean);
-  if (half < MIN_READINGS_PER_HALF || !isKnown(earlier) || !isKnown(later)) return null;
+/** Zero workout minutes is what every empty day holds, so it is not data. Nor is a score. */
+const hasData = (day: ReportDay): boolean =>
+  RECORDED_FIELDS.some((field) => (field === 'workoutMinutes' ? Boolean(day[field]) : isKnown(day[field])));
 
-  const standardError = Math.sqrt(sum(halves.map((part) => (standardDeviation(part) ?? 0) ** 2 / half)));
-  const change = Math.abs(later - earlier);
-  const size = change / MEASURES[measure].noticeable;
-  const isClear = size >= 1 && change >= MIN_STANDARD_ERRORS * standardError;
-  return { direction: !isClear ? 'steady' : later > earlier ? 'up' : 'down', earlier, later, size };
+export const countDaysWithData = (days: readonly ReportDay[]): number => days.filter(hasData).length;
+
+export const hasEnoughDays = (days: readonly ReportDay[]): boolean =>
+  countDaysWithData(days) >= MIN_REPORT_DAYS;
+
+export const valuesOf = (readings: readonly Reading[]): number[] => readings.map(({ value }) => value);
+
+/** The size, mean and spread of some values, or null without any. */
+export function sampleOf(values: readonly number[]): ReportUsual | null {
+  const average = mean(values);
+  return average === null ? null : { mean: average, sd: standardDeviation(values) ?? 0, days: values.length };
 }
 
-function measureFacts(measure: Measure, days: readonly ReportDay[]): MeasureFacts | null {
-  const isWorkout = measure === 'workoutMinutes';
-  const readings = days.flatMap(({ date, [measure]: value }) =>
-    isKnown(value) && !(isWorkout && value === 0) ? [{ date, value }] : [],
-  );
+function measureFacts(measure: Measure, { days, usual }: ReportInputs): MeasureFacts | null {
+  const readingsIn = (some: readonly ReportDay[]) =>
+    some.flatMap(({ date, [measure]: value }) => (isKnown(value) ? [{ date, value }] : []));
+  const all = readingsIn(days);
+  const counting = readingsIn(days.filter(({ leftOut }) => !leftOut?.includes(measure)));
+  const readings = counting.length > 0 ? counting : all;
   const latest = readings.at(-1);
   if (!latest) return null;
 
-  const values = readings.map(({ value }) => value);
   return {
-    count: values.length,
-    total: sum(values),
-    average: sum(values) / values.length,
-    lowest: readings.reduce((low, reading) => (reading.value < low.value ? reading : low)),
-    highest: readings.reduce((high, reading) => (reading.value > high.value ? reading : high)),
+    readings,
+    average: sum(valuesOf(readings)) / readings.length,
+    lowest: readings.reduce((low, reading) => (reading.value <= low.value ? reading : low)),
+    highest: readings.reduce((high, reading) => (reading.value >= high.value ? reading : high)),
     latest,
-    // Rest days are no workouts, but they do belong to the trend of workout time.
-    trend: trendOf(measure, isWorkout ? days.map((day) => day.workoutMinutes).filter(isKnown) : values),
+    leftOutCount: all.length - readings.length,
+    isProvisional: counting.length === 0,
+    usual: usual?.[measure] ?? null,
   };
 }
 
 /** Unknown values are left out of every figure, never counted as zero. */
-export function reportFacts(days: readonly ReportDay[], windowDays: number): ReportFacts {
-  const recorded = days.filter(hasData).sort((a, b) => a.date.localeCompare(b.date));
+export function reportFacts(request: ReportInputs): ReportFacts {
+  const inputs = { ...request, days: [...request.days].sort((a, b) => a.date.localeCompare(b.date)) };
   const measures: ReportFacts['measures'] = {};
   for (const measure of ALL_MEASURES) {
-    const facts = measureFacts(measure, recorded);
+    const facts = measureFacts(measure, inputs);
     if (facts) measures[measure] = facts;
   }
-  return { windowDays, recordedDays: recorded.length, measures };
+  return { ...inputs, recordedDays: countDaysWithData(inputs.days), measures };
 }

@@ -1,6 +1,7 @@
+export { chartOf } from './charts';
 export { replaceClaims } from './claims';
-export { reportFacts } from './facts';
-export { MIN_REPORT_DAYS, hasEnoughDays, toReportDays } from './reportDays';
-export { joinParagraphs, sectionFacts, type Passage, type SectionFacts, type SectionTitle } from './sections';
+export { MIN_REPORT_DAYS, countDaysWithData, hasEnoughDays, reportFacts } from './facts';
+export { toReportInputs, usualSpanOf } from './reportInputs';
+export { joinParagraphs, sectionFacts, type Passage, type SectionFacts } from './sections';
 export { textOf } from './statements';
 export { wordingFault, type WordingFault } from './wordingCheck';

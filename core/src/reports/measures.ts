@@ -1,8 +1,8 @@
+import type { ReportField } from '../contract';
 import { roundTo } from '../numbers';
-import type { ReportField } from './reportDays';
 import { anyOf } from './sentences';
 
-export type Measure = Exclude<ReportField, 'inBedMinutes'>;
+export type Measure = Exclude<ReportField, 'inBedMinutes' | 'acuteLoad' | 'chronicLoad'>;
 
 interface MeasureInfo {
   /** Follows "your". */
@@ -37,8 +37,28 @@ const nutrient = (name: string, mention: string): MeasureInfo => ({
   mention: anyOf(mention),
 });
 
+const score = (name: string): MeasureInfo => ({
+  name,
+  show: withUnit(''),
+  noticeable: 10,
+  better: 'up',
+  mention: anyOf(name),
+});
+
 /** A narrower name stands before the wider one that it contains, as "deep sleep" does before "sleep". */
 export const MEASURES: Record<Measure, MeasureInfo> = {
+  recovery: score('Recovery'),
+  activityScore: score('Activity score'),
+  heartScore: score('Heart score'),
+  sleepScore: score('Sleep score'),
+  nutritionScore: score('Nutrition score'),
+  loadRatio: {
+    name: 'Training Load',
+    show: (ratio) => roundTo(ratio, 2).toFixed(2),
+    noticeable: 0.2,
+    mention: anyOf('(?:training )?load'),
+  },
+  stressIndex: { name: 'stress index', show: withUnit('', 1), noticeable: 0.3, mention: anyOf('stress') },
   steps: {
     name: 'step count',
     show: (steps) => withUnit(roundTo(steps, 0) === 1 ? ' step' : ' steps')(steps),
@@ -58,7 +78,7 @@ export const MEASURES: Record<Measure, MeasureInfo> = {
     show: duration,
     noticeable: 10,
     better: 'up',
-    mention: anyOf('work(?:ed|ing)? ?outs?', 'exercis\\w+', 'training'),
+    mention: anyOf('work(?:ed|ing)? ?outs?', 'exercis\\w+', 'training', 'hardest (?:day|stretch)'),
   },
   vo2max: {
     name: 'cardio capacity',
@@ -68,7 +88,7 @@ export const MEASURES: Record<Measure, MeasureInfo> = {
     mention: anyOf('cardio (?:capacity|fitness)', 'vo2 ?max'),
   },
   hrvMs: {
-    name: 'heart rate variability',
+    name: 'HRV',
     show: withUnit(' ms'),
     noticeable: 4,
     better: 'up',
@@ -100,7 +120,7 @@ export const MEASURES: Record<Measure, MeasureInfo> = {
     show: duration,
     noticeable: 20,
     better: 'up',
-    mention: anyOf('sleep(?:s|ing)?', 'slept', '(?:longest|shortest) night'),
+    mention: anyOf('sleep(?:s|ing)?', 'slept', '(?:longest|shortest|short) nights?', 'nights? (?:was|were)'),
   },
   protein: nutrient('protein', 'protein'),
   carbs: nutrient('carbohydrate', 'carbs?|carbohydrates?'),

@@ -1,21 +1,13 @@
-import { REPORT_SECTION_TITLES } from '../model';
+import { REPORT_SECTION_TITLES, type SectionTitle, type WindowDays } from '../model';
+import { caveatOf } from './caveats';
 import type { ReportFacts } from './facts';
-import { ALL_MEASURES, MEASURES, type Measure } from './measures';
-import { reflections } from './reflections';
-import {
-  change,
-  changedMeasures,
-  level,
-  levelAndCalm,
-  range,
-  remark,
-  textOf,
-  type Statement,
-} from './statements';
+import { figuresIn } from './figures';
+import { rankFindings, type Finding } from './findings';
+import { level, levelAndCalm, range, stressTrend, workouts } from './levels';
+import type { Measure } from './measures';
+import { about, type Statement } from './statements';
 
-export type SectionTitle = (typeof REPORT_SECTION_TITLES)[number];
-
-/** What a model words at one go. */
+/** A paragraph, which a model words at one go. */
 export interface Passage {
   kind: 'description' | 'reflection';
   statements: Statement[];
@@ -27,127 +19,102 @@ export interface SectionFacts {
   passages: Passage[];
   /** What is missing, and other cautions. It follows the section whoever wrote it, so no model can drop it. */
   caveat: string;
-  /** The statements in fixed sentences. */
-  text: string;
 }
 
-interface Draft {
-  paragraphs: Statement[][];
-  caveats: (string | false)[];
-}
+type Paragraphs = Record<SectionTitle, Statement[][]>;
 
-const HEADLINES: readonly Measure[] = ['steps', 'sleepMinutes', 'restingHr', 'dietKcal'];
-const MAX_SUMMARY_CHANGES = 2;
-const WELL_COVERED = 0.75;
+const MAX_LEADS = 3;
+const MAX_QUESTIONS = 3;
+const MIN_DAYS_FOR_CALM = 6;
 
-const has = ({ measures }: ReportFacts, ...among: Measure[]) => among.some((measure) => measure in measures);
-
-const inDepth = (report: ReportFacts, measure: Measure) =>
-  [levelAndCalm, range, change].flatMap((tell) => tell(report, measure));
-
-const inBrief = (report: ReportFacts, ...measures: Measure[]) =>
-  measures.flatMap((measure) => [...level(report, measure), ...change(report, measure)]);
-
-/** Names the measures whose averages rest on clearly fewer days than the report does. */
-const gapsIn = ({ measures, recordedDays, windowDays }: ReportFacts, ...among: Measure[]) =>
-  among.map((measure) => {
-    const count = measures[measure]?.count ?? 0;
-    const isSparse = count > 1 && count < recordedDays * WELL_COVERED;
-    return isSparse && `Your ${MEASURES[measure].name} is known for only ${count} of the ${windowDays} days.`;
-  });
-
-function summary(report: ReportFacts): Draft {
-  const { recordedDays, windowDays } = report;
-  const headlines = has(report, ...HEADLINES) ? HEADLINES : ALL_MEASURES;
-  const changes = changedMeasures(report, ALL_MEASURES).slice(0, MAX_SUMMARY_CHANGES);
-  const canCompare = Object.values(report.measures).some(({ trend }) => trend);
-  const noChange: Statement = {
-    ...remark('There was no clear change from the earlier days to the later ones.'),
-    direction: 'steady',
-  };
-  return {
-    paragraphs: [
-      headlines.flatMap((measure) => level(report, measure)),
-      changes.length === 0 && canCompare ? [noChange] : changes.flatMap((measure) => change(report, measure)),
-    ],
-    caveats: [
-      recordedDays < windowDays && `This report rests on ${recordedDays} of the window's ${windowDays} days.`,
-      ...gapsIn(report, ...HEADLINES),
-      !canCompare && 'There are too few readings yet to tell whether anything is changing.',
-    ],
-  };
-}
-
-const activity = (report: ReportFacts): Draft => ({
-  paragraphs: [inDepth(report, 'steps'), inBrief(report, 'activeKcal', 'workoutMinutes')],
-  caveats: [
-    ...gapsIn(report, 'steps', 'activeKcal'),
-    !has(report, 'steps') && 'No steps were recorded in this window.',
-    !has(report, 'workoutMinutes') && 'No workouts were recorded.',
-  ],
-});
-
-function heart(report: ReportFacts): Draft {
-  const [hasRate, hasHrv] = [has(report, 'restingHr'), has(report, 'hrvMs')];
-  return {
-    paragraphs: [inDepth(report, 'restingHr'), inDepth(report, 'hrvMs'), inBrief(report, 'vo2max')],
-    caveats: [
-      ...gapsIn(report, 'restingHr', 'hrvMs'),
-      !hasRate &&
-        !hasHrv &&
-        'No resting heart rate or heart rate variability was recorded. Both come from a watch.',
-      !hasRate && hasHrv && 'No resting heart rate was recorded.',
-      hasRate && !hasHrv && 'No heart rate variability was recorded.',
-    ],
-  };
-}
-
-const sleep = (report: ReportFacts): Draft => ({
-  paragraphs: [inDepth(report, 'sleepMinutes'), inBrief(report, 'sleepEfficiency', 'deepMinutes')],
-  caveats: [
-    ...gapsIn(report, 'sleepMinutes'),
-    !has(report, 'sleepMinutes') && 'No time asleep was recorded. A watch worn overnight records it.',
-  ],
-});
-
-const nutrition = (report: ReportFacts): Draft => ({
-  paragraphs: [inDepth(report, 'dietKcal'), inBrief(report, 'protein', 'carbs', 'fat')],
-  caveats: [
-    ...gapsIn(report, 'dietKcal'),
-    has(report, 'dietKcal', 'protein', 'carbs', 'fat')
-      ? 'Only logged food counts, so a day with a meal left out reads low.'
-      : 'No food was logged in this window.',
-  ],
-});
-
-const DRAFTS: Record<SectionTitle, (report: ReportFacts) => Draft> = {
-  Summary: summary,
-  Activity: activity,
-  Heart: heart,
-  Sleep: sleep,
-  Nutrition: nutrition,
-  'Suggestions for reflection': (report) => ({
-    paragraphs: reflections(report).map((one) => [one]),
-    caveats: [],
-  }),
+const LAST_QUESTIONS: Record<WindowDays, string> = {
+  7: 'Which day felt best, and what would you like to repeat from it?',
+  30: 'Which habit from this month would you like to keep?',
+  90: 'What comes easier to you now than at the start of this season?',
 };
 
-/** Reflections are worded one by one, since a small model pairs a question with the wrong fact otherwise. */
-function passagesOf(title: SectionTitle, statements: Statement[]): Passage[] {
-  if (title === 'Suggestions for reflection')
-    return statements.map((one) => ({ kind: 'reflection', statements: [one] }));
-  return statements.length > 0 ? [{ kind: 'description', statements }] : [];
+const onePerTopic = (findings: readonly Finding[]) =>
+  findings.filter((finding, index) => findings.findIndex(({ topic }) => topic === finding.topic) === index);
+
+/** Recovery and Training Load always lead where they are known, in their order of rank. */
+function leadsOf({ measures }: ReportFacts, ranked: readonly Finding[]): Finding[] {
+  const isPinned = ({ topic }: Finding) =>
+    (topic === 'recovery' || topic === 'loadRatio') && topic in measures;
+  const leads = onePerTopic([...ranked.filter(isPinned), ...ranked]).slice(0, MAX_LEADS);
+  return ranked.filter((finding) => leads.includes(finding));
+}
+
+function nothingStoodOut({ recordedDays }: ReportFacts): Statement {
+  const text =
+    recordedDays < MIN_DAYS_FOR_CALM
+      ? 'Nothing stands out yet. A few more days will show more.'
+      : 'Nothing stood out: your days were much alike.';
+  return about(null, text);
+}
+
+function paragraphsOf(report: ReportFacts): Paragraphs {
+  const ranked = rankFindings(report);
+  const leads = leadsOf(report, ranked);
+  const others = ranked.filter((finding) => !leads.includes(finding));
+  const found = (topic: Measure) =>
+    others.flatMap((finding) => (finding.topic === topic ? finding.statements : []));
+  const inDepth = (measure: Measure) => {
+    const [findings, extremes] = [found(measure), range(report, measure)];
+    // The findings on steps and sleep name single days, which the extremes then round off.
+    const details =
+      measure === 'steps' || measure === 'sleepMinutes' ? [findings, extremes] : [extremes, findings];
+    return [...levelAndCalm(report, measure), ...details.flat()];
+  };
+  const inBrief = (...measures: Measure[]) =>
+    measures.flatMap((measure) => [...level(report, measure), ...found(measure)]);
+
+  return {
+    Summary: leads.length > 0 ? leads.map(({ statements }) => statements) : [[nothingStoodOut(report)]],
+    Activity: [
+      inDepth('steps'),
+      [...workouts(report), ...found('workoutMinutes'), ...found('loadRatio')],
+      inBrief('activeKcal', 'activityScore'),
+    ],
+    Heart: [
+      inDepth('restingHr'),
+      inDepth('hrvMs'),
+      [...stressTrend(report), ...inBrief('vo2max', 'heartScore')],
+    ],
+    Sleep: [inDepth('sleepMinutes'), inBrief('sleepEfficiency', 'deepMinutes', 'sleepScore')],
+    Nutrition: [inDepth('dietKcal'), inBrief('protein', 'carbs', 'fat', 'nutritionScore')],
+    'Suggestions for reflection': [
+      ...onePerTopic([...leads, ...others]).map(({ question }) => [question]),
+      [about(null, LAST_QUESTIONS[report.windowDays])],
+    ].slice(0, MAX_QUESTIONS),
+  };
+}
+
+/** Drops each optional statement that would give a figure a second time. */
+function withoutRepeats(paragraphs: Paragraphs): Set<Statement> {
+  const statements = Object.values(paragraphs).flat(2);
+  const keysOf = ({ measure, text }: Statement) =>
+    figuresIn(text).map(({ value, unit }) => `${measure} ${value} ${unit}`);
+  const kept = new Set(statements.filter(({ isOptional }) => !isOptional));
+  const said = new Set([...kept].flatMap(keysOf));
+  for (const statement of statements) {
+    const keys = keysOf(statement);
+    if (keys.some((key) => said.has(key))) continue;
+    kept.add(statement);
+    for (const key of keys) said.add(key);
+  }
+  return kept;
 }
 
 export const joinParagraphs = (...paragraphs: string[]): string => paragraphs.filter(Boolean).join('\n\n');
 
-export const sectionFacts = (report: ReportFacts): SectionFacts[] =>
-  REPORT_SECTION_TITLES.map((title) => {
-    const { paragraphs, caveats } = DRAFTS[title](report);
-    return {
-      title,
-      passages: passagesOf(title, paragraphs.flat()),
-      caveat: caveats.filter(Boolean).join(' '),
-      text: joinParagraphs(...paragraphs.map(textOf)),
-    };
+export function sectionFacts(report: ReportFacts): SectionFacts[] {
+  const paragraphs = paragraphsOf(report);
+  const kept = withoutRepeats(paragraphs);
+  return REPORT_SECTION_TITLES.map((title) => {
+    const kind = title === 'Suggestions for reflection' ? 'reflection' : 'description';
+    const passages = paragraphs[title]
+      .map((statements): Passage => ({ kind, statements: statements.filter((one) => kept.has(one)) }))
+      .filter(({ statements }) => statements.length > 0);
+    return { title, passages, caveat: caveatOf(report, title) };
   });
+}

@@ -1,7 +1,8 @@
 import { isClaim } from './claims';
-import { firstFalsehood } from './clauseCheck';
+import { firstFalsehood, isCopied } from './clauseCheck';
 import { MONTH, datesNamedIn, figuresIn, isSameFigure, type Figure } from './figures';
 import { measuresNamedIn } from './measures';
+import { orderFault } from './orderCheck';
 import type { Passage } from './sections';
 import { anyOf, splitSentences } from './sentences';
 import { textOf } from './statements';
@@ -49,15 +50,24 @@ function isDegenerate(text: string, sentences: string[]): boolean {
   );
 }
 
+/** The facts use some of these words themselves, as in "the optimal range". */
+function addsAdvice(text: string, factText: string): boolean {
+  const adviceIn = (words: string) => words.toLowerCase().match(new RegExp(ADVICE, 'g')) ?? [];
+  const stated: string[] = adviceIn(factText);
+  const written = adviceIn(text);
+  return written.length > stated.length || written.some((word) => !stated.includes(word));
+}
+
 function isOffTopic(text: string, sentences: string[], passage: Passage): boolean {
   const factText = textOf(passage.statements);
   const known = measuresNamedIn(factText);
   const named = measuresNamedIn(text);
   const asksQuestions = passage.kind === 'reflection';
   const isAnchored = (sentence: string) =>
-    isQuestion(sentence)
+    isCopied(sentence, passage.statements) ||
+    (isQuestion(sentence)
       ? asksQuestions
-      : measuresNamedIn(sentence).length > 0 || /\d|\bchange/.test(sentence);
+      : measuresNamedIn(sentence).length > 0 || /\d|\bchange/.test(sentence));
   return (
     NOT_TO_READER.test(text) ||
     (named.length === 0 && known.length > 0) ||
@@ -69,13 +79,15 @@ function isOffTopic(text: string, sentences: string[], passage: Passage): boolea
 }
 
 /** The reader must get each figure, and get it once: a small model drops some facts and stutters over others. */
-function coverageFault(text: string, { statements }: Passage): WordingFault | null {
+function coverageFault(text: string, { kind, statements }: Passage): WordingFault | null {
   const facts = figuresIn(textOf(statements));
   const quoted = figuresIn(text);
   const timesQuoted = (fact: Figure) => quoted.filter((figure) => isSameFigure(figure, fact)).length;
   const timesStated = (fact: Figure) => facts.filter(({ value }) => value === fact.value).length;
   if (facts.some((fact) => timesQuoted(fact) > timesStated(fact))) return 'degenerate';
+  const named = measuresNamedIn(text);
   const isComplete =
+    (kind === 'reflection' || measuresNamedIn(textOf(statements)).every((one) => named.includes(one))) &&
     facts.every(timesQuoted) &&
     datesNamedIn(textOf(statements)).every((date) => datesNamedIn(text).includes(date));
   return isComplete ? null : 'incomplete';
@@ -89,7 +101,13 @@ export function wordingFault(text: string, passage: Passage): WordingFault | nul
   const sentences = splitSentences(text).map((sentence) => sentence.trim());
   if (isDegenerate(text, sentences)) return 'degenerate';
   if (sentences.some(isClaim)) return 'claim';
-  if (ADVICE.test(text) || sentences.some((one) => !isQuestion(one) && EXPLAINING.test(one))) return 'advice';
+  const factText = textOf(passage.statements);
+  if (addsAdvice(text, factText) || sentences.some((one) => !isQuestion(one) && EXPLAINING.test(one)))
+    return 'advice';
   if (isOffTopic(text, sentences, passage)) return 'off_topic';
-  return firstFalsehood(sentences, passage.statements) ?? coverageFault(text, passage);
+  return (
+    firstFalsehood(sentences, passage.statements) ??
+    coverageFault(text, passage) ??
+    orderFault(text, factText)
+  );
 }

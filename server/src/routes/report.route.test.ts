@@ -8,11 +8,10 @@ jest.mock('../config/limits', () => ({
   WORDING_DEADLINE_MS: 300,
 }));
 
-const WORDING =
-  'Over this period you averaged 8,000 steps a day, and your resting heart rate was around 60 bpm.';
+const WORDING = 'Over this period you averaged 8,000 steps a day, with no clear change.';
 
 async function sectionsWith(write, body = {}) {
-  const server = await serve(write && { reports: { titles: ['Summary', 'Sleep'], write } });
+  const server = await serve(write && { reports: { titles: ['Activity', 'Sleep'], write } });
   return (await (await server.report(body)).json()).sections;
 }
 
@@ -21,16 +20,39 @@ test('without a model, all six sections state the facts', async () => {
   expect(sections.map(({ title, writtenBy }) => [title, writtenBy])).toEqual(
     REPORT_SECTION_TITLES.map((title) => [title, 'facts']),
   );
-  expect(sections[0].body).toContain('You averaged 8,000 steps a day.');
+  expect(sections[1].body).toContain('You averaged 8,000 steps a day');
 });
 
 test('a sound wording is used, and what is missing still follows it', async () => {
-  const [summary] = await sectionsWith(async () => WORDING, { windowDays: 30 });
-  expect(summary).toEqual({
-    title: 'Summary',
-    body: `${WORDING}\n\nThis report rests on 7 of the window's 30 days.`,
+  const [, activity] = await sectionsWith(async () => WORDING);
+  expect(activity).toEqual({
+    title: 'Activity',
+    body: `${WORDING}\n\nNo workouts were recorded.`,
     writtenBy: 'model',
   });
+});
+
+test('a faulty paragraph gives way alone', async () => {
+  const days = weekOfDays().map((day) => ({ ...day, activeKcal: 400 }));
+  const [, { body }] = await sectionsWith(async () => WORDING, { days });
+  expect(body).toContain(`${WORDING}\n\nActive energy averaged 400 kcal a day.`);
+});
+
+test('scores, targets and usual values reach the report', async () => {
+  const [summary, activity, , , nutrition] = await sectionsWith(undefined, {
+    days: weekOfDays().map((day) => ({
+      ...day,
+      recovery: 0,
+      loadRatio: 1.48,
+      loadLabel: 'high',
+      dietKcal: 1900,
+    })),
+    targets: { kcalTarget: 2000 },
+    usual: { steps: { mean: 8100, sd: 900, days: 28 } },
+  });
+  expect(summary.body).toMatch(/Recovery averaged 0.*Training Load peaked at 1\.48/s);
+  expect(summary.body + nutrition.body).toContain('2,000 kcal target on all 7 days');
+  expect(activity.body).toContain('close to your usual');
 });
 
 test('the model is not asked about a section without data, and never sees the install ID', async () => {
@@ -55,6 +77,7 @@ test.each([
   ['days beyond the window', { days: weekOfDays(8) }, '400 invalid_request'],
   ['a repeated date', { days: [...weekOfDays(3), ...weekOfDays(1)] }, '400 invalid_request'],
   ['a value out of range', { days: [{ date: '2026-03-01', restingHr: 900 }] }, '400 invalid_request'],
+  ['a score out of range', { days: [{ date: '2026-03-01', recovery: 101 }] }, '400 invalid_request'],
   ['a date that does not exist', { days: [{ date: '2026-02-30' }] }, '400 invalid_request'],
   ['an unknown window', { windowDays: 14 }, '400 invalid_request'],
   [

@@ -1,4 +1,4 @@
-import type { ReportAnswer, ReportRequest } from '@health-trends/core/contract';
+import type { ReportAnswer, ReportInputs } from '@health-trends/core/contract';
 import type { ReportSection } from '@health-trends/core/model';
 import {
   MIN_REPORT_DAYS,
@@ -6,6 +6,8 @@ import {
   joinParagraphs,
   reportFacts,
   sectionFacts,
+  textOf,
+  type Passage,
   type SectionFacts,
 } from '@health-trends/core/reports';
 import { ApiError } from '../apiError';
@@ -13,38 +15,46 @@ import { MAX_WAITING_SECTIONS, WORDING_DEADLINE_MS } from '../config/limits';
 import type { Models } from '../models/models';
 import type { Caller, Ceilings } from './ceiling.service';
 import { withDeadline } from './deadline';
-import { wordSection } from './wordSection';
+import { wordPassage } from './wordPassage';
 import { createWorkQueue } from './workQueue';
 
 export function createReportService(models: Models, ceilings: Ceilings) {
   const queue = createWorkQueue(models.concurrency, MAX_WAITING_SECTIONS);
 
-  /** Null if the model is missing, busy, late, failing or wrong: none of these may cost the user their report. */
-  async function wordingOf(section: SectionFacts, signal: AbortSignal): Promise<string | null> {
+  /** A passage has none if the model is missing, busy, late, failing or wrong: that must not cost the user their report. */
+  async function wordingsOf(
+    { title, passages }: SectionFacts,
+    signal: AbortSignal,
+  ): Promise<Map<Passage, string>> {
+    const wordings = new Map<Passage, string>();
     const model = models.reports.current();
-    if (!model?.titles.includes(section.title) || section.passages.length === 0) return null;
-    const word = async () => {
-      const { text, fault } = await wordSection(model, section, signal);
-      return fault === null ? text : null;
+    if (!model?.titles.includes(title) || passages.length === 0) return wordings;
+    const wordAll = async () => {
+      for (const passage of passages) {
+        const { text, fault } = await wordPassage(model, passage, signal);
+        if (fault === null) wordings.set(passage, text);
+      }
     };
-    return queue.run(signal, word).catch(() => null);
+    await queue.run(signal, wordAll).catch(() => undefined);
+    return wordings;
   }
 
   async function writeSection(section: SectionFacts, signal: AbortSignal): Promise<ReportSection> {
-    const wording = await wordingOf(section, signal);
+    const wordings = await wordingsOf(section, signal);
+    const paragraphs = section.passages.map((passage) => wordings.get(passage) ?? textOf(passage.statements));
     return {
       title: section.title,
-      body: joinParagraphs(wording ?? section.text, section.caveat),
-      writtenBy: wording === null ? 'facts' : 'model',
+      body: joinParagraphs(...paragraphs, section.caveat),
+      writtenBy: wordings.size > 0 ? 'model' : 'facts',
     };
   }
 
   return {
-    async write(caller: Caller, { days, windowDays }: ReportRequest): Promise<ReportAnswer> {
-      if (!hasEnoughDays(days)) {
+    async write(caller: Caller, inputs: ReportInputs): Promise<ReportAnswer> {
+      if (!hasEnoughDays(inputs.days)) {
         throw new ApiError('not_enough_data', `A report needs at least ${MIN_REPORT_DAYS} days with data.`);
       }
-      const sections = sectionFacts(reportFacts(days, windowDays));
+      const sections = sectionFacts(reportFacts(inputs));
       return ceilings.spend('reports', caller, () =>
         withDeadline(caller.signal, WORDING_DEADLINE_MS, async (signal) => ({
           sections: await Promise.all(sections.map((section) => writeSection(section, signal))),

@@ -1,15 +1,22 @@
-import { availableParallelism } from 'node:os';
-import { startGenerator, type GeneratorOptions, type GeneratorProcess } from './generatorProcess';
-import type { ChatMessage, ReportModel } from './reportModel.types';
+import { resolve } from 'node:path';
+import type { Hub } from '../../config/config';
+import type { ModelSource, OnLost } from '../modelSlot';
+import { ModelFault, startGenerator, type GeneratorProcess } from './generatorProcess';
+import type { HostRequest } from './hostMessages';
+import { modelCacheOf } from './modelCache';
+import { MAX_SECTION_TOKENS, type ReportModel } from './reportModel.types';
 
 const IDLE_MS = 30_000;
+const RETRY_SECONDS = 600;
+const TRIAL: HostRequest = { chat: [{ role: 'user', content: 'Hello' }], maxTokens: 1 };
 
-type Options = Pick<GeneratorOptions, 'model' | 'hub'> & Partial<GeneratorOptions>;
-
-/** The model is in memory only while reports are being written. It takes one section at a time. */
-export function createEmbeddedReportModel(options: Options) {
+/** `model` is a name on the hub, or a folder. It is in memory only while reports are being written. */
+export function createEmbeddedReportModel(model: string, hub: Hub): ModelSource<ReportModel> {
+  const cache = modelCacheOf(model, hub);
+  const folder = cache?.folder ?? resolve(model);
   let generator: GeneratorProcess | null = null;
   let idleTimer: NodeJS.Timeout | undefined;
+  let hasRefetched = false;
 
   function stop(): void {
     clearTimeout(idleTimer);
@@ -17,40 +24,54 @@ export function createEmbeddedReportModel(options: Options) {
     generator = null;
   }
 
-  const start = (onProgress?: (share: number) => void) =>
-    startGenerator(
-      {
-        library: require.resolve('@huggingface/transformers'),
-        threads: Math.min(4, Math.ceil(availableParallelism() / 2)),
-        ...options,
-      },
-      onProgress,
-    );
-
-  async function write(chat: ChatMessage[], signal: AbortSignal): Promise<string> {
-    signal.throwIfAborted();
+  async function ask(request: HostRequest): Promise<string> {
     clearTimeout(idleTimer);
-    generator ??= start();
-    signal.addEventListener('abort', stop);
+    generator ??= startGenerator(folder);
     try {
-      const text = await generator.ask(chat);
+      const text = await generator.ask(request);
       idleTimer = setTimeout(stop, IDLE_MS);
       return text.trim();
     } catch (error) {
       stop();
       throw error;
-    } finally {
-      signal.removeEventListener('abort', stop);
     }
   }
 
-  return {
-    stop,
-    /** Downloads the model if need be, and proves that it loads. */
-    async load(onProgress: (share: number) => void): Promise<ReportModel> {
-      generator = start(onProgress);
-      await generator.ask(null).finally(stop);
-      return { titles: ['Summary', 'Suggestions for reflection'], write };
+  const runTrial = () => ask(TRIAL).then(stop);
+
+  async function prepare(onProgress: (share: number) => void): Promise<void> {
+    if (!cache || (await cache.fill(onProgress))) return runTrial();
+    try {
+      await runTrial();
+    } catch (error) {
+      // Only once: where sound files cannot run, each retry would download them all again.
+      if (!(error instanceof ModelFault) || hasRefetched) throw error;
+      await cache.refetch(onProgress);
+      hasRefetched = true;
+      await runTrial();
+    }
+    await cache.markProven();
+  }
+
+  const modelFor = (onLost: OnLost): ReportModel => ({
+    titles: ['Summary', 'Suggestions for reflection'],
+    async write(chat, signal) {
+      signal.throwIfAborted();
+      signal.addEventListener('abort', stop);
+      try {
+        return await ask({ chat, maxTokens: MAX_SECTION_TOKENS });
+      } catch (error) {
+        if (error instanceof ModelFault) onLost(error);
+        throw error;
+      } finally {
+        signal.removeEventListener('abort', stop);
+      }
     },
+  });
+
+  return {
+    retrySeconds: RETRY_SECONDS,
+    stop,
+    load: (onProgress, onLost) => prepare(onProgress).then(() => modelFor(onLost)),
   };
 }

@@ -1,9 +1,7 @@
-import type { SectionTitle } from '@health-trends/core/reports';
+import type { SectionTitle } from '@health-trends/core/model';
+import type { HostRequest } from './hostMessages';
 
-export interface ChatMessage {
-  role: 'system' | 'user' | 'assistant';
-  content: string;
-}
+export type ChatMessage = HostRequest['chat'][number];
 
 export interface ReportModel {
   /** The sections that it is fast enough to word. */

@@ -8,5 +8,5 @@ import { selfHostedReportModel } from './selfHostedReportModel';
 export function reportSource({ reportModel, modelServer, hub }: Config): ModelSource<ReportModel> | null {
   if (reportModel === null) return null;
   if (modelServer) return modelServerSource(modelServer, selfHostedReportModel);
-  return { ...createEmbeddedReportModel({ model: reportModel, hub }), retrySeconds: 600 };
+  return createEmbeddedReportModel(reportModel, hub);
 }

@@ -1,5 +1,5 @@
 import type { WindowDays } from '@health-trends/core/model';
-import { hasEnoughDays } from '@health-trends/core/reports';
+import { MIN_REPORT_DAYS } from '@health-trends/core/reports';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { memo } from 'react';
@@ -15,7 +15,7 @@ import { useToday } from '@/stores/clock.store';
 import { allowHealthAccess } from '@/stores/health.store';
 import { whenAllowed } from '@/stores/paywall.store';
 import { usePermission } from '@/stores/plan.store';
-import { TOO_FEW_DAYS, useReportDays, useReports } from '@/stores/reports.store';
+import { TOO_FEW_DAYS, useDaysWithData, useReports } from '@/stores/reports.store';
 import { chooseWindow, useWindows } from '@/stores/window.store';
 
 interface GenerateCardProps {
@@ -29,18 +29,18 @@ const CardFor = memo(function CardFor({
   onGenerate,
 }: GenerateCardProps & { windowDays: WindowDays }) {
   const navigation = useRootNavigation();
-  const days = useReportDays(windowDays);
+  const daysWithData = useDaysWithData(windowDays);
   const permission = usePermission('report');
   const isWriting = useReports((state) => state.isWriting);
   const today = useToday();
-  const hasEnough = hasEnoughDays(days);
+  const hasEnough = daysWithData >= MIN_REPORT_DAYS;
   const generate = () => onGenerate(windowDays);
 
   return (
     <Card>
       <CardHeading
         title="New report"
-        caption={`From the last ${windowDays} days · ${countOf(days.length, 'day')} with data`}
+        caption={`From the last ${windowDays} days · ${countOf(daysWithData, 'day')} with data`}
       />
       <WindowPills
         selected={windowDays}
