@@ -3,19 +3,15 @@ import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from './Text';
 
-const SHARES: Record<number, string> = { 2: 'min-w-[49%]', 3: 'min-w-[33%]' };
-
-/** Two or three equal, divided columns. With large text they wrap instead of clipping. */
+/** Equal, divided columns: in threes where they come out even, else in twos. With large text they wrap instead of clipping. */
 export function Columns({ children }: { children: ReactNode }) {
   const columns = Children.toArray(children);
+  const share = columns.length % 3 === 0 ? 'min-w-[33%]' : 'min-w-[49%]';
   return (
     <View className="flex-row flex-wrap gap-y-3 overflow-hidden">
       {columns.map((column, index) => (
         // The first divider of each line falls just outside, where it is cut off.
-        <View
-          key={index}
-          className={cn('-left-px max-w-full grow border-l border-border px-1', SHARES[columns.length])}
-        >
+        <View key={index} className={cn('-left-px max-w-full grow border-l border-border px-1', share)}>
           {column}
         </View>
       ))}

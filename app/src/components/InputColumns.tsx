@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { METRIC_WORDING, shortNameOf } from '@/format/metrics';
 import { UNKNOWN, formatSigned } from '@/format/numbers';
 import { describeInput, type ScoreInput } from '@/format/scoreInputs';
-import type { Tone } from '@/theme/colors';
+import { toneOfPoints } from '@/theme/colors';
 import { Badge } from './Badge';
 import { Columns, Figure } from './Columns';
 import { IconDisc } from './Icon';
@@ -14,11 +14,6 @@ import { Text } from './Text';
 interface InputColumnsProps {
   inputs: readonly ScoreInput[];
   onOpen: (metric: SourceMetricId) => void;
-}
-
-function toneOf(points: number): Tone {
-  if (points === 0) return 'neutral';
-  return points > 0 ? 'success' : 'warning';
 }
 
 /** A score's inputs side by side, each leading to its own chart. */
@@ -43,7 +38,7 @@ export function InputColumns({ inputs, onOpen }: InputColumnsProps) {
             <Text variant="caption">{note}</Text>
             {points !== null && (
               <View className="mt-1">
-                <Badge label={formatSigned(points)} tone={toneOf(points)} />
+                <Badge label={formatSigned(points)} tone={toneOfPoints(points)} />
               </View>
             )}
           </Tappable>

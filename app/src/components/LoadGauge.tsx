@@ -17,18 +17,29 @@ const ZONES: Record<LoadLabel, { from: number; to: number; tone: Tone; fill: str
   'very high': { from: LOAD.highUpTo, to: SCALE.to, tone: 'danger', fill: 'bg-danger' },
 };
 
+const EDGES = [LOAD.optimalFrom, LOAD.optimalUpTo, LOAD.highUpTo];
+
 const placeOf = (ratio: number) =>
   `${100 * clamp((ratio - SCALE.from) / (SCALE.to - SCALE.from), 0.02, 0.98)}%` as const;
 
+interface LoadGaugeProps {
+  ratio: number;
+  label: LoadLabel;
+  /** For a tile, which has no room for the zones' edges. */
+  isCompact?: boolean;
+}
+
 /** A load ratio with its label, over a bar of the four zones. */
-export function LoadGauge({ ratio, label }: { ratio: number; label: LoadLabel }) {
+export function LoadGauge({ ratio, label, isCompact = false }: LoadGaugeProps) {
   return (
-    <View className="gap-3">
-      <View className="flex-row flex-wrap items-center gap-x-3">
-        <Text variant="statistic">{formatMetric('loadRatio', ratio)}</Text>
+    <View className={isCompact ? 'gap-1.5' : 'gap-3'}>
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        <Text variant={isCompact ? 'title' : 'statistic'} className="font-bold">
+          {formatMetric('loadRatio', ratio)}
+        </Text>
         <Badge label={label} tone={ZONES[label].tone} />
       </View>
-      <View aria-hidden className="h-7">
+      <View aria-hidden className={isCompact ? 'h-2.5' : 'h-7'}>
         <View className="h-2 flex-row gap-0.5">
           {Object.entries(ZONES).map(([name, { from, to, fill }]) => (
             <View
@@ -42,7 +53,7 @@ export function LoadGauge({ ratio, label }: { ratio: number; label: LoadLabel })
           className="absolute -top-1.5 -ml-2.5 size-5 rounded-full border-4 border-surface bg-foreground"
           style={{ left: placeOf(ratio) }}
         />
-        {[LOAD.optimalFrom, LOAD.optimalUpTo, LOAD.highUpTo].map((edge) => (
+        {(isCompact ? [] : EDGES).map((edge) => (
           <Text
             key={edge}
             variant="caption"

@@ -1,4 +1,3 @@
-import type { Targets } from '@health-trends/core/model';
 import {
   ACTIVITY,
   BASELINE,
@@ -29,12 +28,15 @@ const usualFigure = (usual: number, reading: number) =>
 
 function againstUsual(day: ScoredDay, metric: 'hrv' | 'restingHr'): string {
   const comparison = day[metric];
-  const isNightly = metric === 'hrv' && day.metrics.hrvTiming !== 'daytime';
+  const timing = metric === 'hrv' ? day.metrics.hrvTiming : null;
   switch (comparison.status) {
     case 'compared':
       return `usual ${usualFigure(comparison.usual.mean, comparison.value)}`;
     case 'building':
-      return `${comparison.baselineDays} of ${BASELINE.minDays} ${isNightly ? 'nights' : 'days'}`;
+      // A reading by day is rare for most, so a count towards its baseline would promise too much.
+      if (timing === 'daytime') return 'taken by day';
+      if (timing === 'mindful') return 'mindful session';
+      return `${comparison.baselineDays} of ${BASELINE.minDays} ${timing === 'night' ? 'nights' : 'days'}`;
     case 'artefact':
       return 'left out';
     case 'noReading':
@@ -42,11 +44,17 @@ function againstUsual(day: ScoredDay, metric: 'hrv' | 'restingHr'): string {
   }
 }
 
+function whyMissing({ metrics }: ScoredDay, metric: SourceMetricId): string {
+  if (metric !== 'sleepEfficiency' || metrics.sleepMinutes === null) return 'no reading';
+  return metrics.isNightIncomplete ? 'partly tracked' : 'not measured';
+}
+
 /** Each input of a score on a day, with what it is held against and the points that it added or took. */
-export function scoreInputs(id: ScoreId, day: ScoredDay, targets: Targets): ScoreInput[] {
+export function scoreInputs(id: ScoreId, day: ScoredDay): ScoreInput[] {
+  const { targets } = day;
   function input(metric: SourceMetricId, note: string, points: number | null = null): ScoreInput {
     const value = METRICS[metric].read(day);
-    return { metric, value, points, note: value === null ? 'no reading' : note };
+    return { metric, value, points, note: value === null ? whyMissing(day, metric) : note };
   }
   const scored = <Input extends SourceMetricId>(breakdown: Breakdown<Input>, metric: Input, note: string) =>
     input(metric, note, breakdown.score === null ? null : wholePoints(breakdown, metric));

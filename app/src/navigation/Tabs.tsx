@@ -36,7 +36,7 @@ export function Tabs() {
       screenLayout={tabLayout}
       screenOptions={{ header }}
     >
-      <Tab.Screen name="Today" component={TodayScreen} />
+      <Tab.Screen name="Today" component={TodayScreen} options={{ headerShown: false }} />
       <Tab.Screen name="Trends" getComponent={() => TrendsScreen} />
       <Tab.Screen name="Log" getComponent={() => LogScreen} />
       <Tab.Screen name="Reports" getComponent={() => ReportsScreen} />

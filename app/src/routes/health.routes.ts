@@ -9,7 +9,7 @@ export type HealthRoutes = {
   Night: { date: LocalDate };
   Workout: { date: LocalDate; id: string };
   Workouts: undefined;
-  Calendar: { date: LocalDate };
+  Calendar: undefined;
   Tags: { date: LocalDate };
   /** With a date, it opens on that day. */
   MetricDetail: { metric: MetricId; date?: LocalDate };

@@ -12,6 +12,10 @@ export const COLOR_NAMES = [
   'warning',
   'warning-ink',
   'danger-ink',
+  'stage-awake',
+  'stage-rem',
+  'stage-core',
+  'stage-deep',
 ] as const;
 
 export type ColorName = (typeof COLOR_NAMES)[number];

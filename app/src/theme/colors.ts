@@ -13,3 +13,9 @@ export const TONES = {
   warning: { ink: 'warning-ink', text: 'text-warning-ink', ground: 'bg-warning/15' },
   danger: { ink: 'danger-ink', text: 'text-danger-ink', ground: 'bg-danger/10' },
 } as const satisfies Record<Tone, { ink: ColorName; text: string; ground: string }>;
+
+/** Green and amber mean "added" and "took". */
+export function toneOfPoints(points: number): Tone {
+  if (points === 0) return 'neutral';
+  return points > 0 ? 'success' : 'warning';
+}

@@ -29,6 +29,10 @@
       --color-success-ink: #0a6f37;
       --color-warning-ink: #855100;
       --color-danger-ink: #b81a24;
+      --color-stage-awake: #e8590c;
+      --color-stage-rem: #0b9cc4;
+      --color-stage-core: #006fd6;
+      --color-stage-deep: #3730a3;
     }
 
     @variant dark {
@@ -38,6 +42,10 @@
       --color-success-ink: #45d985;
       --color-warning-ink: #f7b750;
       --color-danger-ink: #ff8585;
+      --color-stage-awake: #ff8f6b;
+      --color-stage-rem: #6fd8f5;
+      --color-stage-core: #1a8cff;
+      --color-stage-deep: #7a6cf6;
       --surface-shadow: 0 0 #0000;
     }
   }

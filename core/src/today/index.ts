@@ -1,1 +1,5 @@
-export * from './windowReaching';
+export * from './dayLayout';
+export * from './daySentence';
+export * from './gaps';
+export * from './usualNight';
+export * from './workoutMeasures';

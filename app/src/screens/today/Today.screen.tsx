@@ -1,49 +1,49 @@
-import { dayOn, loadCardDay } from '@health-trends/core/scores';
-import { addDays } from '@health-trends/core/time';
-import { useState } from 'react';
-import { Later } from '@/components/Later';
-import { Text } from '@/components/Text';
+import type { LocalDate } from '@health-trends/core/time';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Settings from 'lucide-react-native/icons/settings';
+import { memo, useCallback, useEffect, useState } from 'react';
+import { IconButton } from '@/components/Button';
 import { formatDate } from '@/format/dates';
+import { Header } from '@/layouts/Header.layout';
 import { Page } from '@/layouts/Page.layout';
+import { useRootNavigation, type TabRoutes } from '@/routes';
 import { useToday } from '@/stores/clock.store';
-import { rereadHealth, useHealth } from '@/stores/health.store';
-import { ActivityCard } from './components/ActivityCard';
-import { LoadCard } from './components/LoadCard';
-import { MissingInputBanner } from './components/MissingInputBanner';
-import { RecoveryCard } from './components/RecoveryCard';
-import { StressCard } from './components/StressCard';
-import { hasHeartSignals } from './wording';
+import { rereadHealth } from '@/stores/refresh.store';
+import { DayView } from './components/DayView';
 
-export function TodayScreen() {
-  const date = useToday();
-  const days = useHealth((state) => state.days);
-  const hasWatch = useHealth((state) => state.hasWatch);
+const HeaderButtons = memo(function HeaderButtons() {
+  const navigation = useRootNavigation();
+  return (
+    <>
+      <IconButton icon={CalendarDays} label="Calendar" onPress={() => navigation.navigate('Calendar')} />
+      <IconButton icon={Settings} label="Settings" onPress={() => navigation.navigate('Settings')} />
+    </>
+  );
+});
+
+export function TodayScreen({ navigation }: BottomTabScreenProps<TabRoutes, 'Today'>) {
+  const today = useToday();
+  // A choice lasts only for the day on which it was made, so every morning opens on itself.
+  const [choice, setChoice] = useState<{ date: LocalDate; madeOn: LocalDate } | null>(null);
   const [isPulled, setIsPulled] = useState(false);
-  const today = dayOn(days, date);
-  if (!today) return null;
-  const yesterday = dayOn(days, addDays(date, -1));
+  const date = choice?.madeOn === today ? choice.date : today;
+  const select = useCallback((chosen: LocalDate) => setChoice({ date: chosen, madeOn: today }), [today]);
+  useEffect(() => navigation.addListener('tabPress', () => setChoice(null)), [navigation]);
 
   function onRefresh() {
     setIsPulled(true);
     void rereadHealth().finally(() => setIsPulled(false));
   }
 
-  // Someone without a watch is led by what they have.
-  const leadsWithRecovery = hasWatch || hasHeartSignals(today);
-  const recovery = <RecoveryCard day={today} isCompact={!leadsWithRecovery} />;
-
   return (
-    <Page refresh={{ isRefreshing: isPulled, onRefresh }}>
-      <Text variant="label" className="-mb-1 px-2">
-        {formatDate(date, 'EEEE d MMMM')}
-      </Text>
-      <MissingInputBanner today={today} />
-      {leadsWithRecovery ? recovery : <ActivityCard day={today} />}
-      <LoadCard today={today} shown={loadCardDay(today, yesterday)} />
-      <Later>
-        {!leadsWithRecovery && recovery}
-        <StressCard day={today} />
-      </Later>
-    </Page>
+    <>
+      <Header title={date === today ? 'Today' : formatDate(date, 'EEE d')}>
+        <HeaderButtons />
+      </Header>
+      <Page refresh={{ isRefreshing: isPulled, onRefresh }}>
+        <DayView date={date} onSelect={select} />
+      </Page>
+    </>
   );
 }

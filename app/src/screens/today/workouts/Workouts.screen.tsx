@@ -1,0 +1,94 @@
+import type { DayWorkout } from '@health-trends/core/model';
+import { isKnown, sum } from '@health-trends/core/numbers';
+import { LIMITS } from '@health-trends/core/plan';
+import { daysIn } from '@health-trends/core/scores';
+import type { LocalDate } from '@health-trends/core/time';
+import { FlashList } from '@shopify/flash-list';
+import Timer from 'lucide-react-native/icons/timer';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { Card } from '@/components/Card';
+import { Columns, Statistic } from '@/components/Columns';
+import { EmptyState } from '@/components/EmptyState';
+import { ListRow, ListSection } from '@/components/List';
+import { formatDay } from '@/format/dates';
+import { formatDuration, formatNumber } from '@/format/numbers';
+import type { ScreenProps } from '@/routes';
+import { useToday } from '@/stores/clock.store';
+import { useHealth } from '@/stores/health.store';
+import { useFirstOpenDate } from '@/stores/openDays.store';
+import { useTier } from '@/stores/plan.store';
+import { WorkoutRow } from './WorkoutRow';
+
+const PADDING = { padding: 16, paddingBottom: 48 };
+const PRO_WINDOW = LIMITS.pro.longestWindow;
+
+interface Row {
+  date: LocalDate;
+  workout: DayWorkout;
+}
+
+export function WorkoutsScreen({ navigation }: ScreenProps<'Workouts'>) {
+  const days = useHealth((state) => state.days);
+  const [first, today] = [useFirstOpenDate(), useToday()];
+  const { longestWindow } = LIMITS[useTier()];
+  const { rows, minutes } = useMemo(() => {
+    const open = daysIn(days, { first, last: today }).filter(isKnown);
+    return {
+      rows: open
+        .flatMap(({ date, metrics }) => metrics.workouts.map((workout): Row => ({ date, workout })))
+        .reverse(),
+      minutes: sum(open.map(({ metrics }) => metrics.workoutMinutes)),
+    };
+  }, [days, first, today]);
+  const count = rows.filter(({ workout }) => !workout.isCopy && !workout.isLeftOut).length;
+  const period = `last ${longestWindow} days`;
+
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={({ workout }, index) => `${workout.id} ${index}`}
+      renderItem={({ item: { date, workout } }) => (
+        <Card className="mt-3 py-3">
+          <WorkoutRow date={date} workout={workout} when={formatDay(date, today)} />
+        </Card>
+      )}
+      ListHeaderComponent={
+        rows.length > 0 ? (
+          <Card>
+            <Columns>
+              <Statistic
+                variant="statistic"
+                figure={formatNumber(count)}
+                label={count === 1 ? 'Workout' : 'Workouts'}
+                note={period}
+              />
+              <Statistic variant="statistic" figure={formatDuration(minutes)} label="Counted" note={period} />
+            </Columns>
+          </Card>
+        ) : (
+          <EmptyState
+            icon={Timer}
+            title={`No workouts in the ${period}`}
+            message="Record one with your watch, or with any app that saves to Health."
+          />
+        )
+      }
+      ListFooterComponent={
+        longestWindow < PRO_WINDOW ? (
+          <View className="mt-4">
+            <ListSection>
+              <ListRow
+                title={`The last ${PRO_WINDOW} days`}
+                isLocked
+                onPress={() => navigation.navigate('Paywall', { reason: PRO_WINDOW })}
+              />
+            </ListSection>
+          </View>
+        ) : null
+      }
+      contentContainerStyle={PADDING}
+      showsVerticalScrollIndicator={false}
+    />
+  );
+}
