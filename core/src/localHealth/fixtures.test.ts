@@ -20,9 +20,13 @@ test.each(names)('%s gives its expected days', async (name) => {
   const { samples, skippedRecords } = await readExport(file);
   const days = scoreDays(daysOf(samples, zoneCalendar(expected.zone), 0));
 
-  expect(skippedRecords).toBe(0);
+  expect(skippedRecords).toBe(name.endsWith('sample-from-the-future') ? 1 : 0);
   for (const want of expected.days) {
     const day = days.find(({ date }) => date === want.date);
+    if (Object.values(want).includes('nothing')) {
+      expect(day).toBeUndefined();
+      continue;
+    }
     const roughly = Object.entries(want).map(([field, value]) => [
       field,
       typeof value === 'number' ? expect.closeTo(value, 3) : value,

@@ -1,6 +1,5 @@
 import type { HrvTiming, Tracker } from '../model';
 import { BaselineWindow, type HeartMetric } from './baselineWindow';
-import { BASELINE } from './formulas';
 import type { Comparison } from './types';
 
 type NextComparison = (
@@ -19,8 +18,7 @@ interface Kind {
 /** Returns a function to call once for each consecutive day. It compares a reading with its like among the 28 before. */
 export function baselineTracker(metric: HeartMetric): NextComparison {
   const kinds: Kind[] = [];
-  const values: number[] = [];
-  const windows: (BaselineWindow | null)[] = [];
+  let day = 0;
   let latest: Kind = { tracker: null, timing: null, window: new BaselineWindow(metric) };
   kinds.push(latest);
 
@@ -32,18 +30,18 @@ export function baselineTracker(metric: HeartMetric): NextComparison {
     return latest.window;
   }
 
-  // Without a reading, the usual that is shown is the kind that the user has most of.
-  const fullest = () => kinds.reduce((a, b) => (b.window.size > a.window.size ? b : a)).window;
+  function fullest(): BaselineWindow {
+    for (const { window } of kinds) window.moveTo(day);
+    return kinds.reduce((a, b) => (b.window.size > a.window.size ? b : a)).window;
+  }
 
   return (value, tracker, timing, isSick) => {
+    day++;
+    // Without a reading, the usual that is shown is the kind that the user has most of.
     const window = value === null ? fullest() : windowFor(tracker, timing);
+    window.moveTo(day);
     const comparison = window.compare(value);
-
-    const joins = value !== null && !isSick;
-    if (joins) window.add(value);
-    values.push(value ?? 0);
-    const leaving = windows.push(joins ? window : null) - 1 - BASELINE.windowDays;
-    if (leaving >= 0) windows[leaving]?.remove(values[leaving] ?? 0);
+    if (value !== null && !isSick) window.add(day, value);
     return comparison;
   };
 }

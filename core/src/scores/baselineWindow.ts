@@ -1,38 +1,37 @@
+import { mean, median, standardDeviation } from '../numbers';
 import { BASELINE } from './formulas';
 import type { Comparison, Usual } from './types';
 
 export type HeartMetric = keyof typeof BASELINE.minSd;
 
-interface Sums {
-  count: number;
-  total: number;
-  squares: number;
-}
+const { windowDays, minDays, minDaysForArtefact } = BASELINE;
+const SLOTS = windowDays + 1;
 
-function sumsWithin(values: readonly number[], low: number, high: number): Sums {
-  const sums = { count: 0, total: 0, squares: 0 };
-  for (const value of values) {
-    if (value < low || value > high) continue;
-    sums.count++;
-    sums.total += value;
-    sums.squares += value * value;
-  }
-  return sums;
-}
-
-function usualOf({ count, total, squares }: Sums, minSd: number): Usual | null {
-  if (count < BASELINE.minDays) return null;
-  const variance = (squares - (total * total) / count) / (count - 1);
-  return { mean: total / count, sd: variance > minSd * minSd ? Math.sqrt(variance) : minSd };
+function comparison(
+  value: number | null,
+  usual: Usual | null,
+  baselineDays: number,
+  isArtefact: boolean,
+): Comparison {
+  if (value === null) return { status: 'noReading', value, usual, z: null, baselineDays };
+  if (isArtefact) return { status: 'artefact', value, usual, z: null, baselineDays };
+  if (usual === null) return { status: 'building', value, usual, z: null, baselineDays };
+  return { status: 'compared', value, usual, z: (value - usual.mean) / usual.sd, baselineDays };
 }
 
 /**
- * The like readings of the last 28 days, kept sorted and summed as they come and go.
- * Plain loops instead of the shared statistics: this runs for every day, in an engine without a JIT.
+ * Like readings of the last 28 days. They are summed as they come and go, since this runs for every day
+ * in an engine without a JIT, and are gone through again only where one may be an artefact.
  */
 export class BaselineWindow {
-  private readonly sorted: number[] = [];
-  private sums: Sums = { count: 0, total: 0, squares: 0 };
+  size = 0;
+  private first = 0;
+  private readonly values = new Float64Array(SLOTS);
+  private readonly days = new Int32Array(SLOTS);
+  private total = 0;
+  private squares = 0;
+  private min = Infinity;
+  private max = -Infinity;
   private readonly minSd: number;
   private readonly credible: { low: number; high: number };
 
@@ -41,61 +40,74 @@ export class BaselineWindow {
     this.credible = BASELINE.credible[metric];
   }
 
-  get size(): number {
-    return this.sorted.length;
+  add(day: number, value: number): void {
+    const slot = (this.first + this.size++) % SLOTS;
+    this.days[slot] = day;
+    this.values[slot] = value;
+    this.total += value;
+    this.squares += value * value;
+    if (value < this.min) this.min = value;
+    if (value > this.max) this.max = value;
   }
 
-  add(value: number): void {
-    const { sorted } = this;
-    let at = sorted.length;
-    for (; at > 0; at--) {
-      const below = sorted[at - 1] ?? value;
-      if (below <= value) break;
-      sorted[at] = below;
+  /** Drops what is too old to be in this day's baseline. */
+  moveTo(day: number): void {
+    while (this.size > 0 && (this.days[this.first] ?? day) < day - windowDays) {
+      const value = this.values[this.first] ?? 0;
+      this.first = (this.first + 1) % SLOTS;
+      this.size--;
+      this.total -= value;
+      this.squares -= value * value;
+      if (value === this.min || value === this.max) this.sumAgain();
     }
-    sorted[at] = value;
-    this.count(value, 1);
-  }
-
-  remove(value: number): void {
-    const { sorted } = this;
-    let carried = sorted.pop() ?? value;
-    if (carried === value) {
-      // Subtracting a huge artefact would leave its rounding error behind.
-      this.sums = sumsWithin(sorted, -Infinity, Infinity);
-      return;
-    }
-    for (let at = sorted.length - 1; carried !== value; at--) {
-      const below = sorted[at] ?? value;
-      sorted[at] = carried;
-      carried = below;
-    }
-    this.count(value, -1);
   }
 
   compare(value: number | null): Comparison {
-    const { sorted } = this;
-    const size = sorted.length;
-    const median = size === 0 ? 0 : ((sorted[(size - 1) >> 1] ?? 0) + (sorted[size >> 1] ?? 0)) / 2;
-    const low = this.credible.low * median;
-    const high = this.credible.high * median;
-    const hasArtefacts = (sorted[0] ?? low) < low || (sorted[size - 1] ?? high) > high;
-    const sums = hasArtefacts ? sumsWithin(sorted, low, high) : this.sums;
-    const baselineDays = sums.count;
-    const usual = usualOf(sums, this.minSd);
-
-    if (value === null) return { status: 'noReading', value, usual, z: null, baselineDays };
-    if ((value < low || value > high) && size >= BASELINE.minDaysForArtefact) {
-      return { status: 'artefact', value, usual, z: null, baselineDays };
-    }
-    if (usual === null) return { status: 'building', value, usual, z: null, baselineDays };
-    return { status: 'compared', value, usual, z: (value - usual.mean) / usual.sd, baselineDays };
+    const { size, total, minSd, min, max } = this;
+    const { low, high } = this.credible;
+    const average = total / size;
+    const sd = Math.sqrt(Math.max(0, this.squares - total * average) / (size - 1));
+    // A median lies within one standard deviation of the mean, so this shows that nothing is an artefact.
+    const isClean =
+      (value !== null && value < min ? value : min) >= low * (average + sd) &&
+      (value !== null && value > max ? value : max) <= high * (average - sd);
+    if (!isClean) return this.compareWithoutArtefacts(value);
+    return comparison(
+      value,
+      size < minDays ? null : { mean: average, sd: sd > minSd ? sd : minSd },
+      size,
+      false,
+    );
   }
 
-  private count(value: number, sign: 1 | -1): void {
-    const { sums } = this;
-    sums.count += sign;
-    sums.total += sign * value;
-    sums.squares += sign * value * value;
+  private compareWithoutArtefacts(value: number | null): Comparison {
+    const all = Array.from({ length: this.size }, (_, at) => this.values[(this.first + at) % SLOTS] ?? 0);
+    const middle = median(all) ?? 0;
+    const isCredible = (one: number) =>
+      one >= this.credible.low * middle && one <= this.credible.high * middle;
+    const kept = all.filter(isCredible);
+    const usual = { mean: mean(kept) ?? 0, sd: Math.max(this.minSd, standardDeviation(kept) ?? 0) };
+    const isArtefact = value !== null && all.length >= minDaysForArtefact && !isCredible(value);
+    return comparison(value, kept.length < minDays ? null : usual, kept.length, isArtefact);
+  }
+
+  /** Finds the new extremes, and sheds the rounding error that a huge reading leaves in the sums. */
+  private sumAgain(): void {
+    const { values, first, size } = this;
+    let total = 0;
+    let squares = 0;
+    let min = Infinity;
+    let max = -Infinity;
+    for (let at = first; at < first + size; at++) {
+      const value = values[at % SLOTS] ?? 0;
+      total += value;
+      squares += value * value;
+      if (value < min) min = value;
+      if (value > max) max = value;
+    }
+    this.total = total;
+    this.squares = squares;
+    this.min = min;
+    this.max = max;
   }
 }

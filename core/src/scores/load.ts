@@ -1,7 +1,7 @@
 import type { DailyMetrics, LoadLabel } from '../model';
 import { roundTo } from '../numbers';
 import { LOAD } from './formulas';
-import { WeeklyMeans, type Trailing } from './trailing';
+import { RunningMeans, type KnownMean } from './runningMeans';
 import type { DayLoad, LoadDetail, ScoredDay } from './types';
 
 export function dayLoadOf({
@@ -16,7 +16,7 @@ export function dayLoadOf({
   return { total: workoutMinutes + energyPoints, kcal, energyPoints, isEstimated };
 }
 
-function ratioOf(acute: Trailing, chronic: Trailing): number | null {
+function ratioOf(acute: KnownMean, chronic: KnownMean): number | null {
   if (acute.count < LOAD.minAcuteDays || chronic.count < LOAD.minChronicDays) return null;
   return acute.mean === null || chronic.mean === null || chronic.mean <= 0
     ? null
@@ -29,18 +29,15 @@ export function loadLabelOf(ratio: number): LoadLabel {
   return ratio <= LOAD.highUpTo ? 'high' : 'very high';
 }
 
-/** Returns a function to call once for each consecutive day. */
-export function loadTracker(): (day: DailyMetrics) => LoadDetail {
-  const totals = new WeeklyMeans();
-  const loads: (DayLoad | null)[] = [];
-  let estimatedDays = 0;
+/** Returns a function to call once for each of `length` consecutive days. */
+export function loadTracker(length: number): (day: DailyMetrics) => LoadDetail {
+  const totals = new RunningMeans(length);
+  const estimates = new RunningMeans(length);
 
   return (metrics) => {
     const day = dayLoadOf(metrics);
     totals.push(day && day.total);
-    const leaving = loads.push(day) - 1 - LOAD.acuteDays;
-    if (day?.isEstimated) estimatedDays++;
-    if (leaving >= 0 && loads[leaving]?.isEstimated) estimatedDays--;
+    estimates.push(day?.isEstimated ? day.total : null);
 
     const acute = totals.over(LOAD.acuteDays);
     const chronic = totals.over(LOAD.chronicDays);
@@ -54,7 +51,7 @@ export function loadTracker(): (day: DailyMetrics) => LoadDetail {
       day,
       acuteDays: acute.count,
       chronicDays: chronic.count,
-      estimatedDays,
+      estimatedDays: estimates.over(LOAD.acuteDays).count,
     };
   };
 }
@@ -75,10 +72,9 @@ export const loadCardDay = (today: ScoredDay, yesterday: ScoredDay | undefined):
 
 /** The ratio that the day would end on with `extraLoad` more: workout minutes plus a tenth of their kcal. */
 export function ratioWithExtraLoad({ derived, load }: ScoredDay, extraLoad: number): number | null {
-  const widened = (mean: number | null, known: number): Trailing => {
+  const widened = (mean: number | null, known: number): KnownMean => {
     const count = load.day === null && extraLoad > 0 ? known + 1 : known;
-    const total = (mean ?? 0) * known + extraLoad;
-    return { count, total, mean: count === 0 ? null : total / count };
+    return { count, mean: count === 0 ? null : ((mean ?? 0) * known + extraLoad) / count };
   };
   return ratioOf(widened(derived.acuteLoad, load.acuteDays), widened(derived.chronicLoad, load.chronicDays));
 }

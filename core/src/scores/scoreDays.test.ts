@@ -1,27 +1,44 @@
 import fc from 'fast-check';
-import { DEFAULT_TARGETS, emptyDay } from '../model';
+import { daysOf, sampleHistory } from '../localHealth';
+import { emptyDay } from '../model';
 import { clamp, isKnown, mean, median, roundTo, standardDeviation, sum } from '../numbers';
-import { addDays } from '../time';
-import { dayOn, isShortNight, loadCardDay, loadLabelOf, ratioWithExtraLoad, scoreDays, wholePoints } from '.';
+import { addDays, datesIn, rangeEnding, zoneCalendar } from '../time';
+import {
+  dayOn,
+  isShortNight,
+  loadLabelOf,
+  ratioWithExtraLoad,
+  recoveryBandOf,
+  recoveryStandingOf,
+  scoreDays,
+  stressLevelOf,
+  wholePoints,
+} from '.';
 
 const FIRST = '2026-02-20';
 const daysFrom = (rows) =>
   rows.map((fields, index) => ({ ...emptyDay(addDays(FIRST, index), 1), ...fields }));
-const score = (rows) => scoreDays(daysFrom(rows), DEFAULT_TARGETS);
+const sickIn = (days) => new Set(days.filter((day) => day.isSick).map((day) => day.date));
+const score = (rows, options?) =>
+  scoreDays(daysFrom(rows), { sickDates: sickIn(daysFrom(rows)), ...options });
 const times = (count, fields) => Array(count).fill(fields);
 const night = (hrvMs, restingHr = null) => ({ hrvMs, hrvTiming: 'night', restingHr });
 
 const sometimes = (arbitrary) => fc.option(arbitrary, { freq: 6 });
 const between = (min, max) => fc.noBias(fc.integer({ min, max }));
+const mostly = (usual, rare) => between(0, 5).map((roll) => (roll === 0 ? rare : usual));
 const histories = fc.array(
   fc
     .record({
-      steps: sometimes(between(0, 20_000)),
-      activeKcal: sometimes(between(0, 700)),
+      steps: sometimes(fc.oneof(between(0, 20_000), between(0, 400))),
+      activeKcal: sometimes(fc.oneof(between(0, 700), between(0, 15))),
       workoutMinutes: fc.constantFrom(0, 0, 0, 45),
-      restingHr: sometimes(between(54, 58)),
+      restingHr: sometimes(fc.oneof({ arbitrary: between(54, 58), weight: 19 }, between(20, 200))),
+      restingHrTracker: mostly('watch', 'app:Ring'),
+      hrvTracker: mostly('watch', 'app:Ring'),
+      isSick: mostly(false, true),
       hrvMs: sometimes(fc.oneof({ arbitrary: between(40, 60), weight: 9 }, between(5, 260))),
-      hrvTiming: fc.constantFrom('night', 'night', 'daytime'),
+      hrvTiming: mostly('night', 'daytime'),
       sleepEfficiency: sometimes(between(60, 100).map((percent) => percent / 100)),
       sleepMinutes: between(200, 600),
       dietKcal: sometimes(between(0, 6000)),
@@ -35,30 +52,24 @@ const histories = fc.array(
 function plainScores(rows) {
   const known = (last, length, read) =>
     rows.map((_, at) => (at <= last && at > last - length ? read(at) : null)).filter(isKnown);
-  const zOf = (value, window, floor) =>
-    value === null || window.length < 7
-      ? null
-      : (value - mean(window)) / Math.max(floor, standardDeviation(window));
-  const resting = rows.map((row, at) =>
-    zOf(
-      row.restingHr,
-      known(at - 1, 28, (i) => rows[i].restingHr),
-      1,
-    ),
-  );
-  const hrv = rows.map((row, at) => {
-    const window = known(at - 1, 28, (i) => (rows[i].hrvTiming === row.hrvTiming ? rows[i].hrvMs : null));
-    const isReal = (value) => value <= 3 * median(window);
-    return isReal(row.hrvMs) ? zOf(row.hrvMs, window.filter(isReal), 2) : null;
-  });
+  const zOf = (field, kinds, low, floor) =>
+    rows.map((row, at) => {
+      const isLike = (other) => !other.isSick && kinds.every((kind) => other[kind] === row[kind]);
+      const window = known(at - 1, 28, (i) => (isLike(rows[i]) ? rows[i][field] : null));
+      const isReal = (value) =>
+        value !== null && value <= 3 * median(window) && value >= low * median(window);
+      const real = window.filter(isReal);
+      if (!isReal(row[field]) || real.length < 7) return null;
+      return (row[field] - mean(real)) / Math.max(floor, standardDeviation(real));
+    });
+  const resting = zOf('restingHr', ['restingHrTracker'], 0.6, 1);
+  const hrv = zOf('hrvMs', ['hrvTracker', 'hrvTiming'], 0, 2);
   const strain = (at) => (hrv[at] === null || resting[at] === null ? null : resting[at] - hrv[at]);
   const stress = (at) => (strain(at) === null ? null : mean(known(at, 3, strain)));
   const load = (at) => {
     const { steps, activeKcal, workoutMinutes } = rows[at];
-    if (steps === null && activeKcal === null && workoutMinutes === 0) return null;
-    return (
-      workoutMinutes + (activeKcal === null || activeKcal < steps * 0.01 ? steps * 0.04 : activeKcal) / 10
-    );
+    const kcal = activeKcal === null || activeKcal < steps * 0.01 ? steps * 0.04 : activeKcal;
+    return workoutMinutes > 0 || kcal >= 10 ? workoutMinutes + kcal / 10 : null;
   };
   const given = (inputs, value) => (inputs.includes(null) ? null : clamp(value, 0, 100));
 
@@ -125,11 +136,11 @@ test('the shown points add up to the shown score', () => {
 
 test('days come back in order, with gaps filled up to today', () => {
   const [first, , third] = daysFrom(times(3, { steps: 1 }));
-  const days = scoreDays([third, first], DEFAULT_TARGETS, addDays(FIRST, 3));
+  const days = scoreDays([third, first], { through: addDays(FIRST, 3) });
   expect(days.map((day) => day.metrics.steps)).toEqual([1, null, 1, null]);
   expect(dayOn(days, third.date).metrics).toBe(third);
   expect(dayOn(days, addDays(FIRST, -1))).toBeUndefined();
-  expect(scoreDays([], DEFAULT_TARGETS)).toEqual([]);
+  expect(scoreDays([])).toEqual([]);
 });
 
 test.each([
@@ -155,8 +166,18 @@ describe('training load', () => {
     [{ activeKcal: 401 }, 'today'],
     [{ workoutMinutes: 90 }, 'today'],
   ])('after days of 401 kcal, a today of %j shows %s', (fields, shown) => {
-    const [yesterday, today] = score([...times(10, { activeKcal: 401 }), fields]).slice(-2);
-    expect(loadCardDay(today, yesterday)).toBe({ today, yesterday }[shown]);
+    const [yesterday, today] = score([
+      ...times(10, { activeKcal: 401 }),
+      { ...fields, isUnfinished: true },
+    ]).slice(-2);
+    expect(today.shownLoad).toBe({ today, yesterday }[shown].load);
+  });
+
+  test('a day last read in its morning does not read low, then or on the days after it', () => {
+    const rows = [...times(10, { activeKcal: 500 }), { activeKcal: 20, isUnfinished: true }];
+    const days = score(rows, { through: addDays(FIRST, 12) }).slice(-3);
+    const shown = { isUnfinished: true, shownLoad: { date: addDays(FIRST, 9), ratio: 1 } };
+    expect(days).toMatchObject(times(3, shown));
   });
 
   test('a planned workout gives the ratio that doing it gives', () => {
@@ -189,4 +210,54 @@ test('a night under six hours is short, unless the tracker missed part of it', (
     {},
   ];
   expect(daysFrom(nights).map(isShortNight)).toEqual([true, false, false, false]);
+});
+
+test('a huge reading leaves no trace once it is 28 days old', () => {
+  const calm = Array.from({ length: 40 }, (_, day) => night(50 + (day % 7) * 1.7));
+  const usualAfter = (first) => score([night(first), ...calm]).at(-1).hrv.usual;
+  expect(usualAfter(1e9)).toEqual({
+    mean: expect.closeTo(55.1, 9),
+    sd: expect.closeTo(usualAfter(50).sd, 9),
+  });
+});
+
+test('a week after a tagged cold, usual HRV is within 2% of the same life without it', () => {
+  const calendar = zoneCalendar('UTC');
+  const today = '2026-06-30';
+  const cold = new Set(datesIn(rangeEnding(addDays(today, -7), 7)));
+  for (let seed = 1; seed <= 10; seed++) {
+    const now = calendar.instantAt(today, 720);
+    const well = daysOf(sampleHistory('watch', today, now, calendar, { days: 45, seed }), calendar, now);
+    const ill = well.map((day) => (cold.has(day.date) ? { ...day, hrvMs: day.hrvMs * 0.6 } : day));
+    const usualOf = (days, options?) => scoreDays(days, options).at(-1).hrv.usual.mean;
+    expect(usualOf(ill) / usualOf(well)).toBeLessThan(0.93);
+    expect(Math.abs(usualOf(ill, { sickDates: cold }) / usualOf(well) - 1)).toBeLessThan(0.02);
+  }
+});
+
+test('a day keeps the targets that held on it', () => {
+  const targets = [
+    { from: addDays(FIRST, 1), kcalTarget: 2000, proteinTarget: 100 },
+    { from: addDays(FIRST, 2), kcalTarget: 4000, proteinTarget: 100 },
+  ];
+  const days = score(times(3, { dietKcal: 2000, protein: 100 }), { targets });
+  expect(days.map((day) => day.derived.nutritionScore)).toEqual([100, 100, 70]);
+});
+
+test('two mornings of Recovery 0 still differ in their standing', () => {
+  const days = score([...times(20, night(50, 55)), night(20, 55), night(20, 63)]);
+  expect(days.slice(-2).map((day) => day.derived.recovery)).toEqual([0, 0]);
+  expect(recoveryStandingOf(days, days.at(-1).date)).toEqual({ mornings: 14, higherThan: 1, lowerThan: 13 });
+  expect(recoveryStandingOf(days, days[13].date)).toBeNull();
+});
+
+test('bands and levels follow the figure as it is shown', () => {
+  expect([33.4, 33.5, 66.4, 66.5].map(recoveryBandOf)).toEqual(['low', 'moderate', 'moderate', 'high']);
+  expect([-2, -1, 0.99, 0.996, 2].map(stressLevelOf)).toEqual([
+    'wellBelow',
+    'below',
+    'usual',
+    'above',
+    'wellAbove',
+  ]);
 });

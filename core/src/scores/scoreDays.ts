@@ -8,20 +8,16 @@ import type { ScoredDay } from './types';
 
 /** One day for every date from the earliest to the latest, in order. A filled-in day has a `syncedAt` of 0. */
 function consecutive(days: readonly DailyMetrics[], through: LocalDate | undefined): DailyMetrics[] {
-  const byNumber = new Map<number, DailyMetrics>();
+  const numbers = days.map((day) => dayNumber(day.date));
   let first = through === undefined ? Infinity : dayNumber(through);
   let last = through === undefined ? -Infinity : first;
-  for (const day of days) {
-    const number = dayNumber(day.date);
-    byNumber.set(number, day);
+  numbers.forEach((number) => {
     if (number < first) first = number;
     if (number > last) last = number;
-  }
-  const filled: DailyMetrics[] = [];
-  for (let number = first; number <= last; number++) {
-    filled.push(byNumber.get(number) ?? emptyDay(dateOfDayNumber(number), 0));
-  }
-  return filled;
+  });
+  const slots = new Array<DailyMetrics | undefined>(Math.max(0, last - first + 1)).fill(undefined);
+  numbers.forEach((number, index) => (slots[number - first] = days[index]));
+  return slots.map((day, index) => day ?? emptyDay(dateOfDayNumber(first + index), 0));
 }
 
 export interface ScoringOptions {
@@ -40,13 +36,14 @@ export function scoreDays(
   oldThrough?: LocalDate,
 ): ScoredDay[] {
   const { targets: history = [], sickDates, through = oldThrough } = options;
+  const run = consecutive(days, through);
   const nextHrv = baselineTracker('hrv');
   const nextRestingHr = baselineTracker('restingHr');
-  const nextLoad = loadTracker();
-  const nextStress = stressTracker();
+  const nextLoad = loadTracker(run.length);
+  const nextStress = stressTracker(run.length);
   let before: ScoredDay | undefined;
 
-  return consecutive(days, through).map((metrics) => {
+  return run.map((metrics) => {
     const { date } = metrics;
     // A day that was never read is as unfinished as the last one that was.
     const isUnfinished =

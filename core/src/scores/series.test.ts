@@ -1,4 +1,4 @@
-import { DEFAULT_TARGETS, emptyDay } from '../model';
+import { emptyDay } from '../model';
 import { addDays, rangeEnding } from '../time';
 import { cardioCapacityOf, scoreDays, seriesOf } from '.';
 
@@ -8,9 +8,9 @@ const TODAY = '2026-05-12';
 const scored = (rows) =>
   scoreDays(
     Object.entries(rows).map(([age, fields]) => ({ ...emptyDay(addDays(TODAY, -age), 1), ...fields })),
-    DEFAULT_TARGETS,
+    { through: TODAY },
   );
-const series = (rows, id, length = 3) => seriesOf(scored(rows), id, rangeEnding(TODAY, length), TODAY);
+const series = (rows, id, length = 3) => seriesOf(scored(rows), id, rangeEnding(TODAY, length));
 const walked = (steps, source = 'phone') => ({ steps, sourcesByGroup: { steps: [source] } });
 
 test('today’s steps are drawn as "so far" and stay out of the averages', () => {
@@ -19,26 +19,57 @@ test('today’s steps are drawn as "so far" and stay out of the averages', () =>
     'steps',
   );
   expect(points).toMatchObject([
-    { value: 8000, average: 5000, isSoFar: false },
-    { value: null, average: 8000, isSoFar: false },
-    { value: 50, average: 8000, isSoFar: true },
+    { value: 8000, average: 5000, leftOut: null },
+    { value: null, average: 8000, leftOut: null },
+    { value: 50, average: 8000, leftOut: 'unfinished' },
   ]);
-  expect(summary).toMatchObject({ min: 8000, max: 8000, average: 8000, days: 1, isSoFar: false });
+  expect(summary).toMatchObject({ min: 8000, max: 8000, average: 8000, days: 1, despite: [] });
   expect(sources).toEqual(['phone']);
 });
 
 test('today counts where it is all there is', () => {
-  expect(series({ 0: walked(5000) }, 'activityScore').summary).toMatchObject({ average: 35, isSoFar: true });
+  expect(series({ 0: walked(5000) }, 'activityScore').summary).toMatchObject({
+    average: 35,
+    despite: ['unfinished'],
+  });
 });
 
-test('last night’s readings are finished', () => {
-  const { points, summary } = series({ 1: { hrvMs: 40, hrvTiming: 'daytime' }, 0: { hrvMs: 60 } }, 'hrv', 2);
-  expect(points).toMatchObject([{ isDaytime: true }, { isSoFar: false, average: 50 }]);
-  expect(summary.latest).toEqual({ date: TODAY, value: 60 });
+const everyDay = (length, fields) => Object.fromEntries(Array.from({ length }, (_, age) => [age, fields]));
+const NIGHT = { hrvMs: 50, hrvTiming: 'night', hrvTracker: 'watch' };
+const RESTING = { restingHr: 55, restingHrTracker: 'watch' };
+
+test.each([
+  ['hrv', NIGHT, { hrvMs: 300 }, 'artefact'],
+  ['hrv', NIGHT, { hrvMs: 90, hrvTiming: 'mindful' }, 'otherTiming'],
+  ['hrv', NIGHT, { hrvMs: 90, hrvTracker: 'app:Ring' }, 'otherTracker'],
+  ['restingHr', RESTING, { restingHr: 20 }, 'artefact'],
+  ['restingHr', RESTING, { restingHr: 48, restingHrTracker: 'app:Ring' }, 'otherTracker'],
+  ['sleepMinutes', { sleepMinutes: 450 }, { sleepMinutes: 120, isNightIncomplete: true }, 'partlyTracked'],
+  ['dietKcal', { dietKcal: 2000 }, { dietKcal: 1100 }, 'partlyLogged'],
+  ['protein', { dietKcal: 2000, protein: 90 }, { dietKcal: 300, protein: 9 }, 'partlyLogged'],
+  ['steps', { steps: 9000 }, { steps: 2269, isUnfinished: true }, 'unfinished'],
+])('%s of %j leaves out %j', (id, usual, odd, reason) => {
+  const clean = series(everyDay(12, usual), id, 7);
+  const { points, summary } = series({ ...everyDay(12, usual), 2: { ...usual, ...odd } }, id, 7);
+  expect(points[4].leftOut).toBe(reason);
+  expect(summary).toEqual({ ...clean.summary, days: clean.summary.days - 1 });
+  expect(points.at(-1).average).toBe(summary.average);
+});
+
+test('between two kinds of reading that are as common, the newer one counts', () => {
+  const { summary } = series({ 1: { ...NIGHT, hrvMs: 90, hrvTracker: 'app:Ring' }, 0: NIGHT }, 'hrv');
+  expect(summary).toMatchObject({ days: 1, latest: { date: TODAY, value: 50 } });
+});
+
+test('where nothing counts, all there is is used, with the reasons', () => {
+  expect(series({ 1: { dietKcal: 600 }, 0: { dietKcal: 400 } }, 'dietKcal').summary).toMatchObject({
+    average: 500,
+    despite: ['partlyLogged', 'unfinished'],
+  });
 });
 
 test('a rest day has 0 workout minutes, and a day without any activity is a gap', () => {
-  expect(series({ 2: walked(100), 0: {} }, 'workoutMinutes').points.map((point) => point.value)).toEqual([
+  expect(series({ 2: walked(1000), 0: {} }, 'workoutMinutes').points.map((point) => point.value)).toEqual([
     0,
     null,
     null,

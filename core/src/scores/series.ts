@@ -10,8 +10,8 @@ import {
 } from './counting';
 import { CARDIO_CAPACITY_DAYS } from './formulas';
 import { METRICS, type MetricId } from './metrics';
+import { RunningMeans } from './runningMeans';
 import { daysIn } from './scoreDays';
-import { trailing } from './trailing';
 import type { ScoredDay } from './types';
 
 const AVERAGE_DAYS = 7;
@@ -65,7 +65,8 @@ export function seriesOf(days: readonly ScoredDay[], id: MetricId, range: DateRa
   const leftOutOn = countingRule(days, id, range);
   const lead = AVERAGE_DAYS - 1;
   const span = daysIn(days, { first: addDays(range.first, -lead), last: range.last });
-  const counted = span.map((day) => (day && !leftOutOn(day) ? read(day) : null));
+  const counted = new RunningMeans(span.length);
+  for (const day of span) counted.push(day && !leftOutOn(day) ? read(day) : null);
 
   const points = datesIn(range).map((date, index): SeriesPoint => {
     const day = span[lead + index];
@@ -73,7 +74,7 @@ export function seriesOf(days: readonly ScoredDay[], id: MetricId, range: DateRa
     return {
       date,
       value,
-      average: trailing(counted, lead + index, AVERAGE_DAYS).mean,
+      average: counted.over(AVERAGE_DAYS, span.length - 1 - lead - index).mean,
       leftOut: day && value !== null ? leftOutOn(day) : null,
     };
   });

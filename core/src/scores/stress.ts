@@ -1,7 +1,7 @@
 import type { StressTrend } from '../model';
 import { roundTo } from '../numbers';
 import { BASELINE, STRESS } from './formulas';
-import { WeeklyMeans, trailing } from './trailing';
+import { RunningMeans } from './runningMeans';
 import type { StressDetail } from './types';
 
 interface Stress {
@@ -26,30 +26,29 @@ export function stressLevelOf(index: number): StressLevel {
   return steps < 2 ? 'below' : 'wellBelow';
 }
 
-/** Returns a function to call once for each consecutive day, with that day's z values. */
-export function stressTracker(): (hrvZ: number | null, restingZ: number | null) => Stress {
-  const dayValues: (number | null)[] = [];
-  const indexes: (number | null)[] = [];
-  const squaredChanges = new WeeklyMeans();
+/** Returns a function to call once for each of `length` consecutive days, with that day's z values. */
+export function stressTracker(length: number): (hrvZ: number | null, restingZ: number | null) => Stress {
+  const { smoothingDays, recentDays, priorDays, minValuesPerSide, swingFactor } = STRESS;
+  const { windowDays, minDays } = BASELINE;
+  const dayValues = new RunningMeans(length);
+  const indexes = new RunningMeans(length);
+  const squaredChanges = new RunningMeans(length);
 
   return (hrvZ, restingZ) => {
-    const today = dayValues.length;
     const dayValue = hrvZ === null || restingZ === null ? null : restingZ - hrvZ;
     dayValues.push(dayValue);
-    const index = dayValue === null ? null : trailing(dayValues, today, STRESS.smoothingDays).mean;
+    const index = dayValue === null ? null : dayValues.over(smoothingDays).mean;
     indexes.push(index);
 
-    const recent = trailing(indexes, today, STRESS.recentDays);
-    const prior = trailing(indexes, today - STRESS.recentDays, STRESS.priorDays);
-    const hasEnough = recent.count >= STRESS.minValuesPerSide && prior.count >= STRESS.minValuesPerSide;
+    const recent = indexes.over(recentDays);
+    const prior = indexes.over(priorDays, recentDays);
+    const hasEnough = recent.count >= minValuesPerSide && prior.count >= minValuesPerSide;
     const change =
       hasEnough && recent.mean !== null && prior.mean !== null ? roundTo(recent.mean - prior.mean, 2) : null;
 
-    const earlier = squaredChanges.over(BASELINE.windowDays);
+    const earlier = squaredChanges.over(windowDays);
     const usualSwing =
-      earlier.mean === null || earlier.count < BASELINE.minDays
-        ? null
-        : STRESS.swingFactor * Math.sqrt(earlier.mean);
+      earlier.mean === null || earlier.count < minDays ? null : swingFactor * Math.sqrt(earlier.mean);
     squaredChanges.push(change === null ? null : change * change);
 
     return {

@@ -87,7 +87,7 @@ describe('spellings of one export', () => {
     for (let padding = 0; padding < 900; padding += 37) {
       const { day, samples } = await read(exportOf(' '.repeat(padding), body));
       expect(day.protein).toBe(300);
-      expect(samples.sources).toEqual([{ kind: 'manual', name: 'Jídlo 🍎' }]);
+      expect(samples.sources).toEqual([{ source: 'manual', sourceName: 'Jídlo 🍎' }]);
     }
   });
 });
@@ -136,6 +136,8 @@ describe('values', () => {
     [{ sourceName: 'iPhone Sync', device: 'name:Band, model:Band 7' }, 'other'],
     [{ sourceName: 'Sam’s Apple\u00a0Watch' }, 'watch'],
     [{ sourceName: 'Sam’s iPhone' }, 'phone'],
+    [{ sourceName: 'Apple&#160;Watch' }, 'watch'],
+    [{ sourceName: 'SleepWatch' }, 'other'],
   ])('the source of %j', async (attributes, kind) => {
     expect((await read(exportOf(record('StepCount', attributes)))).day.sources).toEqual([kind]);
   });

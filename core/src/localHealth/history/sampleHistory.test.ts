@@ -1,4 +1,3 @@
-import { DEFAULT_TARGETS } from '../../model';
 import { scoreDays } from '../../scores';
 import { zoneCalendar } from '../../time';
 import { daysOf, sampleHistory } from '..';
@@ -9,7 +8,7 @@ const TODAY = '2026-05-12';
 const NOW = calendar.instantAt(TODAY, 9 * 60 + 30);
 
 const history = (kind, options?) => sampleHistory(kind, TODAY, NOW, calendar, options);
-const scored = (kind, options?) => scoreDays(daysOf(history(kind, options), calendar, NOW), DEFAULT_TARGETS);
+const scored = (kind, options?) => scoreDays(daysOf(history(kind, options), calendar, NOW));
 
 test('a watch wearer has every score, a hard week and a night without the watch', () => {
   const days = scored('watch', { days: 90 });
