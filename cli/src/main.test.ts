@@ -49,7 +49,7 @@ test('the table shows recent days, in the computer’s zone by default', () => {
   expect(stdout).toBe(scores([LIFE, '--tz', 'Asia/Tokyo']).stdout);
   expect(stdout).toContain('in Asia/Tokyo;');
   expect(scores([LIFE], { TZ: 'Europe/Prague' }).stdout).toMatch(
-    /^2026-12-14 +73 +0\.89 optimal +steady +100 /m,
+    /^2026-12-14 +84 +0\.89 optimal +steady +100 /m,
   );
 });
 

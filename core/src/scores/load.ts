@@ -4,16 +4,19 @@ import { LOAD } from './formulas';
 import { RunningMeans, type KnownMean } from './runningMeans';
 import type { DayLoad, LoadDetail, ScoredDay } from './types';
 
-export function dayLoadOf({
-  steps,
-  activeKcal,
-  workoutMinutes,
-}: Pick<DailyMetrics, 'steps' | 'activeKcal' | 'workoutMinutes'>): DayLoad | null {
+type Activity = Pick<DailyMetrics, 'steps' | 'activeKcal' | 'workoutMinutes'>;
+
+function loadOf({ steps, activeKcal, workoutMinutes }: Activity): DayLoad {
   const isEstimated = steps !== null && (activeKcal === null || activeKcal < steps * LOAD.minKcalPerStep);
   const kcal = isEstimated ? steps * LOAD.estimatedKcalPerStep : (activeKcal ?? 0);
-  if (workoutMinutes === 0 && kcal < LOAD.minKcal) return null;
   const energyPoints = kcal / LOAD.kcalPerPoint;
   return { total: workoutMinutes + energyPoints, kcal, energyPoints, isEstimated };
+}
+
+/** Null where it is unknown: a device left on the table is not a rest day. */
+export function dayLoadOf(activity: Activity): DayLoad | null {
+  const load = loadOf(activity);
+  return activity.workoutMinutes > 0 || load.kcal >= LOAD.minKcal ? load : null;
 }
 
 function ratioOf(acute: KnownMean, chronic: KnownMean): number | null {
@@ -71,10 +74,12 @@ export const loadCardDay = (today: ScoredDay, yesterday: ScoredDay | undefined):
   today.shownLoad === today.load ? today : (yesterday ?? today);
 
 /** The ratio that the day would end on with `extraLoad` more: workout minutes plus a tenth of their kcal. */
-export function ratioWithExtraLoad({ derived, load }: ScoredDay, extraLoad: number): number | null {
+export function ratioWithExtraLoad({ metrics, derived, load }: ScoredDay, extraLoad: number): number | null {
+  const becomesKnown = load.day === null && extraLoad > 0;
+  const added = becomesKnown ? loadOf(metrics).total + extraLoad : extraLoad;
   const widened = (mean: number | null, known: number): KnownMean => {
-    const count = load.day === null && extraLoad > 0 ? known + 1 : known;
-    return { count, mean: count === 0 ? null : ((mean ?? 0) * known + extraLoad) / count };
+    const count = becomesKnown ? known + 1 : known;
+    return { count, mean: count === 0 ? null : ((mean ?? 0) * known + added) / count };
   };
   return ratioOf(widened(derived.acuteLoad, load.acuteDays), widened(derived.chronicLoad, load.chronicDays));
 }

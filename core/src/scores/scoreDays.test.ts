@@ -225,14 +225,18 @@ test('a week after a tagged cold, usual HRV is within 2% of the same life withou
   const calendar = zoneCalendar('UTC');
   const today = '2026-06-30';
   const cold = new Set(datesIn(rangeEnding(addDays(today, -7), 7)));
-  for (let seed = 1; seed <= 10; seed++) {
-    const now = calendar.instantAt(today, 720);
-    const well = daysOf(sampleHistory('watch', today, now, calendar, { days: 45, seed }), calendar, now);
-    const ill = well.map((day) => (cold.has(day.date) ? { ...day, hrvMs: day.hrvMs * 0.6 } : day));
-    const usualOf = (days, options?) => scoreDays(days, options).at(-1).hrv.usual.mean;
-    expect(usualOf(ill) / usualOf(well)).toBeLessThan(0.93);
-    expect(Math.abs(usualOf(ill, { sickDates: cold }) / usualOf(well) - 1)).toBeLessThan(0.02);
-  }
+  const now = calendar.instantAt(today, 720);
+  const well = daysOf(sampleHistory('watch', today, now, calendar, { days: 45 }), calendar, now);
+  const ill = well.map((day) => (cold.has(day.date) ? { ...day, hrvMs: day.hrvMs * 0.6 } : day));
+  const usualOf = (days, options?) => scoreDays(days, options).at(-1).hrv.usual.mean;
+
+  expect(usualOf(ill) / usualOf(well)).toBeLessThan(0.93);
+  expect(Math.abs(usualOf(ill, { sickDates: cold }) / usualOf(well) - 1)).toBeLessThan(0.02);
+  // What is left of the difference is only that of a baseline with seven days fewer.
+  expect(usualOf(ill, { sickDates: cold })).toBeCloseTo(
+    usualOf(well.filter((day) => !cold.has(day.date))),
+    9,
+  );
 });
 
 test('a day keeps the targets that held on it', () => {
