@@ -170,7 +170,7 @@ test('nothing is sent before consent, and then only the window’s numbers and t
   const request = reportRequestSchema.parse(json);
   expect(json).toEqual({ ...request, installId, windowDays: 7 });
   expect([request.days.length, request.days[0].date]).toEqual([7, '2026-05-06']);
-  const inputsDigest = createHash('sha256').update(JSON.stringify(request.days)).digest('hex');
+  const inputsDigest = createHash('sha256').update(JSON.stringify(json.days)).digest('hex');
   expect(storedReports()).toMatchObject([{ inputsDigest, tier: 'free', windowDays: 7 }]);
 });
 

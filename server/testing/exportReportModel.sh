@@ -16,5 +16,14 @@ python -m onnxruntime_genai.models.builder -i "$work/published" -o "$work/built"
 
 mkdir -p "$export/onnx"
 cp "$work"/published/*.json "$export"
-python -c 'import onnx, sys; onnx.save(onnx.load(sys.argv[1]), sys.argv[2])' \
-  "$work/built/model.onnx" "$export/onnx/model_q4.onnx"
+python - "$work/built/model.onnx" "$export/onnx/model_q4.onnx" <<'PYTHON'
+import onnx, sys
+
+HEAD_SIZE = 64
+model = onnx.load(sys.argv[1])
+# transformers.js sizes its first, empty cache from these inputs, which the builder leaves open.
+for port in model.graph.input:
+    if port.name.startswith("past_key_values"):
+        port.type.tensor_type.shape.dim[3].dim_value = HEAD_SIZE
+onnx.save(model, sys.argv[2])
+PYTHON

@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import { messageOf } from '../../apiError';
 import type { Hub } from '../../config/config';
 import type { ModelSource, OnLost } from '../modelSlot';
 import { ModelFault, startGenerator, type GeneratorProcess } from './generatorProcess';
@@ -46,7 +47,9 @@ export function createEmbeddedReportModel(model: string, hub: Hub): ModelSource<
     } catch (error) {
       // Only once: where sound files cannot run, each retry would download them all again.
       if (!(error instanceof ModelFault) || hasRefetched) throw error;
-      await cache.refetch(onProgress);
+      await cache.refetch(onProgress).catch((cause: unknown) => {
+        throw new Error(`Its files do not run (${error.message}), and ${messageOf(cause)}`, { cause });
+      });
       hasRefetched = true;
       await runTrial();
     }

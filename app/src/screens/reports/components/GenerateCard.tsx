@@ -12,7 +12,6 @@ import { WindowPills } from '@/components/WindowPills';
 import { countOf } from '@/format/numbers';
 import { useRootNavigation } from '@/routes';
 import { useToday } from '@/stores/clock.store';
-import { allowHealthAccess } from '@/stores/health.store';
 import { whenAllowed } from '@/stores/paywall.store';
 import { usePermission } from '@/stores/plan.store';
 import { TOO_FEW_DAYS, useDaysWithData, useReports } from '@/stores/reports.store';
@@ -59,7 +58,7 @@ const CardFor = memo(function CardFor({
           title={TOO_FEW_DAYS}
           message="Carry your iPhone, wear your watch or log your meals. If Health has your data already, the app may lack access."
           icon={CalendarDays}
-          action={{ label: 'Allow access in Settings', onPress: () => void allowHealthAccess() }}
+          action={{ label: 'Allow access in Settings', onPress: () => navigation.navigate('HealthAccess') }}
         />
       )}
       <AllowanceNote
