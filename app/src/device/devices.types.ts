@@ -1,3 +1,4 @@
+import type { Archives } from './archives/archives.types';
 import type { Billing } from './billing/billing.types';
 import type { Clock } from './clock/clock.types';
 import type { Files } from './files/files.types';
@@ -7,6 +8,7 @@ import type { Network } from './network/network.types';
 import type { Photos } from './photos/photos.types';
 
 export interface Devices {
+  archives: Archives;
   billing: Billing;
   clock: Clock;
   files: Files;

@@ -1,4 +1,5 @@
 import { openSettings, openURL } from 'expo-linking';
+import { createIphoneArchives } from './archives/iphoneArchives';
 import { createLocalBilling } from './billing/localBilling';
 import { createIphoneClock } from './clock/iphoneClock';
 import type { Devices } from './devices.types';
@@ -11,6 +12,7 @@ import { createIphonePhotos } from './photos/iphonePhotos';
 const clock = createIphoneClock();
 
 export const iphoneDevices: Devices = {
+  archives: createIphoneArchives(),
   // No store is connected, so purchases are simulated on the iPhone too.
   billing: createLocalBilling(clock),
   clock,

@@ -1,3 +1,4 @@
+import { createLocalArchives } from './archives/localArchives';
 import { createLocalBilling } from './billing/localBilling';
 import { createLocalClock } from './clock/localClock';
 import type { Devices } from './devices.types';
@@ -16,6 +17,7 @@ export function createLocalDevices(
 ) {
   const clock = createLocalClock();
   return {
+    archives: createLocalArchives(),
     billing: createLocalBilling(clock),
     clock,
     files: createLocalFiles(),

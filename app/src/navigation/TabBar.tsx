@@ -20,15 +20,24 @@ const ICONS: Record<keyof TabRoutes, LucideIcon> = {
   Reports: FileText,
 };
 
-type TabProps = Pick<BottomTabBarProps, 'navigation'> & { name: keyof TabRoutes; isActive: boolean };
+type TabProps = Pick<BottomTabBarProps, 'navigation'> & {
+  name: keyof TabRoutes;
+  routeKey?: string;
+  isActive: boolean;
+};
 
-const Tab = memo(function Tab({ name, isActive, navigation }: TabProps) {
+const Tab = memo(function Tab({ name, routeKey, isActive, navigation }: TabProps) {
+  function open() {
+    navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
   return (
     <Tappable
       aria-label={name}
       aria-current={isActive ? 'page' : undefined}
       accessibilityState={{ selected: isActive }}
-      onPress={() => navigation.navigate(name)}
+      onPress={open}
       className="flex-1 items-center justify-center gap-0.5"
     >
       <Icon
@@ -51,7 +60,12 @@ const Tab = memo(function Tab({ name, isActive, navigation }: TabProps) {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   useWarmTabs(navigation);
   const tab = (name: keyof TabRoutes) => (
-    <Tab name={name} isActive={state.routes[state.index]?.name === name} navigation={navigation} />
+    <Tab
+      name={name}
+      routeKey={state.routes.find((route) => route.name === name)?.key}
+      isActive={state.routes[state.index]?.name === name}
+      navigation={navigation}
+    />
   );
 
   return (

@@ -1,7 +1,8 @@
 import { beginErase, finishErase, type Leftover } from '@/services/erase.service';
+import { cancelArchiveJob } from './archive.store';
 import { resetStores } from './createStore';
-import { stopRefresh } from './health.store';
 import { launch } from './lifecycle.store';
+import { stopRefresh } from './refresh.store';
 import { retireContext } from './runtime';
 import { forgetSettings } from './settings.store';
 
@@ -10,6 +11,7 @@ export type { Leftover };
 /** Resolves to what could not be removed, and rejects where nothing was. Either way the app starts afresh. */
 export async function eraseAll(removesHealthSamples: boolean): Promise<Leftover[]> {
   stopRefresh();
+  cancelArchiveJob();
   const context = await retireContext();
   try {
     await beginErase(context, removesHealthSamples);

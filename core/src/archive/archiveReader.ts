@@ -1,7 +1,15 @@
 import { strFromU8 } from 'fflate';
 import * as z from 'zod';
 import { ArchiveError } from './archiveError';
-import { ARCHIVE_FORMAT, MANIFEST, manifestSchema, photoPath, recordsPath, type Manifest, type Row } from './layout';
+import {
+  ARCHIVE_FORMAT,
+  MANIFEST,
+  manifestSchema,
+  photoPath,
+  recordsPath,
+  type Manifest,
+  type Row,
+} from './layout';
 import { ARCHIVE_LIMITS } from './limits';
 import { listZipEntries, orDamaged, readZipEntry, type ZipEntry, type ZipFile } from './zip/zipReader';
 import type { Bytes } from './zip/zipWriter';
@@ -9,6 +17,7 @@ import type { Bytes } from './zip/zipWriter';
 /** Whatever is wrong with the file is an ArchiveError. */
 export interface ArchiveReader {
   manifest: Manifest;
+  photoCount: number;
   /** Hands over a table's rows part by part. */
   readRows(table: string, onPart: (rows: Row[]) => Promise<void>): Promise<void>;
   hasPhoto(name: string): boolean;
@@ -16,7 +25,8 @@ export interface ArchiveReader {
 }
 
 const isCell = (value: unknown) => value === null || typeof value === 'string' || typeof value === 'number';
-const isRow = (value: unknown) => typeof value === 'object' && value !== null && Object.values(value).every(isCell);
+const isRow = (value: unknown) =>
+  typeof value === 'object' && value !== null && Object.values(value).every(isCell);
 const rowsSchema = z.array(z.custom<Row>(isRow)).min(1);
 const formatSchema = z.object({ format: z.number() });
 
@@ -55,6 +65,7 @@ export async function openArchive(file: ZipFile): Promise<ArchiveReader> {
 
   return {
     manifest,
+    photoCount: [...entries.keys()].filter((path) => path.startsWith(photoPath(''))).length,
     async readRows(table, onPart) {
       let left = manifest.rows[table] ?? 0;
       for (let part = 0; left > 0; part++) {

@@ -1,6 +1,14 @@
 import { strToU8 } from 'fflate';
 import type { Instant } from '../time';
-import { ARCHIVE_FORMAT, MANIFEST, photoPath, recordsPath, type Manifest, type Row } from './layout';
+import {
+  ARCHIVE_FORMAT,
+  MANIFEST,
+  manifestSchema,
+  photoPath,
+  recordsPath,
+  type Manifest,
+  type Row,
+} from './layout';
 import { ARCHIVE_LIMITS } from './limits';
 import { createZipWriter, type Bytes } from './zip/zipWriter';
 
@@ -35,7 +43,8 @@ export function createArchiveWriter(write: (bytes: Bytes) => void): ArchiveWrite
       return hasRoom;
     },
     end(savedAt, settings) {
-      const manifest: Manifest = { format: ARCHIVE_FORMAT, savedAt, settings, rows: rowCounts };
+      // Parsing drops the settings that stay on the phone.
+      const manifest = manifestSchema.parse({ format: ARCHIVE_FORMAT, savedAt, settings, rows: rowCounts });
       addText(MANIFEST, JSON.stringify(manifest, null, 2));
       zip.end();
     },

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { savedSettingsSchema } from './savedSettings';
 
 /** Raise this where an earlier release could not restore all of what is saved. */
 export const ARCHIVE_FORMAT = 1;
@@ -18,7 +19,7 @@ export type Row = Record<string, string | number | null>;
 export const manifestSchema = z.object({
   format: z.literal(ARCHIVE_FORMAT),
   savedAt: z.number(),
-  settings: z.looseObject({}),
+  settings: savedSettingsSchema,
   /** How many rows each table has. */
   rows: z.record(z.string(), z.int().min(0)),
 });
@@ -26,5 +27,7 @@ export type Manifest = z.infer<typeof manifestSchema>;
 
 export function inParts<Item>(items: readonly Item[]): Item[][] {
   const count = Math.ceil(items.length / ROWS_PER_PART);
-  return Array.from({ length: count }, (_, part) => items.slice(part * ROWS_PER_PART, (part + 1) * ROWS_PER_PART));
+  return Array.from({ length: count }, (_, part) =>
+    items.slice(part * ROWS_PER_PART, (part + 1) * ROWS_PER_PART),
+  );
 }

@@ -2,10 +2,10 @@ import { Directory, File, Paths } from 'expo-file-system';
 import type { Files } from './files.types';
 
 /**
- * Where the camera, the picker and the resizer work. A kill can leave a copy of a photo there.
+ * Where the camera, the picker, the resizer and saving work. A kill can leave a copy of a photo there.
  * The picker can also write to the cache's root, under a UUID with the original's extension.
  */
-const WORKING_COPIES = /^(Camera|ImagePicker|ImageManipulator|[\dA-F-]{36}\.\w+)$/i;
+const WORKING_COPIES = /^(Archives|Camera|ImagePicker|ImageManipulator|[\dA-F-]{36}\.\w+)$/i;
 
 export function createIphoneFiles(): Files {
   const folder = () => new Directory(Paths.document, 'meal-photos');

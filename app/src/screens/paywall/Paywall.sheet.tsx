@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import { Button } from '@/components/Button';
+import { Button, LinkButton } from '@/components/Button';
 import { FooterError } from '@/components/FooterError';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
@@ -75,6 +75,10 @@ export function PaywallSheet({ navigation, route }: ScreenProps<'Paywall'>) {
         <Text variant="caption" className="text-center">
           If Pro ends, all your meals and reports stay.
         </Text>
+        <View className="flex-row flex-wrap justify-center gap-x-8">
+          <LinkButton label="Privacy" onPress={() => navigation.navigate('Privacy')} />
+          <LinkButton label="Terms" onPress={() => navigation.navigate('Terms')} />
+        </View>
       </View>
     </Sheet>
   );

@@ -2,9 +2,17 @@ import { ListRow, ListSection } from '@/components/List';
 import { Page } from '@/layouts/Page.layout';
 
 const CREDITS = {
-  Data: {
-    'Food figures':
+  'Food tables': {
+    FNDDS:
       'U.S. Department of Agriculture, Agricultural Research Service: Food and Nutrient Database for Dietary Studies 2021-2023. Public domain.',
+    SR28: 'U.S. Department of Agriculture, Agricultural Research Service: National Nutrient Database for Standard Reference, Release 28. Public domain.',
+    CoFID:
+      'McCance and Widdowson’s Composition of Foods Integrated Dataset. Contains public sector information licensed under the Open Government Licence v3.0.',
+  },
+  'What and how much people eat': {
+    'Common foods': 'National Health and Nutrition Examination Survey (NHANES), 2011-2020. Public domain.',
+    'Home meals':
+      'Statistics derived from SNAPMe, by Larke et al., 2023. CC BY-SA 4.0 (creativecommons.org).',
     'Portion sizes':
       'Fitted on resized photos and labels from Nutrition5k, by Thames et al., Google Research. CC BY 4.0 (creativecommons.org).',
   },

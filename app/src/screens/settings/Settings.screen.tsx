@@ -1,5 +1,8 @@
 import { DISCLAIMER, type Units } from '@health-trends/core/model';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import FolderArchive from 'lucide-react-native/icons/folder-archive';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Target from 'lucide-react-native/icons/target';
 import { View } from 'react-native';
 import { ListRow, ListSection } from '@/components/List';
@@ -42,9 +45,19 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
       </ListSection>
       <AutoScanSection />
       <HealthSection />
+      <ListSection heading="Your data">
+        <ListRow
+          icon={FolderArchive}
+          title="Save or restore"
+          description="For a new phone, or a spreadsheet."
+          onPress={() => navigation.navigate('YourData')}
+        />
+      </ListSection>
       <UploadsSection />
       <ListSection heading="About">
         <ListRow title="Not medical advice" description={DISCLAIMER} />
+        <ListRow icon={ShieldCheck} title="Privacy" onPress={() => navigation.navigate('Privacy')} />
+        <ListRow icon={ScrollText} title="Terms" onPress={() => navigation.navigate('Terms')} />
         <ListRow icon={BookOpen} title="Data and credits" onPress={() => navigation.navigate('About')} />
       </ListSection>
       <EraseSection />

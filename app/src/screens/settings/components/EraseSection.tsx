@@ -23,7 +23,7 @@ export function EraseSection() {
   async function confirmAndErase() {
     const choice = await ask({
       title: 'Delete all app data?',
-      message: `This deletes your meals, photos, reports, settings and the app’s copy of your health data. It cannot be undone. ${KEPT}\n\nThe meals that this app saved to Health can be removed too. Nothing else in Health is touched.`,
+      message: `This deletes your meals, photos, own foods, tags, notes, reports, settings and the app’s copy of your health data. It cannot be undone. ${KEPT}\n\nThe meals that this app saved to Health can be removed too. Nothing else in Health is touched.`,
       choices: [
         { label: 'Delete app data only', isDestructive: true },
         { label: WITH_HEALTH, isDestructive: true },

@@ -1,11 +1,13 @@
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
-import { Page } from '@/layouts/Page.layout';
+import { Sheet } from '@/layouts/Sheet.layout';
+import { useRootNavigation } from '@/routes';
 
-/** A page to be read: paragraphs under their headings. */
-export function Statement({ sections }: { sections: Record<string, string[]> }) {
+/** Paragraphs under their headings. It is a sheet, so that it can also open over the Paywall. */
+export function Statement({ title, sections }: { title: string; sections: Record<string, string[]> }) {
+  const navigation = useRootNavigation();
   return (
-    <Page>
+    <Sheet title={title} onClose={navigation.goBack}>
       {Object.entries(sections).map(([heading, paragraphs]) => (
         <Card key={heading} className="gap-2">
           <Text variant="cardTitle" role="heading">
@@ -18,6 +20,6 @@ export function Statement({ sections }: { sections: Record<string, string[]> }) 
           ))}
         </Card>
       ))}
-    </Page>
+    </Sheet>
   );
 }

@@ -19,4 +19,4 @@ const SECTIONS = {
   ],
 };
 
-export const TermsScreen = () => <Statement sections={SECTIONS} />;
+export const TermsSheet = () => <Statement title="Terms" sections={SECTIONS} />;

@@ -23,4 +23,4 @@ const SECTIONS = {
   ],
 };
 
-export const PrivacyScreen = () => <Statement sections={SECTIONS} />;
+export const PrivacySheet = () => <Statement title="Privacy" sections={SECTIONS} />;
