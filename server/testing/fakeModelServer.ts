@@ -42,9 +42,9 @@ export async function startFakeModelServer(reply: Reply, { apiKey, names = ['any
       return raw(200, JSON.stringify({ data: names.length > 0 ? names.map((id) => ({ id })) : null }));
     if (request.url !== '/v1/chat/completions') return raw(404, '404 page not found');
     const body = callSchema.parse(await json(request));
-    if (!names.some((name) => name.split(':')[0] === body.model)) return raw(404, '{}');
     const refusal = refuse?.(body);
     if (refusal) return refusal;
+    if (!names.some((name) => name.split(':')[0] === body.model)) return raw(404, '{}');
     if (JSON.stringify(body).includes('isReady')) return completion({ isReady: true });
     requests.push(body);
     return reply;

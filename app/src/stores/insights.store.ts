@@ -5,13 +5,16 @@ import {
   planLoad,
   regularityOf,
   usualRangeOf,
+  type Patterns,
 } from '@health-trends/core/insights';
 import type { WindowDays } from '@health-trends/core/model';
 import type { MetricId, ScoredDay } from '@health-trends/core/scores';
+import type { TagsByDate } from '@health-trends/core/tags';
 import type { LocalDate } from '@health-trends/core/time';
 import { useClock, useToday } from './clock.store';
 import { useHealth } from './health.store';
 import { usePermission } from './plan.store';
+import { useTags } from './tags.store';
 
 type Days = readonly ScoredDay[];
 
@@ -26,7 +29,7 @@ function remembered<Rest extends unknown[], Result>(compute: (days: Days, ...res
   };
 }
 
-const patternsOn = remembered(findPatterns);
+const patternsByTags = new WeakMap<TagsByDate, (days: Days, today: LocalDate) => Patterns>();
 const fuelOn = remembered(fuelOf);
 const usualRangeOn = remembered(usualRangeOf);
 const changeOn = remembered(changeOf);
@@ -42,19 +45,26 @@ function useInsight<Result>(read: (days: Days, today: LocalDate) => Result): Res
   return hasInsights ? read(days, today) : null;
 }
 
-export const usePatterns = () => useInsight(patternsOn);
+function patternsWith(tags: TagsByDate) {
+  const patternsOn =
+    patternsByTags.get(tags) ?? remembered((days, today: LocalDate) => findPatterns(days, tags, today));
+  patternsByTags.set(tags, patternsOn);
+  return patternsOn;
+}
+
+export const usePatterns = () => useInsight(patternsWith(useTags((state) => state.tags)));
 
 export const useFuel = () => useInsight(fuelOn);
 
-export const useUsualRange = (metric: MetricId) =>
-  useInsight((days, today) => usualRangeOn(days, metric, today));
+export const useUsualRange = (metric: MetricId, windowDays: number) =>
+  useInsight((days, today) => usualRangeOn(days, metric, windowDays, today));
 
 export const useChange = (metric: MetricId, windowDays: WindowDays) =>
   useInsight((days, today) => changeOn(days, metric, windowDays, today));
 
 export const useChanges = (metrics: readonly MetricId[], windowDays: WindowDays) =>
   useInsight((days, today) =>
-    metrics.map((metric) => ({ metric, change: changeOn(days, metric, windowDays, today) })),
+    metrics.map((metric) => ({ metric, windowDays, change: changeOn(days, metric, windowDays, today) })),
   );
 
 export const useRegularity = (windowDays: WindowDays) =>

@@ -1,8 +1,8 @@
 import type { WindowDays } from '../model';
 import { quantile } from '../numbers';
 import type { MetricId, ScoredDay } from '../scores';
-import type { LocalDate } from '../time';
-import { finished, knownIn, runEnding, type Column } from './columns';
+import { rangeEnding, type LocalDate } from '../time';
+import { countedColumn, knownIn, type Column } from './columns';
 import { CHANGE, HISTORY_DAYS, USUAL_RANGE } from './rules';
 import { differenceOf } from './statistics/difference';
 import { byGroup } from './statistics/splits';
@@ -12,13 +12,16 @@ export interface UsualRange {
   high: number;
 }
 
-/** The range that holds the middle 80% of the last 90 days. */
+/** The range that holds the middle 80% of the last 90 days. Of heart readings, it takes the window's kind. */
 export function usualRangeOf(
   days: readonly ScoredDay[],
   metric: MetricId,
+  windowDays: number,
   today: LocalDate,
 ): UsualRange | null {
-  const values = knownIn(finished(runEnding(days, today, HISTORY_DAYS), metric));
+  const values = knownIn(
+    countedColumn(days, metric, rangeEnding(today, HISTORY_DAYS), rangeEnding(today, windowDays)),
+  );
   const tail = (1 - USUAL_RANGE.share) / 2;
   const [low, high] = [quantile(values, tail), quantile(values, 1 - tail)];
   return low === null || high === null || values.length < USUAL_RANGE.minDays ? null : { low, high };
@@ -58,7 +61,7 @@ function daysUntilComparable(column: Column, windowDays: WindowDays): number {
   return wait;
 }
 
-/** The window that ends today against the one before it. */
+/** The window that ends today against the one before it. Its average is the one that `summaryOf` gives. */
 export function changeOf(
   days: readonly ScoredDay[],
   metric: MetricId,
@@ -66,7 +69,7 @@ export function changeOf(
   today: LocalDate,
 ): Change {
   const length = Math.max(HISTORY_DAYS, 2 * windowDays);
-  const column = finished(runEnding(days, today, length), metric);
+  const column = countedColumn(days, metric, rangeEnding(today, length), rangeEnding(today, windowDays));
   const windows = column.map((_, day) =>
     day >= length - windowDays ? 1 : day >= length - 2 * windowDays ? 0 : null,
   );

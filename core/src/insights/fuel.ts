@@ -1,6 +1,6 @@
-import type { ScoredDay } from '../scores';
-import { addDays, type LocalDate } from '../time';
-import { columnOf, totalLoadOf, fullyLogged, knownIn, runEnding } from './columns';
+import { daysIn, type ScoredDay } from '../scores';
+import { addDays, rangeEnding, type LocalDate } from '../time';
+import { columnOf, countedDays, knownIn, totalLoadOf } from './columns';
 import { FUEL, HISTORY_DAYS } from './rules';
 import { differenceOf, type Difference } from './statistics/difference';
 import { byGroup, cutsOf, groupsAt } from './statistics/splits';
@@ -27,8 +27,8 @@ export type Fuel = ComparedFuel | { status: 'needsDays'; missingDays: number } |
 
 /** Intake on the harder and the easier of the fully logged days among the 90 before today. */
 export function fuelOf(days: readonly ScoredDay[], today: LocalDate): Fuel {
-  const run = runEnding(days, addDays(today, -1), HISTORY_DAYS);
-  const logged = fullyLogged(run);
+  const range = rangeEnding(addDays(today, -1), HISTORY_DAYS);
+  const logged = countedDays(days, 'dietKcal', range);
   const loads = columnOf(logged, totalLoadOf);
   const missingDays = 2 * FUEL.minGroupDays - knownIn(loads).length;
   if (missingDays > 0) return { status: 'needsDays', missingDays };
@@ -49,7 +49,9 @@ export function fuelOf(days: readonly ScoredDay[], today: LocalDate): Fuel {
     ];
   });
   const [easy, hard] = byGroup(loads, groups);
-  const partial = run.filter((day, index) => day && day.metrics.dietKcal !== null && !logged[index]);
+  const partial = daysIn(days, range).filter(
+    (day, index) => day && !day.isUnfinished && day.metrics.dietKcal !== null && !logged[index],
+  );
   return {
     status: 'compared',
     cut,

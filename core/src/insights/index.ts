@@ -1,6 +1,16 @@
 export * from './change';
 export * from './fuel';
-export { PAIRS, type Driver, type Outcome, type Pair } from './pairs';
+export {
+  MEASURED_PAIRS,
+  OUTCOMES,
+  isTagDriver,
+  tagOfDriver,
+  type Driver,
+  type MeasuredDriver,
+  type Outcome,
+  type Pair,
+  type TagDriver,
+} from './pairs';
 export * from './patterns';
 export * from './planner';
 export * from './regularity';

@@ -1,11 +1,12 @@
 import { sum } from '../numbers';
 import type { ScoredDay } from '../scores';
-import type { LocalDate } from '../time';
-import { comparable, runEnding, type Column } from './columns';
-import { DRIVERS, OUTCOMES, PAIRS, driverColumns, type Pair } from './pairs';
+import type { TagsByDate } from '../tags';
+import { addDays, rangeEnding, type LocalDate } from '../time';
+import { countedColumn, knownIn, type Column } from './columns';
+import { OUTCOMES, isLinkedByFormula, isTagDriver, measuredColumns, tagColumns, type Pair } from './pairs';
 import { HISTORY_DAYS, PATTERN } from './rules';
 import { backgroundOf, type Background, type Estimate } from './statistics/background';
-import { byGroup, splitsOf, type Split } from './statistics/splits';
+import { byGroup, splitsOf, tagSplitOf, type Split } from './statistics/splits';
 import { criticalValue } from './statistics/student';
 
 export interface PatternGroup {
@@ -18,7 +19,7 @@ export interface PatternGroup {
 /** A pair that was compared. It is a `pattern` exactly where its interval leaves out zero. */
 export interface ComparedPair extends Pair {
   status: 'pattern' | 'unclear';
-  /** The driver's value from which a day is in the higher group. */
+  /** The driver's value from which a day is in the higher group. For a tag, that group is the tagged days. */
   cut: number;
   lower: PatternGroup;
   higher: PatternGroup;
@@ -29,12 +30,16 @@ export interface ComparedPair extends Pair {
   interval: { low: number; high: number };
 }
 
+interface Shortage {
+  status: 'needsDays' | 'needsTaggedDays';
+  missingDays: number;
+}
+
 /** `tooSteady`: the days are too alike to form two groups, or the outcome never moves. */
-export type Finding =
-  ComparedPair | (Pair & ({ status: 'needsDays'; missingDays: number } | { status: 'tooSteady' }));
+export type Finding = ComparedPair | (Pair & (Shortage | { status: 'tooSteady' }));
 
 export interface Patterns {
-  /** One for each of `PAIRS`. */
+  /** One for each of `MEASURED_PAIRS`, and for each outcome of each tag in use. */
   findings: Finding[];
   /** Those that stand out, clearest first. */
   patterns: ComparedPair[];
@@ -46,13 +51,26 @@ interface Trial extends Estimate {
   freedom: number;
 }
 
-function trialsOf(splits: readonly Split[], outcome: Column, background: Background): Trial[] {
+function shortageOf({ driver }: Pair, values: Column, outcome: Column): Shortage | null {
+  const paired = knownIn(values.filter((_, day) => outcome[day] !== null));
+  const missingDays = PATTERN.minDays - paired.length;
+  if (missingDays > 0) return { status: 'needsDays', missingDays };
+  const missingTags = isTagDriver(driver) ? PATTERN.minTaggedDays - sum(paired) : 0;
+  return missingTags > 0 ? { status: 'needsTaggedDays', missingDays: missingTags } : null;
+}
+
+function trialsOf(
+  splits: readonly Split[],
+  minGroupDays: number,
+  outcome: Column,
+  background: Background,
+): Trial[] {
   const estimates = background.estimate(splits.map((split) => split.dose));
   return splits.flatMap((split, index) => {
     const estimate = estimates[index];
     const members = byGroup(outcome, split.groups);
     const isSound =
-      estimate && estimate.standardError > 0 && members.every(({ length }) => length >= PATTERN.minGroupDays);
+      estimate && estimate.standardError > 0 && members.every(({ length }) => length >= minGroupDays);
     return isSound ? [{ ...estimate, split, members, freedom: background.freedom }] : [];
   });
 }
@@ -92,29 +110,41 @@ const clarityOf = ({ effect, interval }: ComparedPair) => Math.abs(effect) / (in
 const clearestFirst = (a: ComparedPair, b: ComparedPair) => clarityOf(b) - clarityOf(a);
 
 /** What went with the last 90 mornings' HRV, resting heart rate and sleep. `days` is the result of `scoreDays`. */
-export function findPatterns(days: readonly ScoredDay[], today: LocalDate): Patterns {
-  const run = runEnding(days, today, HISTORY_DAYS + 1);
-  const mornings = run.slice(1);
-  const drivers = driverColumns(run.slice(0, -1), mornings);
-  const splits = new Map(DRIVERS.map((driver) => [driver, splitsOf(drivers[driver], PATTERN.minGroupDays)]));
+export function findPatterns(days: readonly ScoredDay[], tags: TagsByDate, today: LocalDate): Patterns {
+  const mornings = rangeEnding(today, HISTORY_DAYS);
+  const eves = rangeEnding(addDays(today, -1), HISTORY_DAYS);
+  const { minGroupDays, minTaggedDays } = PATTERN;
+  const drivers = [
+    ...measuredColumns(days, eves, mornings).map((driver) => ({
+      ...driver,
+      splits: splitsOf(driver.column, minGroupDays),
+      minGroupDays,
+    })),
+    ...tagColumns(tags, eves).map((driver) => ({
+      ...driver,
+      splits: [tagSplitOf(driver.column)],
+      minGroupDays: minTaggedDays,
+    })),
+  ];
 
   const tried = OUTCOMES.flatMap((outcome) => {
-    const column = comparable(mornings, outcome);
+    const values = countedColumn(days, outcome, mornings);
     let background: Background | undefined;
-    return PAIRS.filter((pair) => pair.outcome === outcome).map((pair) => {
-      const paired = drivers[pair.driver].filter((value, day) => value !== null && column[day] !== null);
-      const missingDays = PATTERN.minDays - paired.length;
-      const trials =
-        missingDays > 0
+    return drivers
+      .filter(({ driver }) => !isLinkedByFormula({ driver, outcome }))
+      .map(({ driver, column, splits, minGroupDays }) => {
+        const pair = { driver, outcome };
+        const shortage = shortageOf(pair, column, values);
+        const trials = shortage
           ? []
-          : trialsOf(splits.get(pair.driver) ?? [], column, (background ??= backgroundOf(column)));
-      return { pair, missingDays, trials };
-    });
+          : trialsOf(splits, minGroupDays, values, (background ??= backgroundOf(values)));
+        return { pair, shortage, trials };
+      });
   });
   const marginOf = marginsAmong(tried.flatMap(({ trials }) => trials));
 
-  const findings = tried.map(({ pair, missingDays, trials }): Finding => {
-    if (missingDays > 0) return { ...pair, status: 'needsDays', missingDays };
+  const findings = tried.map(({ pair, shortage, trials }): Finding => {
+    if (shortage) return { ...pair, ...shortage };
     const [clearest] = trials.map((trial) => comparisonOf(pair, trial, marginOf(trial))).sort(clearestFirst);
     return clearest ?? { ...pair, status: 'tooSteady' };
   });

@@ -1,8 +1,15 @@
 import type { LoadLabel } from '../model';
 import { clamp, isKnown, median } from '../numbers';
-import { LOAD, dayOn, loadCardDay, loadLabelOf, ratioWithExtraLoad, type ScoredDay } from '../scores';
-import { addDays, type LocalDate } from '../time';
-import { runEnding } from './columns';
+import {
+  LOAD,
+  dayOn,
+  daysIn,
+  loadLabelOf,
+  ratioWithExtraLoad,
+  unfinishedLoad,
+  type ScoredDay,
+} from '../scores';
+import { addDays, rangeEnding, type LocalDate } from '../time';
 import { PLANNER } from './rules';
 
 export interface PlannedDay {
@@ -27,7 +34,8 @@ export interface LoadPlan {
 
 /** The user's active energy for a workout minute, and for a day apart from its workouts. */
 function energyHabits(days: readonly ScoredDay[], yesterday: LocalDate) {
-  const known = runEnding(days, yesterday, LOAD.chronicDays)
+  const known = daysIn(days, rangeEnding(yesterday, LOAD.chronicDays))
+    .filter((day) => !day?.isUnfinished)
     .map((day) => day?.load.day && { kcal: day.load.day.kcal, minutes: day.metrics.workoutMinutes })
     .filter(isKnown);
   const typical = (values: number[]) => (values.length < PLANNER.minDays ? null : median(values));
@@ -65,8 +73,8 @@ export function planLoad(days: readonly ScoredDay[], today: LocalDate, minute: n
     const extra = minutes - done + ((minutes - done) * kcalPerMinute + kcalToCome) / LOAD.kcalPerPoint;
     const ratio = ratioWithExtraLoad(day, extra);
     const load = soFar.total + extra;
-    const ended = { ...day, load: { ...day.load, day: { ...soFar, total: load } } };
-    const showsToday = loadCardDay(ended, dayOn(days, yesterday)) === ended;
+    const ended = { ...day.load, day: { ...soFar, total: load } };
+    const showsToday = unfinishedLoad(ended, dayOn(days, yesterday)?.shownLoad) === ended;
     return ratio === null ? null : { minutes, load, ratio, label: loadLabelOf(ratio), showsToday };
   }
 

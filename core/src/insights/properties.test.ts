@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { diceFor } from '../localHealth/history/dice';
-import { DEFAULT_TARGETS, WINDOWS, emptyDay, type DailyMetrics } from '../model';
-import { METRICS, scoreDays } from '../scores';
-import { addDays } from '../time';
+import { WINDOWS, emptyDay, type DailyMetrics } from '../model';
+import { mean } from '../numbers';
+import { METRICS, scoreDays, seriesOf } from '../scores';
+import { addDays, rangeEnding } from '../time';
 import {
   FUEL,
   HISTORY_DAYS,
@@ -16,6 +17,7 @@ import {
 } from '.';
 
 const TODAY = '2026-05-12';
+const NO_TAGS = new Map();
 
 function dayOf(seed: number, age: number, gaps: number, swing: number): DailyMetrics {
   const dice = diceFor(seed, age);
@@ -48,21 +50,64 @@ const lives = fc
 const metrics = fc.constantFrom(...Object.keys(METRICS));
 const windows = fc.constantFrom(...WINDOWS);
 
-const scored = (days: DailyMetrics[], today = TODAY) => scoreDays(days, DEFAULT_TARGETS, today);
+const scored = (days: DailyMetrics[], today = TODAY) => scoreDays(days, { through: today });
 const check = (property) => fc.assert(property, { seed: 1, numRuns: 40 });
 const numbersIn = (value: unknown): number[] =>
   typeof value === 'number'
     ? [value]
     : Object.values(typeof value === 'object' ? (value ?? {}) : {}).flatMap(numbersIn);
 
+/** Spoils some days in each of the ways that leave a value out. */
+const spoiled = (life: DailyMetrics[], seed: number) =>
+  life.map((day, age) => {
+    const dice = diceFor(seed + 1, age);
+    const spoils = [
+      { hrvMs: day.hrvMs && 6 * day.hrvMs },
+      { restingHr: day.restingHr && 20 },
+      { hrvTiming: day.hrvTiming && 'daytime' },
+      { hrvTracker: 'app:Ring', restingHrTracker: 'app:Ring' },
+      { isNightIncomplete: true },
+      { dietKcal: day.dietKcal && 300 },
+      { isUnfinished: true },
+    ];
+    return Object.assign({ ...day }, ...spoils.filter(() => dice.chance(0.12)));
+  });
+
+test('a window has one average: on its tile, in its chart’s solid marks, and in its comparison', () => {
+  let compared = 0;
+  check(
+    fc.property(lives, fc.nat(), windows, (life, seed, window) => {
+      const days = scored(spoiled(life, seed));
+      for (const metric of Object.keys(METRICS)) {
+        const { points, summary } = seriesOf(days, metric, rangeEnding(TODAY, window));
+        const solid = points
+          .filter(({ value, leftOut }) => value !== null && !leftOut)
+          .map(({ value }) => value);
+        const change = changeOf(days, metric, window, TODAY);
+        if (solid.length > 0)
+          expect(summary).toMatchObject({
+            average: mean(solid),
+            min: Math.min(...solid),
+            max: Math.max(...solid),
+            despite: [],
+          });
+        if (change.status === 'needsDays') continue;
+        expect(change.current).toEqual({ average: summary.average, days: summary.days });
+        compared += 1;
+      }
+    }),
+  );
+  expect(compared).toBeGreaterThan(100);
+});
+
 test('every figure is finite', () => {
   check(
     fc.property(lives, metrics, windows, (life, metric, window) => {
       const days = scored(life);
       const insights = [
-        usualRangeOf(days, metric, TODAY),
+        usualRangeOf(days, metric, window, TODAY),
         changeOf(days, metric, window, TODAY),
-        findPatterns(days, TODAY),
+        findPatterns(days, NO_TAGS, TODAY),
         fuelOf(days, TODAY),
         planLoad(days, TODAY, 12 * 60),
         regularityOf(days, window, TODAY),
@@ -75,7 +120,7 @@ test('every figure is finite', () => {
 test('a comparison has enough days, and is a pattern exactly where its interval leaves out zero', () => {
   check(
     fc.property(lives, (life) => {
-      for (const finding of findPatterns(scored(life), TODAY).findings) {
+      for (const finding of findPatterns(scored(life), NO_TAGS, TODAY).findings) {
         if (!('interval' in finding)) continue;
         const { status, interval, effect, lower, higher } = finding;
         expect(status === 'pattern').toBe(interval.low > 0 || interval.high < 0);
@@ -89,7 +134,7 @@ test('a comparison has enough days, and is a pattern exactly where its interval 
 });
 
 test('patterns depend neither on the units nor on days before their history', () => {
-  const verdicts = (life) => findPatterns(scored(life), TODAY).findings.map(({ status }) => status);
+  const verdicts = (life) => findPatterns(scored(life), NO_TAGS, TODAY).findings.map(({ status }) => status);
   check(
     fc.property(lives, (life) => {
       const recent = life.slice(0, HISTORY_DAYS + 30);
@@ -138,7 +183,7 @@ test("today's unfinished totals move no comparison", () => {
       const insightsOf = (life) => {
         const days = scored(life);
         return [
-          usualRangeOf(days, 'steps', TODAY),
+          usualRangeOf(days, 'steps', window, TODAY),
           changeOf(days, 'dietKcal', window, TODAY),
           fuelOf(days, TODAY),
         ];

@@ -1,7 +1,7 @@
 import { isKnown, mean, standardDeviation, sum } from '../numbers';
 import type { ScoredDay } from '../scores';
-import { DAY_MS, MINUTE_MS, type LocalDate } from '../time';
-import { comparableDays, runEnding } from './columns';
+import { DAY_MS, MINUTE_MS, rangeEnding, type LocalDate } from '../time';
+import { countedDays } from './columns';
 import { REGULARITY } from './rules';
 
 const DAY_MINUTES = DAY_MS / MINUTE_MS;
@@ -41,7 +41,7 @@ function aligned(nights: readonly (SleepTimes | null)[]): (SleepTimes | null)[] 
 /** When sleep began and ended on the nights of the window that ends today. */
 export function regularityOf(days: readonly ScoredDay[], windowDays: number, today: LocalDate): Regularity {
   const nights = aligned(
-    comparableDays(runEnding(days, today, windowDays), 'sleepMinutes').map((day) => {
+    countedDays(days, 'sleepMinutes', rangeEnding(today, windowDays)).map((day) => {
       const [bed, wake] = [day?.metrics.bedMinute, day?.metrics.wakeMinute];
       return isKnown(bed) && isKnown(wake) ? { bed, wake } : null;
     }),

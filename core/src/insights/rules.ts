@@ -20,10 +20,9 @@ export const PATTERN = {
   falseAlarmRate: 0.045,
   minDays: 30,
   minGroupDays: 10,
+  /** Tags are rarer than halves, so fewer days with one, and without it, will do. */
+  minTaggedDays: 6,
 } as const;
-
-/** A day looks fully logged from this many kcal, and this share of the upper quartile of the logged days. */
-export const FULL_LOG = { minKcal: 1000, minShare: 0.6 } as const;
 
 export const FUEL = { minGroupDays: 5, falseAlarmRate: 0.01 } as const;
 

@@ -58,3 +58,5 @@ export const METRICS: Record<MetricId, Metric> = {
   sleepScore: derived('sleepScore', ['sleepEfficiency', 'sleepMinutes']),
   nutritionScore: derived('nutritionScore', ['dietKcal', 'protein']),
 };
+
+export const isScore = (id: MetricId): id is ScoreId => METRICS[id].inputs.length > 0;

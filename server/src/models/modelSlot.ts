@@ -13,7 +13,8 @@ type ModelState = z.infer<typeof modelStateSchema>;
 export type OnLost = (cause: unknown) => void;
 
 export interface ModelSource<Model> {
-  load(onProgress: (share: number) => void, onLost: OnLost): Promise<Model>;
+  /** `onProgress` takes the share that is downloaded, or nothing where there is only a wait. */
+  load(onProgress: (share?: number) => void, onLost: OnLost): Promise<Model>;
   /** The least time from a failed attempt, or from one reload, to the next. */
   retrySeconds: number;
   /** Frees what `load` started. `load` may be called again afterwards. */
@@ -43,8 +44,9 @@ export function createModelSlot<Model>(
   let lastLostAt = -Infinity;
   let isClosed = false;
 
-  function showProgress(share: number): void {
-    const detail = `${Math.floor(share * 20) * 5}% downloaded`;
+  function showProgress(share?: number): void {
+    const detail =
+      share === undefined ? 'waiting for its first answer' : `${Math.floor(share * 20) * 5}% downloaded`;
     if (detail !== state.detail) log(`The ${name}: ${detail}`);
     state = { status: 'loading', detail };
   }

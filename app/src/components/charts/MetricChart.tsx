@@ -1,107 +1,101 @@
-import type { MetricId, Series, SeriesPoint } from '@health-trends/core/scores';
+import type { Series, SeriesPoint } from '@health-trends/core/scores';
 import type { LocalDate } from '@health-trends/core/time';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { chartSummary } from '@/format/chartSummary';
-import { formatDay } from '@/format/dates';
-import { METRIC_WORDING } from '@/format/metrics';
-import { Figure } from '../Columns';
-import { Text } from '../Text';
 import { DateAxis } from './Axes';
-import { AXIS_WIDTH, Plot, type PlotProps } from './Plot';
+import { Plot, axisWidthOf, type PlotProps } from './Plot';
 import { useWidth } from './useWidth';
 
-function Readout({
-  metric,
-  point,
-  today,
-  line,
-}: Pick<MetricChartProps, 'metric' | 'today' | 'line'> & { point: SeriesPoint }) {
-  const { figure, unit } = METRIC_WORDING[metric];
-  const notes = [
-    formatDay(point.date, today) + (point.isSoFar ? ' so far' : ''),
-    point.isDaytime && 'daytime reading',
-    line !== 'readings' && point.average !== null && `7-day average ${figure(point.average)}`,
-  ];
-  return (
-    <View accessible>
-      {point.value === null ? (
-        <Figure variant="statistic" figure="No data" />
-      ) : (
-        <Figure variant="statistic" figure={figure(point.value)} unit={unit} />
-      )}
-      <Text variant="secondary">{notes.filter(Boolean).join(' · ')}</Text>
-    </View>
-  );
-}
+/** A finger that moves this far has shown whether it reads the chart or scrolls the page. */
+const SLOP = 8;
+const LONGEST_TAP_MS = 60_000;
+const STEPS = [
+  { name: 'earlier', label: 'Earlier day' },
+  { name: 'later', label: 'Later day' },
+];
 
-interface MetricChartProps extends Partial<Pick<PlotProps, 'band' | 'height' | 'line'>> {
-  metric: MetricId;
+interface MetricChartProps
+  extends Pick<PlotProps, 'metric' | 'tags'>, Partial<Pick<PlotProps, 'band' | 'height' | 'line'>> {
   series: Series;
-  today: LocalDate;
+  selected: LocalDate | null;
+  /** Null takes the selection back. */
+  onSelect: (date: LocalDate | null) => void;
 }
 
-/** A chart under a readout of its latest day. Touching it reads any other day. */
-export function MetricChart({
-  metric,
-  series,
-  today,
-  band,
-  height = 190,
-  line = 'average',
-}: MetricChartProps) {
+/** A tap or a sideways drag selects a day. A touch that becomes a scroll selects nothing. */
+export function MetricChart(props: MetricChartProps) {
+  const { metric, series, tags, band, height = 190, line = 'average', selected, onSelect } = props;
   const { points } = series;
   const { width, onLayout } = useWidth(326);
-  const [touchedDate, setTouchedDate] = useState<LocalDate | null>(null);
-  const slot = (width - AXIS_WIDTH) / points.length;
-  const summary = useMemo(() => chartSummary(metric, series), [metric, series]);
+  const inset = axisWidthOf(metric);
+  const slot = (width - inset) / points.length;
+  const summary = useMemo(() => chartSummary(metric, series, tags), [metric, series, tags]);
   const dateAxis = useMemo(
-    () => <DateAxis dates={points.map(({ date }) => date)} inset={AXIS_WIDTH} />,
-    [points],
+    () => <DateAxis dates={points.map(({ date }) => date)} inset={inset} />,
+    [points, inset],
   );
 
   const gesture = useMemo(() => {
-    function readAt({ x }: { x: number }) {
+    function selectAt({ x }: { x: number }) {
       const distance = (point: SeriesPoint, index: number) =>
         line === 'readings' && point.value === null ? Infinity : Math.abs(slot * (index + 0.5) - x);
       const distances = points.map(distance);
-      setTouchedDate(points[distances.indexOf(Math.min(...distances))]?.date ?? null);
+      onSelect(points[distances.indexOf(Math.min(...distances))]?.date ?? null);
     }
-    // An upright drag scrolls the page instead.
-    return Gesture.Pan()
-      .activeOffsetX([-4, 4])
-      .failOffsetY([-12, 12])
+    const drag = Gesture.Pan()
+      .activeOffsetX([-SLOP, SLOP])
+      .failOffsetY([-SLOP, SLOP])
       .runOnJS(true)
-      .onBegin(readAt)
-      .onUpdate(readAt);
-  }, [line, points, slot]);
+      .onStart(selectAt)
+      .onUpdate(selectAt)
+      // The page's scroll has taken the touch over.
+      .onEnd((_, hasEnded) => !hasEnded && onSelect(null));
+    const tap = Gesture.Tap().maxDistance(SLOP).maxDuration(LONGEST_TAP_MS).runOnJS(true).onStart(selectAt);
+    return Gesture.Race(drag, tap);
+  }, [line, points, slot, onSelect]);
 
-  const touched = points.findIndex((point) => point.date === touchedDate);
-  const shown = points[touched] ?? points.filter((point) => point.value !== null).pop();
+  const selectedIndex = points.findIndex(({ date }) => date === selected);
+
+  /** VoiceOver cannot aim at a day, so its actions step through those with a value. */
+  function step(action: string): void {
+    const dates = points.filter(({ value }) => value !== null).map(({ date }) => date);
+    const from = selected ?? dates.at(-1) ?? '';
+    const next =
+      action === 'later' ? dates.find((date) => date > from) : dates.filter((date) => date < from).pop();
+    if (next) onSelect(next);
+  }
 
   return (
-    <View className="gap-3">
-      {shown && <Readout metric={metric} point={shown} today={today} line={line} />}
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View
-          accessible
-          role="img"
-          aria-label={summary}
-          onLayout={onLayout}
-          collapsable={false}
-          className="gap-1 overflow-hidden"
-        >
-          {touched >= 0 && (
-            <View
-              className="absolute rounded-lg bg-foreground/10"
-              style={{ height, width: slot, left: slot * touched }}
-            />
-          )}
-          <Plot metric={metric} points={points} width={width} height={height} band={band} line={line} />
-          {dateAxis}
-        </View>
-      </GestureDetector>
-    </View>
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View
+        accessible
+        role="img"
+        aria-label={summary}
+        accessibilityActions={STEPS}
+        onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName)}
+        onLayout={onLayout}
+        collapsable={false}
+        className="gap-1 overflow-hidden"
+      >
+        {selectedIndex >= 0 && (
+          <View
+            className="absolute rounded-lg bg-foreground/10"
+            style={{ height, width: slot, left: slot * selectedIndex }}
+          />
+        )}
+        <Plot
+          metric={metric}
+          points={points}
+          tags={tags}
+          width={width}
+          height={height}
+          band={band}
+          line={line}
+        />
+        {dateAxis}
+      </View>
+    </GestureDetector>
   );
 }

@@ -1,19 +1,27 @@
+import { clamp, isKnown } from '@health-trends/core/numbers';
 import type { MetricId, SeriesPoint } from '@health-trends/core/scores';
+import type { TagsByDate } from '@health-trends/core/tags';
 import { memo } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { useColor } from '@/theme/colors';
 import { AxisValues } from './Axes';
 import { Band } from './Band';
-import { barsAt, curveThrough, dotsAt, scaleOf, spanOf, ticksFor, type Point, type Span } from './geometry';
+import { curveThrough, scaleOf, spanOf, ticksFor, type Point, type Span } from './geometry';
+import { Bars, Dots, TagMarks } from './Marks';
 import { plotStyleOf } from './plotStyle';
+import { zonesOf } from './zones';
 
-/** The room at the right for the axis values. */
-export const AXIS_WIDTH = 34;
 const MARGIN = 8;
+const TAG_ROW = 8;
+const ONE_ZONE = [{ color: 'accent', holds: () => true }] as const;
+
+/** The room at the right for the axis values, or the zones' names. */
+export const axisWidthOf = (metric: MetricId): number => (zonesOf(metric) ? 56 : 34);
 
 export interface PlotProps {
   metric: MetricId;
   points: readonly SeriesPoint[];
+  tags: TagsByDate;
   width: number;
   height: number;
   /** A range to shade behind the days. */
@@ -23,44 +31,62 @@ export interface PlotProps {
 }
 
 /** The marks, line and axis of a chart. It is not redrawn while a finger moves over it. */
-export const Plot = memo(function Plot({ metric, points, width, height, band, line }: PlotProps) {
+export const Plot = memo(function Plot({ metric, points, tags, width, height, band, line }: PlotProps) {
   const [ink, border] = [useColor('foreground'), useColor('border')];
-  const [accent, surface] = [useColor('accent'), useColor('surface')];
   const { mark, includes, grain, tickLabel } = plotStyleOf(metric);
-  const values = points.flatMap((point) => [point.value, line === 'average' ? point.average : null]);
-  const ticks = ticksFor(spanOf([...values, ...includes, band?.low, band?.high]), grain);
-  const yOf = scaleOf(spanOf(ticks), height - MARGIN, MARGIN);
-  const plotWidth = width - AXIS_WIDTH;
+  const zones = zonesOf(metric);
+  const plotWidth = width - axisWidthOf(metric);
   const slot = plotWidth / points.length;
+  const xOf = (index: number) => slot * (index + 0.5);
+  const taggedXs = points.flatMap(({ date }, index) => (tags.has(date) ? [xOf(index)] : []));
+
+  // A sensor error would flatten every other day, so it is drawn at the edge and the axis ignores it.
+  const values = points.flatMap(({ value, average, leftOut }) => [
+    leftOut === 'artefact' ? null : value,
+    line === 'average' ? average : null,
+  ]);
+  const ticks = zones
+    ? [...new Set(zones.flatMap(({ low, high }) => [low, high]))]
+    : ticksFor(spanOf([...values, ...includes, band?.low, band?.high]), grain);
+  const floor = height - MARGIN - (taggedXs.length > 0 ? TAG_ROW : 0);
+  const yOf = scaleOf(spanOf(ticks), floor, MARGIN);
 
   const place = (valueOf: (point: SeriesPoint) => number | null): (Point | null)[] =>
     points.map((point, index) => {
       const value = valueOf(point);
-      return value === null ? null : { x: slot * (index + 0.5), y: yOf(value) };
+      return value === null ? null : { x: xOf(index), y: clamp(yOf(value), MARGIN - 3, floor + 3) };
     });
-  const isHollow = (point: SeriesPoint) => point.isSoFar || point.isDaytime;
-  const solid = place((point) => (isHollow(point) ? null : point.value));
-  const hollow = place((point) => (isHollow(point) ? point.value : null));
-  const curve = line === 'average' ? place((point) => point.average) : solid.filter(Boolean);
-  const dotSize = line === 'average' ? Math.min(9, Math.max(4, slot * 0.7)) : 7;
-  const barsOf = (tops: (Point | null)[]) => barsAt(tops, slot * 0.6, yOf(0));
+  const placeIf = (isWanted: (value: number, isHollow: boolean) => boolean) =>
+    place(({ value, leftOut }) =>
+      value !== null && isWanted(value, leftOut !== null) ? value : null,
+    ).filter(isKnown);
+  const groups = (zones ?? ONE_ZONE).map(({ color, holds }) => ({
+    color,
+    solid: placeIf((value, isHollow) => !isHollow && holds(value)),
+    hollow: placeIf((value, isHollow) => isHollow && holds(value)),
+  }));
+  const curve = line === 'average' ? place(({ average }) => average) : placeIf((_, isHollow) => !isHollow);
+  const dotSize = line === 'average' ? clamp(slot * 0.7, 4, 9) : 7;
+  const labels = zones
+    ? zones.map(({ low, high, word }) => ({ y: yOf((low + high) / 2), text: word }))
+    : ticks.map((tick) => ({ y: yOf(tick), text: tickLabel(tick) }));
 
   return (
     <>
-      <Svg width={plotWidth + MARGIN} height={height} fill="none" strokeLinecap="round">
+      <Svg width={width} height={height} fill="none" strokeLinecap="round">
         {band && <Band band={band} width={plotWidth} yOf={yOf} />}
         <Path
-          d={ticks.map((tick) => `M0 ${yOf(tick)}H${plotWidth}`).join('')}
+          d={ticks.map((tick) => `M0 ${yOf(tick)}H${zones ? width : plotWidth}`).join('')}
           stroke={border}
-          strokeDasharray="2 5"
+          strokeDasharray={zones ? undefined : '2 5'}
         />
-        {mark === 'bar' && <Path d={barsOf(solid)} fill={accent} />}
-        {mark === 'bar' && <Path d={barsOf(hollow)} fill={accent} fillOpacity={0.15} stroke={accent} />}
+        {mark === 'bar' &&
+          groups.map((group) => <Bars key={group.color} {...group} size={slot * 0.6} floor={floor} />)}
         <Path d={curveThrough(curve)} stroke={ink} strokeWidth={2.5} />
-        {mark === 'dot' && <Path d={dotsAt([...solid, ...hollow])} stroke={accent} strokeWidth={dotSize} />}
-        {mark === 'dot' && <Path d={dotsAt(hollow)} stroke={surface} strokeWidth={dotSize * 0.55} />}
+        {mark === 'dot' && groups.map((group) => <Dots key={group.color} {...group} size={dotSize} />)}
+        <TagMarks xs={taggedXs} y={height - 5} radius={clamp(slot / 2, 2.5, 4)} />
       </Svg>
-      <AxisValues ticks={ticks} yOf={yOf} labelOf={tickLabel} />
+      <AxisValues labels={labels} />
     </>
   );
 });

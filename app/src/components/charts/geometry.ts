@@ -70,7 +70,7 @@ export function barsAt(points: readonly (Point | null)[], width: number, floor: 
   return points
     .filter(isKnown)
     .map(({ x, y }) => {
-      const height = Math.max(floor - y, 1.5);
+      const height = Math.max(floor - y, 3);
       const radius = short(Math.min(width / 2, height, 6));
       const corner = (rise: number) => `a${radius} ${radius} 0 0 1 ${radius} ${rise}`;
       return `M${short(x - width / 2)} ${floor}v${short(radius - height)}${corner(-radius)}h${short(width - 2 * radius)}${corner(radius)}V${floor}z`;

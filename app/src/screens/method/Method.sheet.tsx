@@ -1,29 +1,21 @@
 import { DISCLAIMER } from '@health-trends/core/model';
-import { View } from 'react-native';
 import { ListRow, ListSection } from '@/components/List';
 import { Text } from '@/components/Text';
 import { Sheet } from '@/layouts/Sheet.layout';
 import type { ScreenProps } from '@/routes';
-import { METHODS } from './methods';
+import { METHODS, type Entry } from './methods';
+
+const rowsOf = (entries: Entry[]) =>
+  entries.map(([title, text]) => <ListRow key={title} title={title} description={text} />);
 
 export function MethodSheet({ route, navigation }: ScreenProps<'Method'>) {
   const { title, purpose, steps, limits } = METHODS[route.params.score];
   return (
     <Sheet title={title} onClose={navigation.goBack}>
       <Text className="px-1">{purpose}</Text>
-      <ListSection heading="How this is calculated">
-        {steps.map(([name, text]) => (
-          <ListRow key={name} title={name} description={text} />
-        ))}
-      </ListSection>
+      <ListSection heading="How this is calculated">{rowsOf(steps)}</ListSection>
       <ListSection heading="Good to know" footnote={DISCLAIMER}>
-        {limits.map((limit) => (
-          <View key={limit} className="p-4">
-            <Text variant="secondary" className="text-foreground">
-              {limit}
-            </Text>
-          </View>
-        ))}
+        {rowsOf(limits)}
       </ListSection>
     </Sheet>
   );

@@ -1,3 +1,4 @@
+import { WORKOUT_CAP } from '@health-trends/core/days';
 import {
   ACTIVITY,
   BASELINE,
@@ -9,35 +10,66 @@ import {
   SLEEP,
   STRESS,
 } from '@health-trends/core/scores';
+import { FULL_DAY_RULE } from '@/format/leftOut';
 import { formatNumber } from '@/format/numbers';
 import type { RootRoutes } from '@/routes';
 
-export interface Method {
+export type Entry = [title: string, text: string];
+
+interface Method {
   title: string;
   purpose: string;
   /** The formula in words: what counts, and how much. */
-  steps: [title: string, text: string][];
-  limits: string[];
+  steps: Entry[];
+  limits: Entry[];
 }
 
-const USUAL = `Your usual is your average over the ${BASELINE.windowDays} days before, and needs at least ${BASELINE.minDays} readings. A notch is how much you ordinarily vary from day to day: one standard deviation.`;
-const NIGHT_HRV = `HRV is the middle reading of the night. Without one, daytime readings are used, and compared only with other daytime readings. A reading above ${BASELINE.artefactFactor} times your typical one is taken for a sensor error and left out.`;
-const UNFINISHED = 'Today is drawn as “so far”, and stays out of averages until it is over.';
-
 const percent = (share: number) => `${formatNumber(share * 100)}%`;
-const hrvStep = (points: number): Method['steps'][number] => [
+const { credible } = BASELINE;
+
+const hrvStep = (points: number): Entry => [
   'HRV',
   `Adds ${points} for each notch above your usual, and takes as much for each notch below.`,
 ];
-const restingStep = (points: number): Method['steps'][number] => [
+const restingStep = (points: number): Entry => [
   'Resting heart rate',
   `Adds ${points} for each notch below your usual, and takes as much for each notch above.`,
+];
+
+const USUAL: Entry = [
+  'Your usual, and a notch',
+  `Your usual is your average over the ${BASELINE.windowDays} days before, from at least ${BASELINE.minDays} readings. A notch is how much you ordinarily vary: one standard deviation, and at least ${BASELINE.minSd.hrv} ms or ${BASELINE.minSd.restingHr} bpm.`,
+];
+
+const HEART_READINGS: Entry[] = [
+  [
+    'Like with like',
+    'A reading is compared only with others from the same tracker, so a new watch or ring first learns its own usual. HRV is the middle reading of the night. Without one it comes from a mindful session, or else the day, and each is compared with its own kind.',
+  ],
+  [
+    'Sick days',
+    'A day that you tag as sick keeps its score, but stays out of your usual. So a cold does not flatter the weeks after it.',
+  ],
+  [
+    'Sensor errors',
+    `An HRV above ${credible.hrv.high} times your typical one is left out, as is a resting heart rate under ${percent(credible.restingHr.low)} of it or above ${credible.restingHr.high} times it.`,
+  ],
+];
+
+const WORKOUTS: Entry = [
+  'Workouts',
+  `One that two apps recorded counts once, and one that you leave out not at all. One left running counts for at most ${WORKOUT_CAP.minutes / 60} hours, or a minute for every ${WORKOUT_CAP.kcalPerMinute} kcal if that is more. Without any energy the limit is ${WORKOUT_CAP.minutesWithoutEnergy / 60} hours.`,
+];
+
+const UNFINISHED: Entry = [
+  'Unfinished days',
+  'Today, and a day that was last read before it ended, is drawn hollow and stays out of averages.',
 ];
 
 export const METHODS: Record<RootRoutes['Method']['score'], Method> = {
   recovery: {
     title: 'Recovery',
-    purpose: `How last night compares with your own last ${BASELINE.windowDays} days, from 0 to 100. It starts at ${RECOVERY.base}.`,
+    purpose: `How this morning compares with your own last ${BASELINE.windowDays} days, from 0 to 100. It starts at ${RECOVERY.base}.`,
     steps: [
       hrvStep(RECOVERY.hrvPoints),
       restingStep(RECOVERY.restingHrPoints),
@@ -45,12 +77,22 @@ export const METHODS: Record<RootRoutes['Method']['score'], Method> = {
         'Sleep efficiency',
         `The share of your time in bed that you slept. Adds ${RECOVERY.sleepPoints} for each ${percent(RECOVERY.efficiencyStep)} above ${percent(RECOVERY.neutralEfficiency)}, and takes as much below.`,
       ],
+      USUAL,
+      [
+        'The band',
+        `Below ${RECOVERY.moderateFrom} is low, from ${RECOVERY.highFrom} high, and between them moderate. The score stops at 0 and 100, but its place among your mornings uses the full sum.`,
+      ],
     ],
     limits: [
-      USUAL,
-      'It needs today’s HRV or resting heart rate. A missing input adds nothing, and an older night is never shown as today’s.',
-      NIGHT_HRV,
-      `How long you slept and what you ate do not count, so a night under ${SLEEP.shortNightMinutes / 60} hours and yesterday’s food are shown beside the score.`,
+      [
+        'Missing readings',
+        'It needs that day’s HRV or resting heart rate. A missing input adds nothing, and an older night is never shown as today’s.',
+      ],
+      ...HEART_READINGS,
+      [
+        'What it leaves out',
+        'How long you slept and what you ate do not count, so a short night can still score well.',
+      ],
     ],
   },
   loadRatio: {
@@ -60,7 +102,7 @@ export const METHODS: Record<RootRoutes['Method']['score'], Method> = {
       ['A day’s load', `Workout minutes, plus 1 for every ${LOAD.kcalPerPoint} kcal of active energy.`],
       [
         'The ratio',
-        `The average load of ${LOAD.acuteDays} days, divided by the average of ${LOAD.chronicDays}.`,
+        `Your ${LOAD.acuteDays}-day load divided by your ${LOAD.chronicDays}-day load. Each is the average of those days.`,
       ],
       [
         'The label',
@@ -68,18 +110,33 @@ export const METHODS: Record<RootRoutes['Method']['score'], Method> = {
       ],
     ],
     limits: [
-      `Days without data are left out, not counted as rest. The ratio needs ${LOAD.minAcuteDays} of the last ${LOAD.acuteDays} days, and ${LOAD.minChronicDays} of the last ${LOAD.chronicDays}.`,
-      `Where no active energy was recorded, each step counts as ${LOAD.estimatedKcalPerStep} kcal.`,
-      'Today joins in once its load reaches your recent daily average. So a quiet morning never reads as low, and a hard workout shows at once.',
+      [
+        'Today',
+        `It joins in once its load reaches your ${LOAD.acuteDays}-day load. So a quiet morning never reads as low, and a hard workout shows at once.`,
+      ],
+      [
+        'Days without your devices',
+        `A day with no workout and under ${LOAD.minKcal} kcal is left out, not counted as rest. The ratio needs ${LOAD.minAcuteDays} of the last ${LOAD.acuteDays} days, and ${LOAD.minChronicDays} of the last ${LOAD.chronicDays}.`,
+      ],
+      [
+        'Estimated energy',
+        `Where active energy is missing, or far too little for your steps, each step counts as ${LOAD.estimatedKcalPerStep} kcal.`,
+      ],
+      WORKOUTS,
     ],
   },
   stressIndex: {
     title: 'Stress Trend',
-    purpose: `Which way your heart’s signals have moved this week, against your own last ${BASELINE.windowDays} days. It cannot tell how you feel, or why.`,
+    purpose: `Where your heart’s signals stand against your own last ${BASELINE.windowDays} days, and which way they are moving. It cannot tell how you feel, or why.`,
     steps: [
       [
         'The stress index',
         `The notches by which resting heart rate is above your usual, plus the notches by which HRV is below it, averaged over ${STRESS.smoothingDays} days.`,
+      ],
+      USUAL,
+      [
+        'The level',
+        `Within ${STRESS.levelStep} of zero is usual for you. Beyond that it is above or below your usual, and from ${2 * STRESS.levelStep} well so.`,
       ],
       [
         'The trend',
@@ -87,9 +144,15 @@ export const METHODS: Record<RootRoutes['Method']['score'], Method> = {
       ],
     ],
     limits: [
-      USUAL,
-      `A day needs both readings, and the trend needs ${STRESS.minValuesPerSide} such days on each side.`,
-      'Ordinary variation is often enough to read as rising or falling, so the card says when a change lies within your usual swing.',
+      [
+        'It moves on most days',
+        'Ordinary variation is often enough to read as rising or falling, so the card says when a change lies within your usual swing.',
+      ],
+      [
+        'Missing readings',
+        `A day needs both readings, and the trend needs ${STRESS.minValuesPerSide} such days on each side.`,
+      ],
+      ...HEART_READINGS,
     ],
   },
   activityScore: {
@@ -97,15 +160,19 @@ export const METHODS: Record<RootRoutes['Method']['score'], Method> = {
     purpose: 'How much you moved in a day, from 0 to 100.',
     steps: [
       ['Steps', `${ACTIVITY.stepsPoints} points for every ${formatNumber(ACTIVITY.steps)}.`],
-      ['Workouts', `${ACTIVITY.workoutPoints} points for every ${ACTIVITY.workoutMinutes} minutes.`],
+      ['Workout minutes', `${ACTIVITY.workoutPoints} points for every ${ACTIVITY.workoutMinutes}.`],
     ],
-    limits: ['It needs steps. What your watch and phone both recorded counts once.', UNFINISHED],
+    limits: [
+      ['It needs steps', 'What your watch and phone both recorded counts once.'],
+      WORKOUTS,
+      UNFINISHED,
+    ],
   },
   heartScore: {
     title: 'Heart',
     purpose: `How a day compares with your own last ${BASELINE.windowDays} days, from 0 to 100. It starts at ${HEART.base}, so your average stays near there. It does not rate your heart’s health.`,
-    steps: [hrvStep(HEART.hrvPoints), restingStep(HEART.restingHrPoints)],
-    limits: [USUAL, 'It needs both readings.', NIGHT_HRV],
+    steps: [hrvStep(HEART.hrvPoints), restingStep(HEART.restingHrPoints), USUAL],
+    limits: [['Missing readings', 'A day needs both.'], ...HEART_READINGS],
   },
   sleepScore: {
     title: 'Sleep',
@@ -118,8 +185,18 @@ export const METHODS: Record<RootRoutes['Method']['score'], Method> = {
       ['Duration', `Up to ${SLEEP.durationPoints} points, reached at ${SLEEP.minutes / 60} hours.`],
     ],
     limits: [
-      'A night belongs to the day on which you wake. Naps are left out.',
-      'It needs both. Efficiency is unknown where your tracker recorded only the time asleep, or missed part of the night.',
+      [
+        'One night, one tracker',
+        'A night belongs to the day on which you wake, by the clock where you were. All its figures come from one tracker, your watch if it saw nearly as much sleep as any. Naps do not count.',
+      ],
+      [
+        'No efficiency, no score',
+        'Efficiency is unknown where the tracker recorded only the time asleep and no waking, and for a very short or partly tracked night.',
+      ],
+      [
+        'Partly tracked nights',
+        'Where the tracker missed much of the night, its duration is drawn hollow and stays out of averages.',
+      ],
     ],
   },
   nutritionScore: {
@@ -130,8 +207,15 @@ export const METHODS: Record<RootRoutes['Method']['score'], Method> = {
       ['Protein', `Takes ${NUTRITION.proteinPoints / 10} for each 10% short of your target.`],
     ],
     limits: [
-      'It knows only what was logged, here or in other apps, so a half-logged day scores low. Each meal counts once.',
-      'It needs calories and protein. Your targets are in Settings.',
+      [
+        'Logged food only',
+        'It needs calories and protein, logged here or in another app that you have not switched off.',
+      ],
+      [
+        'Your targets',
+        'Each day keeps the targets that held then, so a change in Settings leaves the past as it was.',
+      ],
+      ['Partly logged days', `They are drawn hollow and stay out of averages. ${FULL_DAY_RULE}`],
       UNFINISHED,
     ],
   },
@@ -144,6 +228,11 @@ export const METHODS: Record<RootRoutes['Method']['score'], Method> = {
         'A watch estimates it during brisk outdoor walks, runs and hikes. The day’s last reading is shown.',
       ],
     ],
-    limits: [`Readings are sparse, so the chart covers ${CARDIO_CAPACITY_DAYS} days on every plan.`],
+    limits: [
+      [
+        'Readings are sparse',
+        `So the chart covers ${CARDIO_CAPACITY_DAYS} days on every plan. Without one in that time, the latest is shown with its date.`,
+      ],
+    ],
   },
 };

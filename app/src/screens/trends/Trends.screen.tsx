@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { Later } from '@/components/Later';
+import { METRIC_SECTIONS, metricsIn } from '@/format/metricDescriptors';
 import { Page } from '@/layouts/Page.layout';
 import { useRootNavigation } from '@/routes';
 import { useHasInsights } from '@/stores/insights.store';
@@ -12,11 +13,7 @@ import { InsightList } from './insights/InsightList';
 
 const SCORES = ['activityScore', 'heartScore', 'sleepScore', 'nutritionScore'] as const;
 
-const LISTS = [
-  { heading: 'Heart and sleep', metrics: ['hrv', 'restingHr', 'vo2max', 'sleepMinutes', 'sleepEfficiency'] },
-  { heading: 'Activity', metrics: ['steps', 'activeKcal', 'workoutMinutes'] },
-  { heading: 'Food', metrics: ['dietKcal', 'protein', 'carbs', 'fat'] },
-] as const;
+const LISTS = METRIC_SECTIONS.map((heading) => ({ heading, metrics: metricsIn(heading) }));
 
 function ScoreTiles() {
   const { top } = useWindows(useRootNavigation());

@@ -7,7 +7,7 @@ const DISTINCT_FROM = 0.75;
 /** A natural break that moves less than this share of the days is the even cut over again. */
 const SAME_CUT_WITHIN = 0.08;
 /** A real slope is easier to see than a step of the same size, so it needs less of the allowance for chance. */
-const WEIGHT = { step: 1, slope: 0.3 };
+const WEIGHT = { step: 1, slope: 0.3, tag: 1 };
 
 /**
  * Where to cut values into a lower and a higher group (from the cut up) of at least `minGroup` each: as evenly
@@ -69,6 +69,14 @@ function slopeThrough(driver: Column, step: Split): Split[] {
   const gap = (mean(higher) ?? 0) - (mean(lower) ?? 0);
   return gap > 0 ? [{ ...step, dose: line.map((value) => value && value / gap), weight: WEIGHT.slope }] : [];
 }
+
+/** The days with a tag against those without. */
+export const tagSplitOf = (tagged: Column): Split => ({
+  cut: 1,
+  groups: tagged,
+  dose: tagged,
+  weight: WEIGHT.tag,
+});
 
 /** A step at the median, and either a step at the natural break or, without one, a straight line. */
 export function splitsOf(driver: Column, minGroup: number): Split[] {

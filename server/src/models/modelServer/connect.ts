@@ -18,6 +18,8 @@ const NO_THINKING = { reasoning: { effort: 'none' }, chat_template_kwargs: { ena
 
 const TRIAL_PROMPT = 'Answer in JSON, as {"isReady": true}.';
 const TRIAL_TOKENS = 16;
+/** By then the model is being loaded, and an earlier attempt's cause no longer holds. */
+const SLOW_TRIAL_MS = 3000;
 
 const chatModel = ({ url: baseURL, name, apiKey }: ModelServerConfig, extraFields: object) =>
   createOpenAICompatible({
@@ -77,9 +79,9 @@ function adviceFor(
   if (status === 401 || status === 403) return 'Check MODEL_API_KEY.';
   if (status === 429 || status === 503) return '';
   if (!names) return 'Check MODEL_URL, which usually ends in /v1.';
-  // Ollama lists a name without a tag as NAME:latest.
-  if (!names.includes(name) && !names.includes(`${name}:latest`))
-    return 'MODEL_NAME is not among its models.';
+  // Ollama lists a name without a tag as NAME:latest. llama.cpp takes any name, and answers 500 to an image.
+  const isListed = names.includes(name) || names.includes(`${name}:latest`);
+  if (!isListed && status < 500) return 'MODEL_NAME is not among its models.';
   return needsImages ? 'The model must take images and a JSON schema.' : '';
 }
 
@@ -87,8 +89,14 @@ function adviceFor(
  * Only a real call proves the settings: llama.cpp takes any name, and a list says nothing of what a model can do.
  * Rejects with the cause while the server is not ready.
  */
-export async function connect(config: ModelServerConfig, needs: ModelNeeds, signal: AbortSignal) {
+export async function connect(
+  config: ModelServerConfig,
+  needs: ModelNeeds,
+  signal: AbortSignal,
+  onSlow: () => void,
+) {
   const names = await listModels(config);
+  const slow = setTimeout(onSlow, SLOW_TRIAL_MS);
   try {
     return await makeTrialCall(chatModel(config, NO_THINKING), needs, signal).catch((error: unknown) => {
       // A strict server refuses fields that it does not know.
@@ -99,5 +107,7 @@ export async function connect(config: ModelServerConfig, needs: ModelNeeds, sign
     const status = statusOf(cause);
     const advice = status ? adviceFor(status, names, config.name, needs) : '';
     throw new Error(`${refusalFor(cause).message} ${advice}`.trim(), { cause });
+  } finally {
+    clearTimeout(slow);
   }
 }

@@ -72,8 +72,8 @@ export function modelServerSource<Model>(
 
   return {
     retrySeconds: RETRY_AFTER_SECONDS,
-    async load(_onProgress, onLost) {
-      const model = await withLine((line) => connect(config, needs, line.signal));
+    async load(onProgress, onLost) {
+      const model = await withLine((line) => connect(config, needs, line.signal, onProgress));
       // So that /health tells of a server that has gone, before a caller finds out. One miss may be chance.
       const probe = () => listModels(config);
       probes = setInterval(() => void probe().catch(probe).catch(onLost), MODEL_PROBE_INTERVAL_MS).unref();

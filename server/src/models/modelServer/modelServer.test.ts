@@ -163,11 +163,13 @@ test.each([
 });
 
 test('a model without sight serves reports only', async () => {
-  const refuse = (body) => JSON.stringify(body).includes('image_url') && raw(500, '{}');
-  expect(await (await backendOn(FOOD, { refuse })).states()).toEqual({
-    meals: { status: 'unavailable', detail: expect.stringContaining('must take images') },
-    reports: { status: 'ready' },
-  });
+  const refuse = (body) => (JSON.stringify(body).includes('image_url') ? raw(500, '{}') : FOOD);
+  expect(await (await backendOn(FOOD, { refuse, env: () => ({ MODEL_NAME: 'unlisted' }) })).states()).toEqual(
+    {
+      meals: { status: 'unavailable', detail: expect.stringContaining('must take images') },
+      reports: { status: 'ready' },
+    },
+  );
 });
 
 test('a server that goes away shows in /health without any call', async () => {

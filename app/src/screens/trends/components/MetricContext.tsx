@@ -1,5 +1,5 @@
 import type { WindowDays } from '@health-trends/core/model';
-import { CARDIO_CAPACITY_DAYS, METRICS, type MetricId, type ScoreId } from '@health-trends/core/scores';
+import { CARDIO_CAPACITY_DAYS, METRICS, isScore, type MetricId } from '@health-trends/core/scores';
 import { memo } from 'react';
 import { Button } from '@/components/Button';
 import { useRootNavigation } from '@/routes';
@@ -7,10 +7,7 @@ import { useSeries } from '@/stores/days.store';
 import { ChangeCard } from '../insights/ChangeCard';
 import { InsightList } from '../insights/InsightList';
 import { CardioCapacityCard } from './CardioCapacityCard';
-import { LatestBreakdown } from './LatestBreakdown';
 import { MetricList } from './MetricList';
-
-const isScore = (metric: MetricId): metric is ScoreId => METRICS[metric].inputs.length > 0;
 
 interface MetricContextProps {
   metric: MetricId;
@@ -27,7 +24,6 @@ export const MetricContext = memo(function MetricContext({ metric, windowDays }:
       {summary && <ChangeCard metric={metric} windowDays={windowDays} />}
       {isScore(metric) && (
         <>
-          {summary && <LatestBreakdown score={metric} date={summary.latest.date} />}
           <MetricList heading="Its inputs" metrics={METRICS[metric].inputs} windowDays={windowDays} />
           <Button
             label="How this is calculated"

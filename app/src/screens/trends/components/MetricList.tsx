@@ -1,21 +1,30 @@
-import type { MetricId } from '@health-trends/core/scores';
+import type { MetricId, SeriesSummary } from '@health-trends/core/scores';
+import type { LocalDate } from '@health-trends/core/time';
 import { memo } from 'react';
 import { ListRow, ListSection } from '@/components/List';
-import { METRIC_ICONS } from '@/components/metricIcons';
-import { METRIC_WORDING, formatMetric } from '@/format/metrics';
+import { describeDespite, isOnlyToday } from '@/format/leftOut';
+import { METRIC_DESCRIPTORS } from '@/format/metricDescriptors';
+import { formatMetric } from '@/format/metrics';
 import { useRootNavigation } from '@/routes';
+import { useToday } from '@/stores/clock.store';
 import { useSeries } from '@/stores/days.store';
+
+function describeAverage(metric: MetricId, summary: SeriesSummary, today: LocalDate): string {
+  const average = formatMetric(metric, summary.average);
+  if (isOnlyToday(summary, today)) return `${average} so far today`;
+  const despite = describeDespite(summary);
+  return despite ? `${average}, from ${despite}` : `${average} on average`;
+}
 
 function MetricRow({ metric, windowDays }: { metric: MetricId; windowDays: number }) {
   const navigation = useRootNavigation();
   const { summary } = useSeries(metric, windowDays);
-  const average =
-    summary && `${formatMetric(metric, summary.average)} ${summary.isSoFar ? 'so far today' : 'on average'}`;
+  const today = useToday();
   return (
     <ListRow
-      icon={METRIC_ICONS[metric]}
-      title={METRIC_WORDING[metric].name}
-      description={average ?? 'No data in this window'}
+      icon={METRIC_DESCRIPTORS[metric].icon}
+      title={METRIC_DESCRIPTORS[metric].name}
+      description={summary ? describeAverage(metric, summary, today) : 'No data in this window'}
       onPress={() => navigation.push('MetricDetail', { metric })}
     />
   );

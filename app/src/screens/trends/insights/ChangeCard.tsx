@@ -8,18 +8,18 @@ import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { Columns, Statistic } from '@/components/Columns';
 import { Text } from '@/components/Text';
+import { formatMetric } from '@/format/metrics';
 import { countOf } from '@/format/numbers';
 import { useChange } from '@/stores/insights.store';
-
 import { VariationBar } from './charts/VariationBar';
 import { differenceWording, nounOf, verdictOf } from './wording';
 
 const ARROWS = { higher: ArrowUp, lower: ArrowDown };
 
 /** Up is not good or bad in itself, so both directions share a colour. */
-export function ChangeBadge({ metric, change }: { metric: MetricId; change: Change }) {
+export function ChangeBadge({ change }: { change: Change }) {
   const arrow = change.status === 'higher' || change.status === 'lower' ? ARROWS[change.status] : undefined;
-  return <Badge label={verdictOf(metric, change)} icon={arrow} tone={arrow ? 'accent' : 'neutral'} />;
+  return <Badge label={verdictOf(change)} icon={arrow} tone={arrow ? 'accent' : 'neutral'} />;
 }
 
 function Compared({
@@ -32,26 +32,27 @@ function Compared({
   windowDays: number;
 }) {
   const { previous, current, difference, margin, status } = change;
-  const { average, signedWithUnit, size } = differenceWording(metric);
+  const { signedWithUnit, size } = differenceWording(metric);
   const noun = nounOf(metric);
   return (
     <>
       <Columns>
         <Statistic
-          figure={average(previous.average)}
+          figure={formatMetric(metric, previous.average)}
           label={`${windowDays} days before`}
           note={`from ${countOf(previous.days, noun)}`}
         />
         <Statistic
-          figure={average(current.average)}
+          figure={formatMetric(metric, current.average)}
           label={`Last ${windowDays} days`}
           note={`from ${countOf(current.days, noun)}`}
         />
       </Columns>
       <VariationBar difference={difference} margin={margin} />
       <Text variant="secondary">
-        A difference of {signedWithUnit(difference)} {status === 'steady' ? 'lies within' : 'stands out from'}{' '}
-        your ordinary variation, which can make up to {size(margin)} either way.
+        The exact difference, {signedWithUnit(difference)},{' '}
+        {status === 'steady' ? 'lies within' : 'stands out from'} your ordinary variation, which can make up
+        to {size(margin)} either way.
       </Text>
     </>
   );
@@ -67,11 +68,13 @@ export function ChangeCard({ metric, windowDays }: { metric: MetricId; windowDay
         <Text variant="cardTitle" role="heading">
           Has it changed?
         </Text>
-        <ChangeBadge metric={metric} change={change} />
+        <ChangeBadge change={change} />
       </View>
       {change.status === 'needsDays' ? (
         <Text variant="secondary">
-          There are too few values yet to compare these {windowDays} days with the {windowDays} before.
+          There are too few values yet to compare these {windowDays} days with the {windowDays} before. At the
+          soonest there will be enough in {countOf(change.missingDays, 'day')},{' '}
+          {nounOf(metric) === 'fully logged day' ? 'if each is fully logged' : 'with a value on each'}.
         </Text>
       ) : (
         <Compared metric={metric} change={change} windowDays={windowDays} />

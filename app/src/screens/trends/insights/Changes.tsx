@@ -3,56 +3,41 @@ import type { WindowDays } from '@health-trends/core/model';
 import type { MetricId } from '@health-trends/core/scores';
 import { memo } from 'react';
 import { ListRow, ListSection } from '@/components/List';
-import { METRIC_ICONS } from '@/components/metricIcons';
 import { Notice } from '@/components/Notice';
-import { METRIC_WORDING } from '@/format/metrics';
+import { METRIC_DESCRIPTORS, METRIC_SECTIONS, metricsIn } from '@/format/metricDescriptors';
+import { formatMetric } from '@/format/metrics';
 import { useRootNavigation } from '@/routes';
 import { useChanges, useUsualRange } from '@/stores/insights.store';
 import { useWindows } from '@/stores/window.store';
 import { WindowChoice } from '../components/WindowChoice';
 import { ChangeBadge } from './ChangeCard';
-import { differenceWording, formatRange, verdictOf } from './wording';
+import { formatRange, verdictOf } from './wording';
 
-const WATCHED: MetricId[] = [
-  'hrv',
-  'restingHr',
-  'vo2max',
-  'sleepMinutes',
-  'sleepEfficiency',
-  'steps',
-  'activeKcal',
-  'workoutMinutes',
-  'dietKcal',
-  'protein',
-  'carbs',
-  'fat',
-];
+const WATCHED = METRIC_SECTIONS.flatMap(metricsIn);
 
 interface Row {
   metric: MetricId;
   change: Change;
+  windowDays: WindowDays;
 }
 
-function ChangeRow({ metric, change }: Row) {
+function ChangeRow({ metric, change, windowDays }: Row) {
   const navigation = useRootNavigation();
-  const usual = useUsualRange(metric);
-  const { average } = differenceWording(metric);
+  const usual = useUsualRange(metric, windowDays);
   const lines = [
     change.status === 'needsDays'
-      ? verdictOf(metric, change)
-      : `${average(change.current.average)}, was ${average(change.previous.average)}`,
+      ? verdictOf(change)
+      : `${formatMetric(metric, change.current.average)}, was ${formatMetric(metric, change.previous.average)}`,
     usual && `Usual ${formatRange(metric, usual)}`,
   ];
   return (
     <ListRow
-      icon={METRIC_ICONS[metric]}
-      title={METRIC_WORDING[metric].name}
+      icon={METRIC_DESCRIPTORS[metric].icon}
+      title={METRIC_DESCRIPTORS[metric].name}
       description={lines.filter(Boolean).join('\n')}
       onPress={() => navigation.push('MetricDetail', { metric })}
     >
-      {(change.status === 'higher' || change.status === 'lower') && (
-        <ChangeBadge metric={metric} change={change} />
-      )}
+      {(change.status === 'higher' || change.status === 'lower') && <ChangeBadge change={change} />}
     </ListRow>
   );
 }

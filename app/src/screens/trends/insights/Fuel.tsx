@@ -5,7 +5,8 @@ import { Card, CardHeading } from '@/components/Card';
 import { Columns, Statistic } from '@/components/Columns';
 import { ListSection } from '@/components/List';
 import { Text } from '@/components/Text';
-import { METRIC_WORDING, formatMetric } from '@/format/metrics';
+import { METRIC_DESCRIPTORS } from '@/format/metricDescriptors';
+import { formatMetric } from '@/format/metrics';
 import { countOf, formatNumber } from '@/format/numbers';
 import { useFuel } from '@/stores/insights.store';
 import { NoResult } from './NoResult';
@@ -26,7 +27,7 @@ function IntakeBars({ intake: { metric, averages, difference, standsOut } }: { i
   return (
     <View accessible className="gap-2 p-4">
       <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <Text variant="strong">{METRIC_WORDING[metric].name}</Text>
+        <Text variant="strong">{METRIC_DESCRIPTORS[metric].name}</Text>
         <Badge label={verdict} tone={standsOut ? 'accent' : 'neutral'} />
       </View>
       {averages.map((average, isHard) => (

@@ -1,4 +1,10 @@
-import { HISTORY_DAYS, type ComparedPair, type Finding, type Outcome } from '@health-trends/core/insights';
+import {
+  HISTORY_DAYS,
+  isTagDriver,
+  type ComparedPair,
+  type Finding,
+  type Outcome,
+} from '@health-trends/core/insights';
 import type { MetricId } from '@health-trends/core/scores';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -7,16 +13,16 @@ import { Figure } from '@/components/Columns';
 import { ListSection } from '@/components/List';
 import { Pills } from '@/components/Pills';
 import { Text } from '@/components/Text';
-import { METRIC_WORDING } from '@/format/metrics';
+import { METRIC_DESCRIPTORS } from '@/format/metricDescriptors';
 import { countOf } from '@/format/numbers';
 import { usePatterns } from '@/stores/insights.store';
 import { GroupDots } from './charts/GroupDots';
 import { NoResult } from './NoResult';
 import {
-  DRIVER_WORDING,
   NO_CLEAR_PATTERN,
   describeInterval,
   differenceWording,
+  driverWording,
   headlineOf,
   needsDays,
 } from './wording';
@@ -31,7 +37,7 @@ const OUTCOME_PILLS: { value: Outcome; label: string }[] = [
 function PatternCard({ pattern }: { pattern: ComparedPair }) {
   const { driver, outcome, cut, lower, higher, effect } = pattern;
   const { signed, unit, average } = differenceWording(outcome);
-  const [lowerName, higherName] = DRIVER_WORDING[driver].groups(cut);
+  const [lowerName, higherName] = driverWording(driver).groups(cut);
   return (
     <Card>
       <Text variant="cardTitle" role="heading">
@@ -54,7 +60,8 @@ function PatternCard({ pattern }: { pattern: ComparedPair }) {
 
 function answerOf(finding: Finding): [answer: string, detail?: string] {
   if (finding.status === 'needsDays') return [needsDays(finding.missingDays)];
-  if (finding.status === 'tooSteady') return ['Too alike to compare'];
+  if (finding.status === 'needsTaggedDays') return [needsDays(finding.missingDays, 'tagged day')];
+  if (!('effect' in finding)) return ['Too alike to compare'];
   const effect = differenceWording(finding.outcome).signedWithUnit(finding.effect);
   return [finding.status === 'pattern' ? effect : NO_CLEAR_PATTERN, describeInterval(finding)];
 }
@@ -65,7 +72,7 @@ function FindingRow({ finding }: { finding: Finding }) {
   return (
     <View accessible className="gap-0.5 p-4">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-        <Text variant="strong">{DRIVER_WORDING[finding.driver].name}</Text>
+        <Text variant="strong">{driverWording(finding.driver).name}</Text>
         <Text
           variant="secondary"
           tone={isPattern ? 'accent' : undefined}
@@ -81,6 +88,7 @@ function FindingRow({ finding }: { finding: Finding }) {
 
 function EveryPair({ findings, metric }: { findings: Finding[]; metric?: MetricId }) {
   const [outcome, setOutcome] = useState(OUTCOME_PILLS.find(({ value }) => value === metric)?.value ?? 'hrv');
+  const hasTags = findings.some(({ driver }) => isTagDriver(driver));
   return (
     <>
       <Text variant="cardTitle" role="heading" className="px-2 pt-2">
@@ -88,7 +96,7 @@ function EveryPair({ findings, metric }: { findings: Finding[]; metric?: MetricI
       </Text>
       <Pills label="Compared with" options={OUTCOME_PILLS} selected={outcome} onSelect={setOutcome} />
       <ListSection
-        footnote={`${METRIC_WORDING[outcome].name} after the higher or later days, against the lower or earlier ones.`}
+        footnote={`${METRIC_DESCRIPTORS[outcome].name} after the higher, later or tagged days, against the others.${hasTags ? '' : ' Tag days on Today, such as with alcohol or late caffeine, and they are compared here too.'}`}
       >
         {findings
           .filter((finding) => finding.outcome === outcome)
@@ -106,7 +114,7 @@ function NoPattern({ findings }: { findings: Finding[] }) {
     <NoResult
       insight="patterns"
       title={needsDays(Math.min(...waits))}
-      message="Patterns need mornings with HRV, resting heart rate or sleep. Wear your watch overnight, and log meals to include food."
+      message="Patterns need mornings on which Health has your HRV, resting heart rate or sleep. Log meals and tag days to include those too."
     />
   ) : (
     <NoResult

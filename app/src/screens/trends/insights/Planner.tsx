@@ -28,7 +28,11 @@ function describeAssumptions({ kcalPerMinute, kcalToCome, options: [{ minutes: d
   const everyday =
     kcalToCome >= 1 ? `, and ${formatNumber(kcalToCome)} kcal of everyday movement still to come` : '';
   const counted = done > 0 ? ` Your ${done} minutes so far are included.` : '';
-  return `Assumes ${formatNumber(kcalPerMinute, 1)} active kcal for each workout minute${everyday}.${counted}`;
+  const workouts =
+    kcalPerMinute < 0.05
+      ? 'workouts that add only their minutes, as yours have'
+      : `${formatNumber(kcalPerMinute, 1)} active kcal for each workout minute`;
+  return `Assumes ${workouts}${everyday}.${counted}`;
 }
 
 export function Planner() {

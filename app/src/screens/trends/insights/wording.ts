@@ -1,7 +1,16 @@
-import type { Change, ComparedPair, Driver, UsualRange } from '@health-trends/core/insights';
+import {
+  isTagDriver,
+  tagOfDriver,
+  type Change,
+  type ComparedPair,
+  type Driver,
+  type MeasuredDriver,
+  type UsualRange,
+} from '@health-trends/core/insights';
 import { METRICS, type MetricId } from '@health-trends/core/scores';
 import { formatTime } from '@/format/dates';
-import { METRIC_WORDING, formatMetric } from '@/format/metrics';
+import { METRIC_DESCRIPTORS } from '@/format/metricDescriptors';
+import { formatMetric } from '@/format/metrics';
 import { countOf, formatNumber, formatSigned } from '@/format/numbers';
 
 export const NO_CLEAR_PATTERN = 'No clear pattern';
@@ -9,23 +18,15 @@ export const NO_CLEAR_PATTERN = 'No clear pattern';
 export const needsDays = (days: number, noun = 'day'): string => `Needs ${countOf(days, `more ${noun}`)}`;
 
 export const formatRange = (metric: MetricId, { low, high }: UsualRange): string =>
-  `${METRIC_WORDING[metric].figure(low)} to ${formatMetric(metric, high)}`;
-
-/** Differences are smaller than values, so these show more digits, or another unit. */
-const DIFFERENCES: Partial<Record<MetricId, { decimals: number; unit?: string; factor?: number }>> = {
-  hrv: { decimals: 1 },
-  restingHr: { decimals: 1 },
-  vo2max: { decimals: 1 },
-  sleepMinutes: { decimals: 0, unit: 'min' },
-  sleepEfficiency: { decimals: 1, unit: 'points', factor: 100 },
-  steps: { decimals: 0, unit: 'steps' },
-  loadRatio: { decimals: 2 },
-  stressIndex: { decimals: 1 },
-};
+  `${METRIC_DESCRIPTORS[metric].figure(low)} to ${formatMetric(metric, high)}`;
 
 /** How to write a metric's differences, and the averages that they lie between. */
 export function differenceWording(metric: MetricId) {
-  const { decimals = 0, factor = 1, unit = METRIC_WORDING[metric].unit } = DIFFERENCES[metric] ?? {};
+  const {
+    decimals = 0,
+    factor = 1,
+    unit = METRIC_DESCRIPTORS[metric].unit,
+  } = METRIC_DESCRIPTORS[metric].difference ?? {};
   const withUnit = (figure: string, name = unit) => (name ? `${figure} ${name}` : figure);
   const signed = (value: number) => formatSigned(value * factor, decimals);
   const exact = (value: number) => formatNumber(value * factor, decimals);
@@ -47,8 +48,8 @@ export function nounOf(metric: MetricId): string {
   return metric === 'hrv' || metric === 'vo2max' ? 'reading' : 'day';
 }
 
-export function verdictOf(metric: MetricId, change: Change): string {
-  if (change.status === 'needsDays') return needsDays(change.missingDays, nounOf(metric));
+export function verdictOf(change: Change): string {
+  if (change.status === 'needsDays') return needsDays(change.missingDays);
   return { higher: 'Higher', lower: 'Lower', steady: 'No clear change' }[change.status];
 }
 
@@ -66,7 +67,7 @@ const times =
   (what: string) =>
   (cut: number): [string, string] => [`${what} before ${formatTime(cut)}`, `${what} from ${formatTime(cut)}`];
 
-export const DRIVER_WORDING: Record<Driver, DriverWording> = {
+const MEASURED_WORDING: Record<MeasuredDriver, DriverWording> = {
   load: {
     name: 'Yesterday’s load',
     subject: 'A harder day',
@@ -96,6 +97,16 @@ export const DRIVER_WORDING: Record<Driver, DriverWording> = {
   },
 };
 
+export function driverWording(driver: Driver): DriverWording {
+  if (!isTagDriver(driver)) return MEASURED_WORDING[driver];
+  const tag = `“${tagOfDriver(driver)}”`;
+  return {
+    name: `Tagged ${tag}`,
+    subject: `A day tagged ${tag}`,
+    groups: () => ['After other days', `After ${tag}`],
+  };
+}
+
 export function headlineOf({ driver, outcome, effect }: ComparedPair): string {
   const level = effect > 0 ? 'higher' : 'lower';
   const result = {
@@ -104,7 +115,7 @@ export function headlineOf({ driver, outcome, effect }: ComparedPair): string {
     sleepMinutes: effect > 0 ? 'more sleep' : 'less sleep',
     sleepEfficiency: `${level} sleep efficiency`,
   }[outcome];
-  return `${DRIVER_WORDING[driver].subject} goes with ${result}`;
+  return `${driverWording(driver).subject} goes with ${result}`;
 }
 
 export function describeInterval({ outcome, interval, days }: ComparedPair): string {
