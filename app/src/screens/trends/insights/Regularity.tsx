@@ -47,7 +47,7 @@ export function Regularity() {
         <NoResult
           insight="regularity"
           title={needsDays(regularity.missingDays, 'night')}
-          message="Wear your watch to bed, or choose a longer window."
+          message="It takes fully tracked nights from Health. A longer window may hold more."
         />
       )}
     </>

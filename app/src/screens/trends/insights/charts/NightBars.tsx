@@ -6,8 +6,10 @@ import Svg, { Path } from 'react-native-svg';
 import { AxisValues, DateAxis } from '@/components/charts/Axes';
 import { scaleOf, spanOf } from '@/components/charts/geometry';
 import { Legend } from '@/components/charts/Legend';
+import { TagMarks } from '@/components/charts/Marks';
 import { useWidth } from '@/components/charts/useWidth';
 import { formatTime } from '@/format/dates';
+import { useTags } from '@/stores/tags.store';
 import { useColor } from '@/theme/colors';
 
 const HEIGHT = 220;
@@ -34,7 +36,7 @@ export function NightBars({
   const tracked = nights.filter(isKnown);
   const [beds, wakes] = [spanOf(tracked.map(({ bed }) => bed)), spanOf(tracked.map(({ wake }) => wake))];
   const ticks = hoursAround(beds.low, wakes.high);
-  const yOf = scaleOf(spanOf(ticks), MARGIN, HEIGHT - MARGIN);
+  const yOf = scaleOf(spanOf(ticks), MARGIN, HEIGHT - 2 * MARGIN);
   const plotWidth = width - AXIS_WIDTH;
   const slot = plotWidth / nights.length;
   const thickness = Math.min(14, slot * 0.6);
@@ -43,6 +45,9 @@ export function NightBars({
       ? `M${slot * (index + 0.5)} ${yOf(night.bed) + thickness / 2}V${yOf(night.wake) - thickness / 2}`
       : '',
   );
+  const dates = datesIn(rangeEnding(today, nights.length));
+  const tags = useTags((state) => state.tags);
+  const taggedXs = dates.flatMap((date, index) => (tags.has(date) ? [slot * (index + 0.5)] : []));
   const across = (minutes: number[]) => minutes.map((minute) => `M0 ${yOf(minute)}H${plotWidth}`).join('');
   const summary = `You fell asleep between ${formatTime(beds.low)} and ${formatTime(beds.high)}, and woke between ${formatTime(wakes.low)} and ${formatTime(wakes.high)}.`;
 
@@ -53,11 +58,12 @@ export function NightBars({
           <Path d={across(ticks)} stroke={border} strokeDasharray="2 5" />
           <Path d={bars.join('')} stroke={accent} strokeWidth={thickness} />
           <Path d={across([average.bed, average.wake])} stroke={ink} strokeWidth={1.5} />
+          <TagMarks xs={taggedXs} y={HEIGHT - 5} radius={3} />
         </Svg>
-        <AxisValues ticks={ticks} yOf={yOf} labelOf={formatTime} />
-        <DateAxis dates={datesIn(rangeEnding(today, nights.length))} inset={AXIS_WIDTH} />
+        <AxisValues labels={ticks.map((tick) => ({ y: yOf(tick), text: formatTime(tick) }))} />
+        <DateAxis dates={dates} inset={AXIS_WIDTH} />
       </View>
-      <Legend solid="Asleep" line="Average times" />
+      <Legend solid="Asleep" line="Average times" tag={taggedXs.length > 0 && 'Tagged'} />
     </>
   );
 }
