@@ -41,6 +41,43 @@ test('a free user reads a week, and any day of it by touch', async ({ page }) =>
   await audit(page, 'Steps, touched');
 });
 
+test('a scroll that starts on a chart selects no day, and a sideways drag does', async ({ page }) => {
+  await openTrends(page, 'watch');
+  await row(page, 'Steps').click();
+  const chart = page.getByRole('img', { name: /^Steps over 7 days/ });
+  async function dragBy(right: number, down: number) {
+    await chart.hover({ position: { x: 10, y: 120 } });
+    const { x = 0, y = 0 } = (await chart.boundingBox()) ?? {};
+    await page.mouse.down();
+    await page.mouse.move(x + 10 + right, y + 120 + down, { steps: 20 });
+    await page.mouse.up();
+  }
+  await dragBy(30, -90);
+  await expect(page.getByText(/^Today so far ·/)).toBeVisible();
+  await dragBy(55, -10);
+  await expect(page.getByText(/^Thu 7 May ·/)).toBeVisible();
+});
+
+test('a score’s chart marks a tag, explains the day that is touched, and leads to it', async ({ page }) => {
+  await openTrends(page, 'watch');
+  await buyPro(page);
+  await control(page, 'Today').click();
+  await visit(page, 'Training Load', 'detail');
+  await visit(page, 'Stress Trend', 'detail');
+  await row(page, 'Recovery').click();
+  await page.getByRole('img', { name: /^Recovery over 7 days/ }).click({ position: { x: 10, y: 50 } });
+  await expect(page.getByText('Wed 6 May', { exact: true })).toBeVisible();
+  await control(page, 'Open day, Wednesday 6 May').click();
+  await control(page, /^Tag/).click();
+  await control(page, 'Alcohol', 'checkbox').click();
+  await control(page, 'Close').click();
+  await control(page, 'Back').click();
+  await expect(page.getByRole('img', { name: /6 May: \d+, tagged Alcohol/ })).toBeVisible();
+  await audit(page, 'Recovery, touched');
+  await control(page, '90 days', 'radio').click();
+  await audit(page, 'Recovery, 90 days');
+});
+
 test('Pro opens long windows and every insight, until it expires', async ({ page }) => {
   await openTrends(page, 'watch');
   await buyPro(page);

@@ -3,7 +3,7 @@ import {
   errorBodySchema,
   mealAnalysisSchema,
   reportAnswerSchema,
-  reportDaySchema,
+  reportNumbersSchema,
   scanVerdictSchema,
 } from '@health-trends/core/contract';
 import fc from 'fast-check';
@@ -100,7 +100,7 @@ test('damaged bodies under any content type', async () => {
 
 test('reports with odd days', async () => {
   const server = await serve({ env });
-  const { date: _date, ...numbers } = reportDaySchema.shape;
+  const numbers = reportNumbersSchema.shape;
   const valid = Object.entries(numbers).map(([field, schema]) => {
     const { minValue: min, maxValue: max } = schema.unwrap().unwrap();
     return [field, fc.option(fc.double({ min, max, noNaN: true }))];

@@ -28,11 +28,17 @@ export function DateAxis({ dates, inset }: { dates: readonly LocalDate[]; inset:
   );
 }
 
-export function AxisValues({ labels }: { labels: readonly { y: number; text: string }[] }) {
-  return labels.map(({ y, text }) => (
-    <View key={y} className="absolute right-0 h-4 justify-center" style={{ top: y - 8 }}>
+interface AxisValuesProps {
+  ticks: readonly number[];
+  yOf(tick: number): number;
+  labelOf(tick: number): string;
+}
+
+export function AxisValues({ ticks, yOf, labelOf }: AxisValuesProps) {
+  return ticks.map((tick) => (
+    <View key={tick} className="absolute right-0 h-4 justify-center" style={{ top: yOf(tick) - 8 }}>
       <Text allowFontScaling={false} variant="caption" className="text-[11px]">
-        {text}
+        {labelOf(tick)}
       </Text>
     </View>
   ));

@@ -9,14 +9,17 @@ import { Band } from './Band';
 import { curveThrough, scaleOf, spanOf, ticksFor, type Point, type Span } from './geometry';
 import { Bars, Dots, TagMarks } from './Marks';
 import { plotStyleOf } from './plotStyle';
-import { zonesOf } from './zones';
+import { zoneNameOf, zonesOf } from './zones';
 
 const MARGIN = 8;
 const TAG_ROW = 8;
 const ONE_ZONE = [{ color: 'accent', holds: () => true }] as const;
 
-/** The room at the right for the axis values, or the zones' names. */
-export const axisWidthOf = (metric: MetricId): number => (zonesOf(metric) ? 56 : 34);
+/** The room at the right for the axis values, or for the zones' names. */
+export const AXIS_WIDTH = 34;
+const ZONE_AXIS_WIDTH = 56;
+
+export const axisWidthOf = (metric: MetricId): number => (zonesOf(metric) ? ZONE_AXIS_WIDTH : AXIS_WIDTH);
 
 export interface PlotProps {
   metric: MetricId;
@@ -67,9 +70,6 @@ export const Plot = memo(function Plot({ metric, points, tags, width, height, ba
   }));
   const curve = line === 'average' ? place(({ average }) => average) : placeIf((_, isHollow) => !isHollow);
   const dotSize = line === 'average' ? clamp(slot * 0.7, 4, 9) : 7;
-  const labels = zones
-    ? zones.map(({ low, high, word }) => ({ y: yOf((low + high) / 2), text: word }))
-    : ticks.map((tick) => ({ y: yOf(tick), text: tickLabel(tick) }));
 
   return (
     <>
@@ -86,7 +86,11 @@ export const Plot = memo(function Plot({ metric, points, tags, width, height, ba
         {mark === 'dot' && groups.map((group) => <Dots key={group.color} {...group} size={dotSize} />)}
         <TagMarks xs={taggedXs} y={height - 5} radius={clamp(slot / 2, 2.5, 4)} />
       </Svg>
-      <AxisValues labels={labels} />
+      <AxisValues
+        ticks={zones?.map(({ low, high }) => (low + high) / 2) ?? ticks}
+        yOf={yOf}
+        labelOf={(value) => zoneNameOf(metric, value) ?? tickLabel(value)}
+      />
     </>
   );
 });

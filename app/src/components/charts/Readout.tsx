@@ -9,7 +9,7 @@ import { METRIC_DESCRIPTORS } from '@/format/metricDescriptors';
 import { NO_BREAK } from '@/format/numbers';
 import { Figure } from '../Columns';
 import { Text } from '../Text';
-import { zonesOf } from './zones';
+import { zoneNameOf } from './zones';
 
 /** The selected day, or else the latest with a value. */
 export const shownPointOf = (points: readonly SeriesPoint[], selected: LocalDate | null) =>
@@ -44,11 +44,7 @@ export function Readout({ metric, points, shown, tags, today, hasAverage = true,
         {value === null ? (
           <Figure variant="statistic" figure="No data" />
         ) : (
-          <Figure
-            variant="statistic"
-            figure={figure(value)}
-            unit={zonesOf(metric)?.find(({ holds }) => holds(value))?.word ?? unit}
-          />
+          <Figure variant="statistic" figure={figure(value)} unit={zoneNameOf(metric, value) ?? unit} />
         )}
         {children}
       </View>

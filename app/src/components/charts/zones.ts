@@ -24,3 +24,6 @@ const RECOVERY_ZONES: Zone[] = (
 }));
 
 export const zonesOf = (metric: MetricId): Zone[] | null => (metric === 'recovery' ? RECOVERY_ZONES : null);
+
+export const zoneNameOf = (metric: MetricId, value: number): string | undefined =>
+  zonesOf(metric)?.find(({ holds }) => holds(value))?.word;

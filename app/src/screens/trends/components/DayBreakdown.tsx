@@ -10,6 +10,7 @@ import { useRootNavigation } from '@/routes';
 import { useToday } from '@/stores/clock.store';
 import { useHealth } from '@/stores/health.store';
 import { LoadWindows } from './LoadWindows';
+import { StressWindows } from './StressWindows';
 
 function sumOf(score: ScoreId, day: ScoredDay): string | null {
   const breakdowns: Partial<Record<ScoreId, Breakdown<string>>> = {
@@ -34,8 +35,9 @@ export const DayBreakdown = memo(function DayBreakdown({ score, date }: { score:
     <Card>
       <CardHeading title="What went into it" caption={formatDay(date, today)} />
       {score === 'loadRatio' && <LoadWindows day={day} today={today} />}
+      {score === 'stressIndex' && <StressWindows day={day} />}
       <InputColumns
-        inputs={scoreInputs(score, day, day.targets)}
+        inputs={scoreInputs(score, day)}
         onOpen={(metric) => navigation.push('MetricDetail', { metric, date })}
       />
       {sum && (

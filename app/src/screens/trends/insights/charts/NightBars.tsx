@@ -60,7 +60,7 @@ export function NightBars({
           <Path d={across([average.bed, average.wake])} stroke={ink} strokeWidth={1.5} />
           <TagMarks xs={taggedXs} y={HEIGHT - 5} radius={3} />
         </Svg>
-        <AxisValues labels={ticks.map((tick) => ({ y: yOf(tick), text: formatTime(tick) }))} />
+        <AxisValues ticks={ticks} yOf={yOf} labelOf={formatTime} />
         <DateAxis dates={dates} inset={AXIS_WIDTH} />
       </View>
       <Legend solid="Asleep" line="Average times" tag={taggedXs.length > 0 && 'Tagged'} />
