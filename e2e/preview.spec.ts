@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
+import { audit } from './support/audit';
 import { control, openOnboarded, test } from './support/app';
 
 const WATCH_WEARER = 'core/fixtures/lives/watch-wearer.zip';
@@ -73,6 +74,20 @@ test.describe('beside the phone', () => {
     await expect(section(page, 'Airplane mode')).toBeVisible();
   });
 
+  test('a flight leaves the past as it was', async ({ page }) => {
+    await openOnboarded(page);
+    await page.evaluate(`preview.change({ zone: 'Europe/Prague' })`);
+    await page.evaluate(
+      `preview.setNow('2026-12-15T20:00').then(() => preview.loadSample('watch', { days: 40 }))`,
+    );
+    const recovery = app(page).getByRole('button', { name: /^Recovery: \d/ });
+    const before = (await recovery.getAttribute('aria-label')) ?? '';
+    await page.evaluate(`preview.change({ zone: 'America/Chicago' })`);
+    await page.reload();
+    await page.evaluate('preview.foreground()');
+    await expect(recovery).toHaveAttribute('aria-label', before);
+  });
+
   test('a fresh install forgets the app’s data and keeps Health’s', async ({ page }) => {
     const databaseFiles = () =>
       page.evaluate(`(async () => {
@@ -105,16 +120,29 @@ test.describe('beside the phone', () => {
   });
 });
 
-test('in a phone-sized window the app fills it, and a handle or Settings opens the panel', async ({
+test('in a phone-sized window the app fills it, and a handle or Open Health opens the panel', async ({
   page,
 }) => {
   await openOnboarded(page);
   expect(await app(page).boundingBox()).toEqual({ x: 0, y: 0, width: 390, height: 844 });
   await control(page, 'Allow access in Settings').first().click();
+  await audit(page, 'Health access: steps');
+  await control(page, 'Open Health').click();
   await expect(control(page, 'Read steps', 'switch')).toBeInViewport();
   await control(page, 'Back to the app').click();
+  await control(page, 'Close').click();
 
   await control(page, /^Load health data/).click();
   await loadWatchSample(page);
   await expect(recoveryScore(page)).toBeVisible();
+});
+
+test('a type that Health has not asked for is asked for with its reason', async ({ page }) => {
+  await openOnboarded(page);
+  await page.evaluate(`preview.forgetAsking(['mindful'])`);
+  await control(page, 'Settings').click();
+  await control(page, /^Read mindful sessions/).click();
+  await audit(page, 'Health access: a new type');
+  await control(page, 'Continue').click();
+  await expect(control(page, /^Read mindful sessions/)).toBeHidden();
 });

@@ -1,14 +1,31 @@
-import { copyFileSync, existsSync, mkdtempSync, readFileSync, readdirSync, rmSync } from 'node:fs';
+import {
+  copyFileSync,
+  existsSync,
+  mkdirSync,
+  mkdtempSync,
+  readFileSync,
+  readdirSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { sampleHistory } from '@health-trends/core/localHealth';
+import { SICK } from '@health-trends/core/tags';
+import { DAY_MS, HOUR_MS } from '@health-trends/core/time';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import * as database from '@/data/database';
 import { MIGRATIONS } from '@/data/migrations';
 import * as planSection from '@/screens/settings/components/PlanSection';
+import { useHealthAccess } from '@/stores/access.store';
+import { setFoodAppMuted, setWorkoutLeftOut, useChoices } from '@/stores/choices.store';
+import { useClock } from '@/stores/clock.store';
 import { useHealth } from '@/stores/health.store';
 import { useMeals } from '@/stores/meals.store';
-import { resetSettings, useSettings } from '@/stores/settings.store';
+import { resetSettings, updateSettings, useSettings } from '@/stores/settings.store';
+import { setTag, useTags } from '@/stores/tags.store';
+import { HEALTH_VERSIONS, createTestHealth } from '../testing/healthKit';
 import { createPhone, expectText, tap } from '../testing/phone';
 import { databaseFile, replaceDatabaseFile } from '../testing/sqlite';
 
@@ -94,6 +111,98 @@ test.each(readdirSync(RELEASES))(
     expectText('2,400 kcal, 130 g of protein');
   },
 );
+
+const scoresOn = (date) => useHealth.getState().days.find((day) => day.date === date).derived;
+const missingScoresOn = (date) =>
+  Object.entries(scoresOn(date)).filter(([, score]) => [null, 'unknown'].includes(score));
+
+/** Two weeks with every input of every score. */
+const fortnightUntil = (now) =>
+  Array.from({ length: 14 }, (_, daysAgo) => {
+    const woke = now - daysAgo * DAY_MS - 7 * HOUR_MS;
+    const night = { start: woke - 8 * HOUR_MS, end: woke, source: 'watch' };
+    const at = (hours) => ({ start: woke + hours * HOUR_MS, end: woke + hours * HOUR_MS, source: 'watch' });
+    return [
+      { ...night, type: 'sleep', stage: 'core' },
+      { ...at(-2), type: 'hrv', value: 50 + daysAgo },
+      { ...at(1), type: 'restingHr', value: 55 },
+      { ...at(2), type: 'steps', value: 8000 },
+      { ...at(3), type: 'kcal', value: 2000, source: 'other' },
+      { ...at(3), type: 'protein', value: 90, source: 'other' },
+    ];
+  }).flat();
+
+test.each(HEALTH_VERSIONS)(
+  'after an upgrade from 1.1.0, the %s store shows every score though mindful sessions are not asked for',
+  async (version) => {
+    const phone = await releasedPhone({}, '1.1.0');
+    const health = createTestHealth(version, phone.devices.clock);
+    Object.assign(phone.devices, { health: health.device });
+    await health.device.requestAccess();
+    health.seed(fortnightUntil(phone.devices.clock.now()));
+    health.set({ unasked: ['mindful'], isLocked: true });
+
+    await phone.launch();
+    expect(missingScoresOn('2026-05-12')).toEqual([]);
+
+    health.set({ isLocked: false });
+    await phone.foreground();
+    expect(useHealth.getState()).toMatchObject({ failure: null, days: { length: 14 } });
+    expect(missingScoresOn('2026-05-12')).toEqual([]);
+    expect(useHealthAccess.getState().newTypes).toEqual(['mindful']);
+  },
+);
+
+function addThreeWeeks({ devices: { clock, health } }) {
+  const samples = sampleHistory('watch', '2026-05-12', clock.now(), clock.calendar(), { days: 21 });
+  health.set({ samples, visibleUntil: clock.now, isLocked: false });
+}
+
+test('with a page of the cache zeroed, the meals open and the days come back from Health', async () => {
+  const phone = await releasedPhone({}, '1.1.0');
+  writeFileSync(mockCache, readFileSync(mockCache).fill(0, 4096, 8192));
+  addThreeWeeks(phone);
+  await phone.launch();
+  await expectMealsInLog();
+  expect(useHealth.getState()).toMatchObject({ failure: null, days: { length: 21 } });
+});
+
+async function saveAsRelease(release: string) {
+  const folder = join(RELEASES, release);
+  mkdirSync(folder);
+  databaseFile().prepare('VACUUM main INTO ?').run(join(folder, 'health-trends.db'));
+  databaseFile().prepare('VACUUM cache INTO ?').run(join(folder, 'health-days.db'));
+  const storage = Object.fromEntries(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+  writeFileSync(join(folder, 'asyncStorage.json'), `${JSON.stringify(storage, null, 2)}\n`);
+}
+
+// With SAVE_RELEASE=x.y.z this also writes that release's folder.
+test('travel, choices, tags and the window outlive a restart', async () => {
+  const phone = await releasedPhone({}, '1.1.0');
+  const { clock } = phone.devices;
+  addThreeWeeks(phone);
+  clock.travelTo('Europe/London');
+  await phone.launch();
+  const [workout] = useHealth.getState().days.flatMap(({ metrics }) => metrics.workouts);
+  await act(async () => {
+    await Promise.all([
+      setWorkoutLeftOut(workout.id, true),
+      setFoodAppMuted('Yazio', true),
+      setTag('2026-05-01', SICK, true),
+    ]);
+    updateSettings({ windowDays: 90 });
+  });
+  clock.travelTo('Europe/Prague');
+  await phone.foreground();
+
+  await phone.restart();
+  expect(useChoices.getState()).toEqual({ leftOutWorkouts: [workout.id], mutedFoodApps: ['Yazio'] });
+  expect([...useTags.getState().sickDates]).toEqual(['2026-05-01']);
+  expect(useClock.getState().calendar.startOf('2026-05-01')).toBe(Date.parse('2026-05-01T00:00+01:00'));
+  await tap('Trends');
+  expect(screen.getByRole('radio', { name: '90 days' })).toBeChecked();
+  if (process.env.SAVE_RELEASE) await saveAsRelease(process.env.SAVE_RELEASE);
+});
 
 test('a migration that fails halfway changes nothing, and the app says so', async () => {
   const phone = await releasedPhone();

@@ -37,6 +37,9 @@ export function HealthSection() {
   const canAddMindful = useHealthAccess(({ unasked }) => unasked.length === 1 && unasked[0] === 'mindful');
   const [status, setStatus] = useState('See which data the app can read.');
   function onRecheck() {
+    // On a new phone Health has not asked yet, so nothing could arrive.
+    const { unasked } = useHealthAccess.getState();
+    if (KEY_READINGS.some(([, type]) => unasked.includes(type))) return navigation.navigate('HealthAccess');
     setStatus('Checking…');
     recheck().then(setStatus, () => setStatus(UNREADABLE));
   }
