@@ -14,7 +14,7 @@ import { sampleHistory } from '@health-trends/core/localHealth';
 import { SICK } from '@health-trends/core/tags';
 import { DAY_MS, HOUR_MS } from '@health-trends/core/time';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import * as database from '@/data/database';
 import { MIGRATIONS } from '@/data/migrations';
 import * as planSection from '@/screens/settings/components/PlanSection';
@@ -268,7 +268,7 @@ test('settings that are not JSON lead through onboarding again, to the same meal
   await phone.launch();
   phone.devices.health.set({ isLocked: false });
   await tap('Accept and continue');
-  await tap('Continue');
+  await userEvent.press(await screen.findByLabelText('Continue'));
   await tap('Continue to Health');
   await expectMealsInLog();
   await tap('Settings');

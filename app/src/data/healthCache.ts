@@ -12,25 +12,30 @@ export const attachCacheSql = (): string => attachSql(cachePathOf(FILE_NAME));
 
 const ignore = () => undefined;
 
-async function deleteCacheFile(): Promise<void> {
-  const folder = cachePathOf(FILE_NAME).slice(0, -FILE_NAME.length);
-  await deleteDatabaseAsync(FILE_NAME, folder || undefined);
-}
+const isCacheWhole = (sql: Sql) =>
+  sql.getFirstAsync<{ quick_check: string }>('PRAGMA cache.quick_check(1)').then(
+    (row) => row?.quick_check === 'ok',
+    () => false,
+  );
 
 /** Health can be read again, so nothing about its cache may shut the user out of their meals. */
 async function replaceCache(sql: Sql): Promise<void> {
   const detach = () => sql.execAsync('DETACH cache').catch(ignore);
   const attach = (path: string) =>
     sql.execAsync(`${attachSql(path)} PRAGMA cache.user_version = ${CACHE_VERSION};`);
+  const path = cachePathOf(FILE_NAME);
+  const nameAt = path.lastIndexOf('/') + 1;
+
   await detach();
-  try {
-    await deleteCacheFile().catch(ignore);
-    await attach(cachePathOf(FILE_NAME));
-  } catch {
-    // The disk is full, or the file cannot be replaced.
-    await detach();
-    await attach(':memory:');
-  }
+  await deleteDatabaseAsync(path.slice(nameAt), path.slice(0, nameAt) || undefined).catch(ignore);
+  const isReplaced = await attach(path).then(
+    () => isCacheWhole(sql),
+    () => false,
+  );
+  if (isReplaced) return;
+  // The disk is full, or the file cannot be deleted.
+  await detach();
+  await attach(':memory:');
 }
 
 /** For when attaching has failed. A database that is opened again in one run has its cache already. */
@@ -52,12 +57,6 @@ export async function upgradeCache(sql: Sql): Promise<void> {
 
 /** No code survives the bridge but in the error's text. */
 const DAMAGE = /malformed|not a database|corrupt/i;
-
-const isCacheWhole = (sql: Sql) =>
-  sql.getFirstAsync<{ quick_check: string }>('PRAGMA cache.quick_check(1)').then(
-    (row) => row?.quick_check === 'ok',
-    () => false,
-  );
 
 /** SQLite finds a damaged page only on reaching it. Work that fails so runs once more, on an empty cache. */
 export async function despiteDamagedCache<Result>(sql: Sql, work: () => Promise<Result>): Promise<Result> {
