@@ -1,4 +1,4 @@
-// Runs `scores` from its source, bundled in memory. tsx starts more slowly, and its transform slows the XML parser.
+// Runs `scores` or `food` from its source, bundled in memory. tsx starts more slowly, and its transform slows the XML parser.
 const { build, stop } = require('esbuild');
 const { compileFunction } = require('node:vm');
 
@@ -8,8 +8,8 @@ async function main() {
     bundle: true,
     write: false,
     platform: 'node',
-    // Only `serve` loads these.
-    external: ['@health-trends/server', './previewServer'],
+    // Only `serve` loads the first two, and the last is read as a file.
+    external: ['@health-trends/server', './previewServer', '@health-trends/core/foods.txt'],
   });
   await stop();
   compileFunction(outputFiles[0].text, ['require', '__dirname'])(require, __dirname);

@@ -1,6 +1,6 @@
 // npm's `prepare` step: builds what the published package runs, for `npm pack` and installs from git.
 import { buildSync } from 'esbuild';
-import { cpSync, rmSync } from 'node:fs';
+import { cpSync, readdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { dependencies } from '../package.json';
 
@@ -15,9 +15,18 @@ const CARRIED = {
   '@huggingface/transformers': ['package.json', 'LICENSE', 'dist/transformers.node.cjs'],
 };
 
+/** The bundle holds core's code, and finds its food tables under the package's name. */
+const FOOD_TABLES = { '@health-trends/core': ['package.json', 'data/foods.txt'] };
+
+/** Each model runs in a thread or process of its own, whose entry point lies beside the main one. */
+const modelHosts = () =>
+  readdirSync('server/src', { recursive: true, encoding: 'utf8' })
+    .filter((path) => path.endsWith('.host.ts'))
+    .map((path) => join('server/src', path));
+
 function carryLibraries(): void {
   rmSync('dist/node_modules', { recursive: true, force: true });
-  for (const [library, files] of Object.entries(CARRIED)) {
+  for (const [library, files] of Object.entries({ ...CARRIED, ...FOOD_TABLES })) {
     for (const path of files.map((file) => join('node_modules', library, file))) {
       cpSync(path, join('dist', path), { recursive: true });
     }
@@ -30,13 +39,15 @@ const isInstallingClone = ['install', 'ci'].includes(command) && startedIn === p
 
 if (!isInstallingClone) {
   buildSync({
-    entryPoints: ['cli/src/main.ts'],
-    outfile: 'dist/cli/main.cjs',
+    entryPoints: ['cli/src/main.ts', ...modelHosts()],
+    outdir: 'dist/cli',
+    entryNames: '[name]',
+    outExtension: { '.js': '.cjs' },
     bundle: true,
     platform: 'node',
     target: 'node20',
     banner: { js: '#!/usr/bin/env node' },
-    external: Object.keys({ ...dependencies, ...CARRIED }),
+    external: [...Object.keys({ ...dependencies, ...CARRIED }), '@health-trends/core/foods.txt'],
   });
   carryLibraries();
   void import('./buildPreview');

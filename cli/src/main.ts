@@ -1,10 +1,12 @@
 import { ExportError } from '@health-trends/core/localHealth/export';
+import { FOOD_USAGE, food } from './food';
 import { SCORES_USAGE, scores } from './scores';
 import { SERVE_USAGE, serve } from './serve';
 import { UsageError } from './usageError';
 
 const COMMANDS = new Map([
   ['scores', { run: scores, usage: SCORES_USAGE }],
+  ['food', { run: food, usage: FOOD_USAGE }],
   ['serve', { run: serve, usage: SERVE_USAGE }],
 ]);
 

@@ -1,4 +1,6 @@
 import type { FoodItem, Nutrition } from '../model';
+import type { QueryWord } from './search/query';
+import type { Ranking } from './search/rank';
 
 /** Plain foods come before dishes, which is also how search breaks ties. */
 export const FOOD_GROUPS = [
@@ -75,6 +77,8 @@ export interface Catalogue {
   plainFoods(): readonly Food[];
   /** The same tables, with the user's own foods first and their habits in the ranking. */
   withUser(user: UserFoods): Catalogue;
+  /** What search and the parser are built on. */
+  rank(query: readonly QueryWord[], limit: number): Ranking;
 }
 
 /** An item with other foods that it could be, each complete and ready to swap in. */

@@ -1,9 +1,13 @@
-export { FOODS } from './catalogue';
+export { parseAmount } from './amounts/parseAmount';
+export { formatAmount, unitsOf, usualAmount, type Amount, type Unit } from './amounts/units';
 export { creditOf } from './credit';
-export * from './first/api';
+export { FOODS } from './first/catalogue';
+export { matchFood } from './first/matchFood';
+export { searchFoods } from './first/search';
 export type { Catalogue, Food, FoodGroup, FoodSource, OfferedItem, Portion, UserFoods } from './food.types';
 export { itemOf, withoutState } from './itemOf';
-export { matchFood } from './matchFood';
+export { applyNote, type NotedMeal } from './note/applyNote';
+export type { NotedItem } from './note/plate';
 export { openCatalogue } from './openCatalogue';
-export { searchFoods } from './search';
-export { stemsOf } from './words';
+export { MAX_LINE_LENGTH, parseLine, type LineItem, type ParsedLine } from './text/parseLine';
+export { stemsOf } from './first/words';

@@ -3,8 +3,10 @@ import { clamp, roundTo } from '../numbers';
 import { FOOD_STATES, type Food } from './food.types';
 
 /** The most of a food that one item can hold before any of its figures passes a limit. */
-const maxGrams = ({ per100g }: Food): number =>
+export const maxGramsOf = ({ per100g }: Food): number =>
   Math.floor(Math.min(ITEM_LIMITS.grams, ...NUTRIENTS.map((key) => (100 * ITEM_LIMITS[key]) / per100g[key])));
+
+export const shownName = ({ name, state }: Food): string => (state ? `${name} (${state})` : name);
 
 const STATE_ENDING = new RegExp(` \\((${FOOD_STATES.join('|')})\\)$`);
 
@@ -13,11 +15,11 @@ export const withoutState = (name: string): string => name.replace(STATE_ENDING,
 
 /** An amount of a food, rounded as shown. Too much is cut by weight, so the figures still agree. */
 export function itemOf(food: Food, grams: number): FoodItem & { foodId: string } {
-  const weight = clamp(roundTo(grams, 0) || 0, 0, maxGrams(food));
+  const weight = clamp(roundTo(grams, 0) || 0, 0, maxGramsOf(food));
   const amount = (key: Nutrient, decimals: number) => roundTo((food.per100g[key] * weight) / 100, decimals);
   return {
     foodId: food.id,
-    name: food.state ? `${food.name} (${food.state})` : food.name,
+    name: shownName(food),
     grams: weight,
     kcal: amount('kcal', 0),
     protein: amount('protein', 1),

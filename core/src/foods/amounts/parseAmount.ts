@@ -1,0 +1,42 @@
+import type { Food } from '../food.types';
+import { NARRATIVE } from '../text/vocabulary';
+import { normalised, stemsOf, wordsOf } from '../words/words';
+import { amountOf, weighedAmount } from './amountOf';
+import { numberAt } from './numbers';
+import { partsOf, quantityOf } from './quantity';
+import { GRAM, amountIn, portionUnitsOf, unitNameFor, unitsOf, type Amount, type Unit } from './units';
+import { isAmountWord } from './vocabulary';
+
+const MAX_AMOUNT_LENGTH = 100;
+
+/** An amount typed for a known food: "1,5 cups", "3 slices", "half". Null where any of it is not understood. */
+export function parseAmount(typed: string, food: Food | null, bareUnit: Unit = GRAM): Amount | null {
+  if (typed.length > MAX_AMOUNT_LENGTH || /^\s*[-–−]/.test(typed)) return null;
+  const text = normalised(typed).trim().toLowerCase();
+  const words = wordsOf(text);
+  const number = numberAt(words, 0);
+  if (number?.end === words.length) return amountIn(bareUnit, number.value);
+
+  const units = [bareUnit, ...unitsOf(food), ...(food ? portionUnitsOf(food) : [])];
+  const rest = number && text.slice(words[number.end - 1]?.end).trim();
+  const named = units.find((unit) => [1, 2].some((count) => unitNameFor(unit, count).toLowerCase() === rest));
+  if (number && named) return amountIn({ name: named.name, grams: named.grams }, number.value);
+
+  const parts = partsOf(words);
+  const known = food ? [...stemsOf(food.name), ...portionUnitsOf(food).flatMap(({ terms }) => terms)] : [];
+  const isUnderstood = parts.every((part) => {
+    if (part.kind !== 'word') return part.kind !== 'stray';
+    const { term } = part.word;
+    return isAmountWord(term) || NARRATIVE.has(term) || known.includes(term);
+  });
+  const quantity = quantityOf(parts);
+  if (!isUnderstood || quantity.isAbsurd || (!quantity.isStated && quantity.count === null && !quantity.size))
+    return null;
+  if (food)
+    return amountOf(
+      quantity,
+      food,
+      words.map(({ term }) => term),
+    );
+  return quantity.measured && weighedAmount(quantity.measured, null);
+}

@@ -1,0 +1,18 @@
+/** One word of what is sought. */
+export interface QueryWord {
+  term: string;
+  /** As typed, where the user may not have finished it. */
+  unfinished?: string;
+  /** It may be part of the name ("big mac"), and costs nothing where it is not ("big apple"). */
+  isOptional: boolean;
+  /** It says what the food is: "sandwich" in "ham sandwich". */
+  isNoun: boolean;
+}
+
+/** A label's matches are the bits of one integer. */
+export const MAX_QUERY_WORDS = 30;
+
+export const bitsOf = (
+  query: readonly QueryWord[],
+  isSet: (word: QueryWord, at: number) => boolean,
+): number => query.reduce((bits, word, at) => (isSet(word, at) ? bits | (1 << at) : bits), 0);

@@ -1,0 +1,138 @@
+import { hasUnit } from '../amounts/amountOf';
+import { quantityOf, type Part, type Quantity } from '../amounts/quantity';
+import { HELPINGS, MEASURES, PIECES, isAmountWord } from '../amounts/vocabulary';
+import type { Catalogue, Food } from '../food.types';
+import { MAX_QUERY_WORDS, bitsOf, type QueryWord } from '../search/query';
+import type { Hit } from '../search/rank';
+import { fitting, folded, missedBy } from '../search/results';
+import { isState } from '../words/states';
+import { stem } from '../words/stem';
+import { negated, type Word } from '../words/words';
+import { contentOf, isContent, type Clause } from './clauses';
+import { DESCRIBING, NARRATIVE } from './vocabulary';
+
+/** A clause that may name a food, with what follows it and names none: "salmon, 200 g, no skin". */
+export interface Piece {
+  clause: Clause;
+  parts: Part[];
+  without: Clause[];
+}
+
+/** One food, as one or more pieces name it. */
+export interface Mention {
+  food: Food;
+  alternatives: Food[];
+  quantity: Quantity;
+  /** The words plainly name it, so it may be taken for a food where no amount promises one. */
+  isSure: boolean;
+  /** The words that the food does not account for. */
+  missed: Word[];
+  /** What it was said to be without, and its entry is not known to be. */
+  ignored: Clause[];
+}
+
+const RANKED = 8;
+const MAX_ALTERNATIVES = 4;
+const MISSING_UNIT_COST = { measure: 0.8, other: 1.2 };
+/** What a food may cost for its rarity and for the words of its name that were not said. */
+const MAX_UNSAID = { sure: 3, withoutNoun: 4.5 };
+/** Too many short words are a slip from a food: "deal" from "dal". */
+const MIN_SURE_TYPO_LENGTH = 5;
+const CANNED = stem('canned');
+
+interface Sought extends QueryWord {
+  word: Word;
+}
+
+/** The last word before "with" or a comma says what the food is. A piece word after it may too: "fish sticks". */
+function nounsOf(pieces: readonly Piece[]): Word[] {
+  const end = pieces.findIndex(
+    ({ clause }, at) => at > 0 && clause.join !== 'none' && !/^(and|&|n|or)$/.test(clause.joiner),
+  );
+  const head = (end < 0 ? pieces : pieces.slice(0, end))
+    .flatMap(({ clause }) => clause.parts)
+    .flatMap(({ words }) => words);
+  const noun = head.filter((word) => isContent(word) && !word.term.startsWith('-')).pop();
+  const after = noun && head[head.indexOf(noun) + 1];
+  return [
+    ...(noun ? [noun] : []),
+    ...(after && (PIECES.has(after.term) || DESCRIBING.has(after.term)) ? [after] : []),
+  ];
+}
+
+function soughtIn(pieces: readonly Piece[]): Sought[] {
+  const nouns = nounsOf(pieces);
+  const sought = pieces.flatMap(({ parts, without }) => {
+    const said = parts.flatMap((part, at): Sought[] => {
+      if (part.kind !== 'word') return [];
+      const { word } = part;
+      const { term } = word;
+      const [before, next] = [parts[at - 1], parts[at + 1]?.words[0]];
+      const isNoun = nouns.includes(word);
+      if (isContent(word)) return [{ word, term, isNoun, isOptional: term.startsWith('-') }];
+      if (term === 'can') return [{ word, term: CANNED, isNoun, isOptional: true }];
+      // "2 cups noodles" and "a bar of chocolate" are amounts, where "cup noodles" may be a name.
+      const isMeasure = next?.term === 'of' || (MEASURES.has(term) && before?.kind === 'count');
+      const mayName =
+        DESCRIBING.has(term) ||
+        (isAmountWord(term) && !isMeasure) ||
+        (NARRATIVE.has(term) && next && isContent(next));
+      return mayName ? [{ word, term, isNoun, isOptional: true }] : [];
+    });
+    const absent = without
+      .flatMap(contentOf)
+      .map((word) => ({ word, term: negated(word.term), isNoun: false, isOptional: true }));
+    return said.concat(absent);
+  });
+  return sought.filter(({ term }, at) => sought.findIndex((other) => other.term === term) === at);
+}
+
+export interface Reading {
+  mention: Mention | null;
+  cost: number;
+  /** What it costs to place none of the words. */
+  costOfNone: number;
+}
+
+/** The food that some pieces name together. */
+export function readingOf(catalogue: Catalogue, pieces: readonly Piece[]): Reading {
+  const query = soughtIn(pieces).slice(0, MAX_QUERY_WORDS);
+  const ranking = catalogue.rank(query, RANKED);
+  const parts = pieces.flatMap((piece) => piece.parts);
+  const costOfNone = missedBy(0, query, ranking.importances);
+  const { unit, measured } = quantityOf(parts);
+  const unitCost = ({ food }: Hit) => {
+    if (!unit || measured || HELPINGS.has(unit) || hasUnit(food, unit)) return 0;
+    return MEASURES.has(unit) ? MISSING_UNIT_COST.measure : MISSING_UNIT_COST.other;
+  };
+  const unsaidOf = ({ cost, found }: Hit) => cost - missedBy(found, query, ranking.importances);
+  const naming = bitsOf(query, ({ term, isOptional }) => !isOptional && !isState(term));
+  // A sentence holds words that are no food's, and those are shown to the user.
+  const hits = fitting(ranking, query, ranking.unknown)
+    .filter((hit) => hit.named & naming && (hit.hasNoun || unsaidOf(hit) <= MAX_UNSAID.withoutNoun))
+    .map((hit) => ({ ...hit, cost: hit.cost + unitCost(hit) }))
+    .sort((a, b) => a.cost - b.cost);
+  const [hit] = hits;
+  if (!hit) return { mention: null, cost: Infinity, costOfNone };
+
+  const termsIn = (bits: number) => query.filter((_, at) => bits & (1 << at)).map(({ term }) => term);
+  const [found, named] = [termsIn(hit.found), termsIn(hit.named)];
+  const shaky = ranking.guessed & bitsOf(query, ({ term }) => term.length < MIN_SURE_TYPO_LENGTH);
+  const unsaid = unsaidOf(hit) - unitCost(hit);
+  const mention = {
+    food: hit.food,
+    alternatives: folded(hits)
+      .slice(1, MAX_ALTERNATIVES + 1)
+      .map(({ food }) => food),
+    quantity: quantityOf(parts, ({ term }) => named.includes(term) && !PIECES.has(term)),
+    isSure:
+      hit.hasNoun &&
+      unsaid <= MAX_UNSAID.sure * Math.max(1, named.length / 2) &&
+      (hit.named & naming & ~shaky) !== 0,
+    missed: contentOf({ parts }).filter(({ term }) => !found.includes(term)),
+    ignored: pieces
+      .flatMap(({ without }) => without)
+      .filter((clause) => !contentOf(clause).some(({ term }) => found.includes(negated(term)))),
+  };
+  return { mention, cost: hit.cost - unitCost(hit), costOfNone };
+}

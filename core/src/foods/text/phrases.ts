@@ -1,0 +1,262 @@
+import { DISHES } from '../amounts/amountOf';
+import { quantityOf, type Part } from '../amounts/quantity';
+import { isAmountWord, isUnit } from '../amounts/vocabulary';
+import type { Catalogue, Food } from '../food.types';
+import { stemSet } from '../words/stem';
+import type { Word } from '../words/words';
+import {
+  clausesOf,
+  contentOf,
+  isPlainlyWithout,
+  isStatedAmount,
+  leadingAmountOf,
+  says,
+  wordsIn,
+  type Clause,
+} from './clauses';
+import { readingOf, type Mention, type Piece, type Reading } from './mention';
+import { DESCRIBING, LEAVING, MORE, SHARES_EATEN, type Join } from './vocabulary';
+
+/** A stretch of a text: one food, something ruled out, an amount by itself, or words that fit nothing. */
+export interface Phrase {
+  /** Its first clause. */
+  clause: Clause;
+  parts: Part[];
+  mention: Mention | null;
+}
+
+const MAX_PIECES_IN_NAME = 6;
+/** What it costs to read a clause as one more food, by its join. "Fried in butter" is seldom a second food. */
+const NEW_FOOD_COST: Record<Join, number> = {
+  none: 3.5,
+  list: 2.7,
+  with: 3,
+  inside: 4.5,
+  madeOf: Infinity,
+  plus: 0,
+  stop: 0,
+};
+/** What it costs to read two listed things as one dish. Those listed after "with" are its parts. */
+const LISTED_AS_ONE_COST = 1.5;
+/** An amount, or the start of a text, promises a food. */
+const PROMISED_FOOD_COST = 4;
+
+const TOTAL = stemSet('total altogether');
+
+const isInside = (join: Join) => join === 'inside' || join === 'madeOf';
+const hasWeight = (parts: readonly Part[]) => parts.some(({ kind }) => kind === 'measured');
+
+/** "Salmon, 200 g" weighs the salmon. A bare "half" or "200 g in total" may speak of the whole meal. */
+function belongsTo(piece: Piece, clause: Clause): boolean {
+  if (clause.rulingOut || says(clause, SHARES_EATEN) || says(clause, LEAVING) || says(clause, MORE))
+    return false;
+  const { count, unit, measured, isStated, size } = quantityOf(clause.parts);
+  if (measured) return !hasWeight(piece.parts) && !says(clause, TOTAL);
+  if (!isStated) return says(clause, DESCRIBING) || size !== null;
+  const hasOwn = piece.parts.some(isStatedAmount);
+  return isInside(clause.join) || (!hasOwn && (unit !== null || (count ?? 0) >= 1));
+}
+
+function piecesOf(clauses: readonly Clause[]): Piece[] {
+  const pieces: Piece[] = [];
+  let named: Piece | undefined;
+  clauses.forEach((clause) => {
+    const hasContent = contentOf(clause).length > 0;
+    const last = pieces[pieces.length - 1];
+    if (!hasContent && named && named === last && belongsTo(named, clause)) {
+      named.parts = named.parts.concat(clause.parts);
+      return;
+    }
+    if (isPlainlyWithout(clause)) named?.without.push(clause);
+    // In "a cup with rice" and "200 g, chicken", the amount comes first.
+    const isLoose =
+      last &&
+      last !== named &&
+      !last.clause.rulingOut &&
+      !clause.rulingOut &&
+      hasContent &&
+      !clause.parts.some(isStatedAmount);
+    const isLed =
+      isLoose &&
+      (isAttached(clause) || hasWeight(last.parts)) &&
+      wordsIn(last).some(({ term }) => isUnit(term)) &&
+      (!named || last.clause.join !== 'none');
+    if (isLed) pieces.pop();
+    const led = isLed ? { ...last.clause, parts: last.parts.concat(clause.parts) } : clause;
+    const piece = { clause: led, parts: led.parts, without: [] };
+    pieces.push(piece);
+    if (hasContent && !clause.rulingOut) named = piece;
+  });
+  return pieces;
+}
+
+const isAttached = ({ join }: Clause) => join === 'with' || isInside(join);
+const namesFood = ({ clause }: Piece) => !clause.rulingOut && contentOf(clause).length > 0;
+const isPlural = (word: Word | undefined) => Boolean(word?.text.endsWith('s') && !/(ss|us)$/.test(word.text));
+
+/** The cost of reading one more piece as part of the same food, or Infinity where it cannot be. */
+function joinCost(span: readonly Piece[], next: Piece): number {
+  const { clause } = next;
+  const lead = leadingAmountOf(clause);
+  const last = span[span.length - 1]?.clause;
+  if (clause.join === 'plus' || clause.join === 'stop' || (lead && isStatedAmount(lead))) return Infinity;
+  if (says(clause, MORE) || (hasWeight(next.parts) && span.some(({ parts }) => hasWeight(parts))))
+    return Infinity;
+  if (clause.join !== 'list' || span.some((piece, at) => at > 0 && isAttached(piece.clause))) return 0;
+  // "2 eggs and bacon" counts the eggs, and not plates of both.
+  const isCounted =
+    last && last.parts.some(isStatedAmount) && isPlural(contentOf(last).pop()) && clause.joiner !== ',';
+  return isCounted && quantityOf(last.parts).unit === null && !hasWeight(last.parts)
+    ? Infinity
+    : LISTED_AS_ONE_COST * (lead ? 2 : 1);
+}
+
+/** "Eggs toast coffee", dictated without a pause. "Strawberry banana smoothie" stays one food. */
+function runTogether({ clause, without }: Piece, read: (pieces: Piece[]) => Reading): Phrase[] | null {
+  const content = contentOf(clause);
+  const placeOf = (word: Word | undefined) =>
+    word ? clause.parts.findIndex(({ words }) => words[0] === word) : clause.parts.length;
+  const phrases: Phrase[] = [];
+  for (let from = 0; from < content.length;) {
+    const length = [3, 2, 1].find((words) => {
+      const parts = clause.parts.slice(
+        from === 0 ? 0 : placeOf(content[from]),
+        placeOf(content[from + words]),
+      );
+      const own = { ...clause, parts };
+      const { mention, cost } =
+        from + words <= content.length ? read([{ clause: own, parts, without }]) : { mention: null, cost: 0 };
+      return mention?.missed.length === 0 && cost < 0 && phrases.push({ clause: own, parts, mention });
+    });
+    if (!length) return null;
+    from += length;
+  }
+  const lastGroup = phrases[phrases.length - 1]?.mention?.food.group ?? 'main';
+  const endsInDish = DISHES.includes(lastGroup) || lastGroup === 'drink' || lastGroup === 'snack';
+  const hasPluralInside = phrases.slice(0, -1).some((phrase) => isPlural(contentOf(phrase).pop()));
+  return phrases.length > 1 && (hasPluralInside || (phrases.length > 2 && !endsInDish)) ? phrases : null;
+}
+
+/** A list after "made with" goes on naming ingredients. */
+function joinAt(pieces: readonly Piece[], at: number): Join {
+  const join = pieces[at]?.clause.join ?? 'none';
+  const isListed = join === 'list' && at > 0 && joinAt(pieces, at - 1) === 'madeOf';
+  return isListed ? 'madeOf' : join;
+}
+
+/** A sandwich's figures already hold the bread that it is "on". */
+const isPartOf = (host: Food | undefined, { food }: Mention, { joiner }: Clause) =>
+  food.group === 'bread' &&
+  /^(on|in)$/.test(joiner) &&
+  /sandwich|burger|\b(sub|wrap|dog|blt)\b/i.test(host?.name ?? '');
+
+interface Path {
+  cost: number;
+  spans: { pieces: Piece[]; mention: Mention | null }[];
+}
+
+/** The cheapest way to group pieces into foods: "mac and cheese" is one, and "toast with butter" two. */
+function grouped(pieces: readonly Piece[], read: (pieces: Piece[]) => Reading): Path['spans'] {
+  const paths: Path[] = [{ cost: 0, spans: [] }];
+  pieces.forEach((first, from) => {
+    const before = paths[from] ?? { cost: 0, spans: [] };
+    const offer = (span: Piece[], mention: Mention | null, cost: number) => {
+      const to = from + span.length;
+      if (before.cost + cost < (paths[to]?.cost ?? Infinity))
+        paths[to] = { cost: before.cost + cost, spans: [...before.spans, { pieces: span, mention }] };
+    };
+    const lead = leadingAmountOf(first.clause);
+    const isPromised =
+      from === 0 || first.parts.some(isStatedAmount) || (lead !== undefined && !isInside(first.clause.join));
+    const host = before.spans.filter(({ mention }) => mention).pop()?.mention?.food;
+    const newFoodCost = isPromised || !host ? 0 : NEW_FOOD_COST[joinAt(pieces, from)];
+    const { unit, measured } = quantityOf(first.parts);
+    const isMeasured = unit !== null || measured !== null;
+    let cost = 0;
+    for (
+      let to = from + 1;
+      to <= Math.min(pieces.length, from + MAX_PIECES_IN_NAME) && cost < Infinity;
+      to++
+    ) {
+      const span = pieces.slice(from, to);
+      const reading = read(span);
+      if (span.length === 1) offer(span, null, reading.costOfNone + (isPromised ? PROMISED_FOOD_COST : 0));
+      // A piece that the food does not account for at all is better left by itself.
+      const isIdle = (piece: Piece) =>
+        contentOf(piece).every((word) => reading.mention?.missed.includes(word));
+      const isPart = reading.mention && isPartOf(host, reading.mention, first.clause);
+      const isDoubtful = !reading.mention?.isSure && !isMeasured && host !== undefined;
+      if (reading.mention && !isPart && !isDoubtful)
+        offer(
+          span,
+          reading.mention,
+          cost + newFoodCost + reading.cost + (isIdle(span[span.length - 1] ?? first) ? 0.01 : 0),
+        );
+      const next = pieces[to];
+      cost += next ? joinCost(span, next) : 0;
+    }
+  });
+  return paths[pieces.length]?.spans ?? [];
+}
+
+/** Reads a normalised text, in its order. Lines and notes both start here. */
+export function phrasesOf(catalogue: Catalogue, text: string): Phrase[] {
+  const pieces = piecesOf(clausesOf(text));
+  const read = (span: Piece[]) => readingOf(catalogue, span);
+  const spans = grouped(pieces.filter(namesFood), read);
+  return pieces.flatMap((piece): Phrase[] => {
+    if (!namesFood(piece)) return [{ clause: piece.clause, parts: piece.parts, mention: null }];
+    const span = spans.find((each) => each.pieces[0] === piece);
+    if (!span) return [];
+    const isWhole = span.pieces.length > 1 || span.mention?.missed.length === 0;
+    const several = isWhole ? null : runTogether(piece, read);
+    return (
+      several ?? [
+        { clause: piece.clause, parts: span.pieces.flatMap(({ parts }) => parts), mention: span.mention },
+      ]
+    );
+  });
+}
+
+/** The stretches of a text that some of its words cover, as typed. */
+export function stretchesOf(text: string, words: readonly Word[]): string[] {
+  const stretches: { start: number; end: number }[] = [];
+  [...words]
+    .sort((a, b) => a.start - b.start)
+    .forEach(({ start, end }) => {
+      const last = stretches[stretches.length - 1];
+      if (last && /^[ /-]*((of|the|an?|and|with) )*$/i.test(text.slice(last.end, Math.max(start, last.end))))
+        last.end = Math.max(last.end, end);
+      else stretches.push({ start, end });
+    });
+  return stretches.map(({ start, end }) => text.slice(start, end));
+}
+
+/** A phrase's words but for those of the sentence around it. */
+export function tellingWordsOf({ clause, parts }: Pick<Phrase, 'clause' | 'parts'>): Word[] {
+  const content = contentOf({ parts });
+  const words = parts.flatMap((part) =>
+    (part.kind === 'count' ? !part.isArticle : part.kind !== 'word') ||
+    (part.kind === 'word' &&
+      (content.includes(part.word) || isAmountWord(part.word.term) || SHARES_EATEN.has(part.word.term)))
+      ? part.words
+      : [],
+  );
+  const isOwn = clause.rulingOut && clause.joiner !== 'or' && clause.joiner !== 'nor';
+  const first = isOwn && clause.rulingOut ? [clause.rulingOut] : [];
+  const all = first.concat(wordsIn({ parts }));
+  const told = first.concat(words);
+  return all.slice(
+    all.findIndex((word) => word === told[0]),
+    all.findIndex((word) => word === told[told.length - 1]) + 1,
+  );
+}
+
+/** Numbers in a phrase that are no amount. */
+export const straysOf = ({ parts }: Phrase): Word[] =>
+  wordsIn({ parts: parts.filter(({ kind }) => kind === 'stray') });
+
+export const amountWordsOf = ({ parts }: Phrase): Word[] =>
+  wordsIn({
+    parts: parts.filter((part) => (part.kind === 'word' ? isUnit(part.word.term) : part.kind !== 'stray')),
+  });
