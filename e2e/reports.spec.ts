@@ -35,6 +35,7 @@ test('a report fails at no cost, is retried on the real backend, and can be read
   await control(page, 'Retry').click();
   for (const title of REPORT_SECTION_TITLES) await expect(control(page, title, 'heading')).toBeVisible();
   await expect(page.getByText(DISCLAIMER)).toBeInViewport();
+  await expect(page.getByRole('img', { name: /over 7 days, from/ })).toHaveCount(5);
   await audit(page, 'Report');
 
   await page.evaluate('preview.change({ isOnline: false })');

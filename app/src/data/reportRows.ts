@@ -26,6 +26,7 @@ export const storedReportSchema: z.ZodType<StoredReport> = z.object({
       title: z.string(),
       body: z.string(),
       writtenBy: z.enum(['model', 'facts']).default('model'),
+      endsWithCaveat: z.boolean().optional(),
       chart: chartSchema.optional().catch(undefined),
     }),
   ),

@@ -80,6 +80,10 @@ export const reportAnswerSchema = z.object({
         title: z.string().trim().min(1),
         body: z.string().trim().min(1),
         writtenBy: z.enum(['model', 'facts']).default('model'),
+        endsWithCaveat: z
+          .boolean()
+          .optional()
+          .describe('The last paragraph says what is missing or left out'),
       }),
     )
     .refine(

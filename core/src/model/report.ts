@@ -44,6 +44,8 @@ export interface ReportSection {
   body: string;
   /** Whether a language model worded it, or it states the facts in fixed sentences. */
   writtenBy: 'model' | 'facts';
+  /** The body's last paragraph says what is missing or left out. */
+  endsWithCaveat?: boolean | undefined;
   chart?: ReportChart | undefined;
 }
 

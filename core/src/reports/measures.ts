@@ -78,7 +78,7 @@ export const MEASURES: Record<Measure, MeasureInfo> = {
     show: duration,
     noticeable: 10,
     better: 'up',
-    mention: anyOf('work(?:ed|ing)? ?outs?', 'exercis\\w+', 'training', 'hardest (?:day|stretch)'),
+    mention: anyOf('work(?:ed|ing)? ?outs?', 'exercis\\w+', 'training', 'hardest (?:day|stretch|spell)'),
   },
   vo2max: {
     name: 'cardio capacity',

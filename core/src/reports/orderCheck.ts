@@ -13,7 +13,7 @@ const QUALIFIERS = [
   'weekdays?',
   'after(?:wards)?',
   'before',
-  'earlier',
+  'earl(?:y|ier)',
   'within',
   'reached',
   'in a row',

@@ -26,7 +26,7 @@ const week = (value) => Array(7).fill(value);
 test('a phone-only week of release 1.1.0 says what it has, and what it lacks', () => {
   expect(reportOn({ steps: [6000, 6100, 5900, 8000, 10_200, 10_100, 9700] })).toEqual({
     Summary:
-      'Your step count rose from about 6,000 steps in the earlier days to 10,000 steps in the later ones.\n\nYour hardest stretch ran from Friday 6 March to Sunday 8 March, with 10,000 steps a day.',
+      'Your step count rose from about 6,000 steps in the earlier days to 10,000 steps in the later ones.\n\nYour most active stretch ran from Friday 6 March to Sunday 8 March, with 10,000 steps a day.',
     Activity: expect.stringMatching(/^You averaged 8,000 steps a day\..*No workouts were recorded\.$/s),
     Heart: 'No resting heart rate or HRV was recorded. Both come from a watch.',
     Sleep: 'No time asleep was recorded. A watch worn overnight records it.',

@@ -29,6 +29,7 @@ test('a sound wording is used, and what is missing still follows it', async () =
     title: 'Activity',
     body: `${WORDING}\n\nNo workouts were recorded.`,
     writtenBy: 'model',
+    endsWithCaveat: true,
   });
 });
 

@@ -46,6 +46,7 @@ export function createReportService(models: Models, ceilings: Ceilings) {
       title: section.title,
       body: joinParagraphs(...paragraphs, section.caveat),
       writtenBy: wordings.size > 0 ? 'model' : 'facts',
+      endsWithCaveat: section.caveat !== '',
     };
   }
 

@@ -26,7 +26,7 @@ function authorship({ sections }: StoredReport): string {
 
 const meaningOfUsual = ({ sections, windowDays }: StoredReport) =>
   sections.some(({ chart }) => chart?.guide?.kind === 'usual') &&
-  `“Usual” is your average over the ${usualSpanOf(windowDays)} days before this report’s. `;
+  `“Usual” is your average over the ${usualSpanOf(windowDays)} days before these. `;
 
 export function ReportScreen({ navigation, route }: ScreenProps<'Report'>) {
   // A finished report never changes, and holding it keeps the page whole while it slides away after a delete.

@@ -33,7 +33,7 @@ function loadStatements(load: MeasureFacts): Statement[] {
   const outside = readings.filter(({ value }) =>
     isPeak ? value > LOAD.optimalUpTo : value < LOAD.optimalFrom,
   );
-  const [reached, side] = isPeak ? ['peaked at', 'above'] : ['was lowest at', 'below'];
+  const [reached, side] = isPeak ? ['peaked at', 'above'] : ['dipped to', 'below'];
   const spell = outside.length > 1 ? `, and spent ${outside.length} days ${side} the optimal range` : '';
   return [
     extreme(
@@ -47,17 +47,20 @@ function loadStatements(load: MeasureFacts): Statement[] {
 function stretchStatement(report: ReportFacts, { first, last, readings }: Run): Statement {
   const dates = readings.map(({ date }) => date);
   const isOneDay = first === last;
-  const opening = `Your hardest ${isOneDay ? 'day was' : 'stretch ran from'} ${dayName(first)}${isOneDay ? '' : ` to ${dayName(last)}`}`;
+  const when = isOneDay ? `day was ${dayName(first)}` : `stretch ran ${spanName(first, last)}`;
   const workouts = report.measures.workoutMinutes?.readings ?? [];
   const minutes = sum(valuesOf(workouts.filter(({ date }) => dates.includes(date))));
   if (minutes > 0) {
     const isAll = minutes === sum(valuesOf(workouts));
     const time = isAll ? 'all of your workout time' : `${MEASURES.workoutMinutes.show(minutes)} of workouts`;
-    return about('workoutMinutes', `${opening}, with ${time}.`);
+    return about('workoutMinutes', `Your hardest ${when}, with ${time}.`);
   }
   const steps = splitByDates(report, 'steps', dates);
-  if (!steps) return about('activeKcal', `${opening}, by active energy.`);
-  return about('steps', `${opening}, with ${MEASURES.steps.show(steps.on)}${isOneDay ? '' : ' a day'}.`);
+  if (!steps) return extreme('activeKcal', `Your most active ${when}, by active energy.`);
+  return extreme(
+    'steps',
+    `Your most active ${when}, with ${MEASURES.steps.show(steps.on)}${isOneDay ? '' : ' a day'}.`,
+  );
 }
 
 function morningsAfter(report: ReportFacts, { readings }: Run) {

@@ -7,14 +7,23 @@ interface Task {
 }
 
 /**
- * A small model copies from its examples. So those of a reflection are not about health, which makes a copied
- * word easy to catch, and a description has none.
+ * A small model copies from its examples. So they are not about health, which makes a copied
+ * word easy to catch.
  */
 const TASKS: Record<Passage['kind'], Task> = {
   description: {
     instruction:
-      'You are an AI writing assistant. Rewrite the text to be friendly and concise, keeping every number. Add no advice and no judgement. Only return the rewritten text.',
-    examples: [],
+      'Reword the note lightly so that it flows. Keep every number, date and comparison, in the same order. Add nothing.',
+    examples: [
+      [
+        'You read under 20 pages on 3 of 9 evenings. The longest chapter, 2 hours 5 minutes, ended on Sunday 4 June.',
+        'You read under 20 pages on 3 of 9 evenings, and your longest chapter, 2 hours 5 minutes, ended on Sunday 4 June.',
+      ],
+      [
+        'Your busiest spell ran from Monday 5 October to Friday 9 October, with 14 calls. Volume averaged 31 on the 4 days after, against 47 on the others. Noise peaked at 2.15 (loud) on Friday 9 October. By Sunday 11 October it was 0.65 (quiet).',
+        'Your busiest spell ran from Monday 5 October to Friday 9 October, with 14 calls. Volume then averaged 31 on the 4 days after, against 47 on the others. Noise peaked at 2.15 (loud) on Friday 9 October, and by Sunday 11 October it was 0.65 (quiet).',
+      ],
+    ],
   },
   reflection: {
     instruction: 'Repeat any fact in the note, then ask its question more gently. Do not answer it.',

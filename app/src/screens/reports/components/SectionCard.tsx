@@ -21,8 +21,29 @@ const ICONS: Partial<Record<string, LucideIcon>> = {
   'Suggestions for reflection': Lightbulb,
 } satisfies Partial<Record<SectionTitle, LucideIcon>>;
 
+/** An amount with its unit, an average or a ratio. Dates and counts of days stay plain. */
+const FIGURE =
+  /(\d[\d,.]*(?:%| (?:hours?(?: \d+ minutes?)?|minutes?|steps?|kcal|bpm|ms|g|ml\/kg\/min|points)\b)|(?<=averaged )\d+|\d\.\d\d)/;
+
+function Paragraph({ text }: { text: string }) {
+  return (
+    <Text selectable>
+      {text.split(FIGURE).map((piece, index) =>
+        index % 2 === 0 ? (
+          piece
+        ) : (
+          <Text key={index} className="font-semibold">
+            {piece}
+          </Text>
+        ),
+      )}
+    </Text>
+  );
+}
+
 export function SectionCard({ section, lastDate }: { section: ReportSection; lastDate: LocalDate }) {
-  const { title, body, writtenBy, chart } = section;
+  const { title, body, writtenBy, endsWithCaveat, chart } = section;
+  const paragraphs = body.split(/\n{2,}/);
   return (
     <Card>
       <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
@@ -34,12 +55,16 @@ export function SectionCard({ section, lastDate }: { section: ReportSection; las
         </View>
         {writtenBy === 'model' && <Badge label="AI-worded" tone="accent" icon={Sparkles} />}
       </View>
-      {body.split(/\n{2,}/).map((paragraph, index) => (
-        <Text key={index} selectable>
-          {paragraph}
-        </Text>
-      ))}
       {chart && <SectionChart chart={chart} lastDate={lastDate} />}
+      {paragraphs.map((paragraph, index) =>
+        endsWithCaveat && index === paragraphs.length - 1 ? (
+          <Text key={index} variant="secondary" selectable>
+            {paragraph}
+          </Text>
+        ) : (
+          <Paragraph key={index} text={paragraph} />
+        ),
+      )}
     </Card>
   );
 }

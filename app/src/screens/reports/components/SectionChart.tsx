@@ -31,6 +31,8 @@ export function SectionChart({ chart, lastDate }: { chart: ReportChart; lastDate
   const [ink, border] = [useColor('foreground'), useColor('border')];
   const [accent, surface] = [useColor('accent'), useColor('surface')];
   const { mark, includes, grain, tickLabel } = plotStyleOf(metric);
+  // Recovery swings too far from day to day to be read as a small line.
+  const isBars = mark === 'bar' || metric === 'recovery';
   const ticks = ticksFor(spanOf([...values, ...includes, guide?.value]), grain);
   const ends = spanOf(ticks);
   const yOf = scaleOf(ends, HEIGHT - MARGIN, MARGIN);
@@ -53,7 +55,7 @@ export function SectionChart({ chart, lastDate }: { chart: ReportChart; lastDate
       <View className="overflow-hidden">
         <Svg width={plotWidth + MARGIN} height={HEIGHT} fill="none" strokeLinecap="round">
           <Path d={lineAt(ends.low) + lineAt(ends.high)} stroke={border} strokeDasharray="2 5" />
-          {mark === 'bar' ? (
+          {isBars ? (
             <>
               <Path d={barsAt(solid, barWidth, yOf(0))} fill={accent} />
               <Path d={barsAt(hollow, barWidth, yOf(0))} fill={accent} fillOpacity={0.15} stroke={accent} />
