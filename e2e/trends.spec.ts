@@ -68,9 +68,9 @@ test('a score’s chart marks a tag, explains the day that is touched, and leads
   await page.getByRole('img', { name: /^Recovery over 7 days/ }).click({ position: { x: 10, y: 50 } });
   await expect(page.getByText('Wed 6 May', { exact: true })).toBeVisible();
   await control(page, 'Open day, Wednesday 6 May').click();
-  await control(page, /^Tag/).click();
+  await control(page, 'Add a tag').click();
   await control(page, 'Alcohol', 'checkbox').click();
-  await control(page, 'Close').click();
+  await control(page, 'Done').click();
   await control(page, 'Back').click();
   await expect(page.getByRole('img', { name: /6 May: \d+, tagged Alcohol/ })).toBeVisible();
   await audit(page, 'Recovery, touched');

@@ -14,11 +14,13 @@ COPY server server
 # Each model runs in a thread or process of its own, whose entry point lies beside the main one.
 RUN npx esbuild server/src/main.ts $(find server/src -name '*.host.ts') --bundle --platform=node --target=node24 \
   --outdir=bundle --entry-names='[name]' --out-extension:.js=.cjs \
-  --external:sharp --external:onnxruntime-node --external:@huggingface/transformers
+  --external:sharp --external:onnxruntime-node --external:@huggingface/transformers \
+  --external:@health-trends/core/foods.txt
 
 FROM manifests
 RUN npm ci --workspace server --omit=dev --ignore-scripts && npm cache clean --force \
   && mkdir /models && chown node /models
+COPY core/data core/data
 COPY --from=build /app/bundle server/
 ENV HOST=0.0.0.0 PORT=8787 MODEL_CACHE_DIR=/models
 USER node

@@ -24,6 +24,13 @@ async function launchWith(samplesOn, length = 40) {
   await phone.launch();
 }
 
+/** The figure above a statistic's label. */
+function figureOf(label) {
+  let statistic = screen.getByText(label);
+  while (!(statistic.type === 'View' && statistic.props.accessible)) statistic = statistic.parent;
+  return statistic;
+}
+
 const stepBack = (chart) =>
   fireEvent(screen.getByRole('img', { name: chart }), 'accessibilityAction', {
     nativeEvent: { actionName: 'earlier' },
@@ -33,10 +40,10 @@ test('a sensor error is left out with its reason, and the row, the chart and the
   await launchWith((age) => [asleep(age, 'core'), sample('hrv', age, age === 1 ? 300 : age < 7 ? 50 : 44)]);
   await act(() => setTag('2026-05-11', 'Travel', true));
   await tap('Trends');
-  await tap(/^HRV 50.ms on average/);
+  await tap(/^HRV\s?50.ms on average/);
   expectText(/^From 6 of 7 days\. Left out: 1 likely sensor error\./);
-  expect(screen.getByText('Average').parent.parent).toHaveTextContent(/^50Average/);
-  expect(screen.getByText('Last 7 days').parent.parent).toHaveTextContent(/^50.msLast 7 days/);
+  expect(figureOf('Average')).toHaveTextContent(/^50Average/);
+  expect(figureOf('Last 7 days')).toHaveTextContent(/^50.msLast 7 days/);
 
   stepBack(/^HRV over/);
   expectText('Left out: likely a sensor error · Travel');
@@ -46,8 +53,8 @@ test('in the morning, the load’s detail has the card’s ratio and the two loa
   await launchWith((age) => [sample('activeKcal', age, age === 0 ? 20 : age <= 7 ? 300 : 500)]);
   await tap(/^Training Load.*0\.67/);
   expect(screen.getAllByText('0.67').length).toBeGreaterThanOrEqual(2);
-  expect(screen.getByText('7-day load').parent.parent).toHaveTextContent(/^30\.0/);
-  expect(screen.getByText('28-day load').parent.parent).toHaveTextContent(/^45\.0/);
+  expect(figureOf('7-day load')).toHaveTextContent(/^30\.0/);
+  expect(figureOf('28-day load')).toHaveTextContent(/^45\.0/);
   expectText(/^Today’s load is 2 so far\. .*end on Mon 11 May/);
 }, 60_000);
 
@@ -61,5 +68,6 @@ test('what went into a score follows the chart’s day, which opens', async () =
   await tap(/^Steps 3,000, of/);
   expectText(/^Sun 10 May · 7-day average/);
   await tap('Open day, Sunday 10 May');
-  expect(screen.queryByText(/7-day average/)).toBeNull();
+  expect(screen.queryByRole('img', { name: /^Steps over/ })).toBeNull();
+  expect(screen.getByRole('button', { name: 'Add a tag' })).toBeOnTheScreen();
 }, 60_000);

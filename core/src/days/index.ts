@@ -3,7 +3,6 @@ export { withChoices, type Choices } from './choices';
 export { dayGrid, groupByDate, type GridDay } from './dayGrid';
 export { groupBy } from './groupBy';
 export { hasData } from './hasData';
-export { rarerHrvTiming } from './hrvTiming';
 export { withLoggedMeals } from './loggedMeals';
 export { bySourceRank, distinctSources, sourceOfTracker } from './sources';
 export { uncoveredLength, uncoveredShare, union, type Span } from './spans';

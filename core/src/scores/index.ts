@@ -1,7 +1,7 @@
 export { isShortNight, wholePoints } from './breakdowns';
 export * from './counting';
 export * from './formulas';
-export { dayLoadOf, loadCardDay, loadLabelOf, ratioWithExtraLoad, unfinishedLoad } from './load';
+export { dayLoadOf, loadLabelOf, ratioWithExtraLoad, unfinishedLoad } from './load';
 export * from './metrics';
 export * from './recovery';
 export { dayOn, daysIn, scoreDays, type ScoringOptions } from './scoreDays';

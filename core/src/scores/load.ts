@@ -70,9 +70,6 @@ export function unfinishedLoad(own: LoadDetail, before: LoadDetail | undefined):
   return hasCaughtUp ? own : before;
 }
 
-export const loadCardDay = (today: ScoredDay, yesterday: ScoredDay | undefined): ScoredDay =>
-  today.shownLoad === today.load ? today : (yesterday ?? today);
-
 /** The ratio that the day would end on with `extraLoad` more: workout minutes plus a tenth of their kcal. */
 export function ratioWithExtraLoad({ metrics, derived, load }: ScoredDay, extraLoad: number): number | null {
   const becomesKnown = load.day === null && extraLoad > 0;

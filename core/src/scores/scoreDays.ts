@@ -30,12 +30,8 @@ export interface ScoringOptions {
 }
 
 /** Scores every date from the first day to the last. */
-export function scoreDays(
-  days: readonly DailyMetrics[],
-  options: ScoringOptions = {},
-  oldThrough?: LocalDate,
-): ScoredDay[] {
-  const { targets: history = [], sickDates, through = oldThrough } = options;
+export function scoreDays(days: readonly DailyMetrics[], options: ScoringOptions = {}): ScoredDay[] {
+  const { targets: history = [], sickDates, through } = options;
   const run = consecutive(days, through);
   const nextHrv = baselineTracker('hrv');
   const nextRestingHr = baselineTracker('restingHr');

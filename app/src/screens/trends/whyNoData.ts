@@ -10,7 +10,6 @@ import {
   isScore,
 } from '@health-trends/core/scores';
 import type { DateRange } from '@health-trends/core/time';
-import { METRIC_DESCRIPTORS } from '@/format/metricDescriptors';
 
 export interface NoDataReason {
   /** One short line, without a full stop. */
@@ -26,7 +25,8 @@ function heartReason(score: ScoreId, window: ScoredDay[], lacking: SourceMetricI
   const needsBoth = score !== 'recovery';
   if (missing.length === 2) return { text: `Needs HRV ${needsBoth ? 'and' : 'or'} resting HR`, missing };
   const [onlyMissing] = missing;
-  if (needsBoth && onlyMissing) return { text: `Needs ${METRIC_DESCRIPTORS[onlyMissing].name} too`, missing };
+  if (needsBoth && onlyMissing)
+    return { text: `Needs ${onlyMissing === 'hrv' ? 'HRV' : 'resting HR'} too`, missing };
 
   const latest = window
     .map(({ hrv, restingHr }) => [hrv, restingHr].filter(({ status }) => status === 'building'))
