@@ -3,7 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import { control, openOnboarded, test } from './support/app';
 import { audit } from './support/audit';
 import { logFood } from './support/meals';
-import { loadSample } from './support/preview';
+import { buyPro, loadSample } from './support/preview';
 
 const radio = (page: Page, name: string) => control(page, name, 'radio');
 
@@ -87,4 +87,30 @@ test('Settings changes the targets, and deletes everything but the plan', async 
   await control(page, 'Settings').click();
   await expect(page.getByText(/^Active until/)).toBeVisible();
   await expect(control(page, /^Daily targets.*2,000 kcal/)).toBeVisible();
+});
+
+test('a double tap on Dismiss removes one photo, and Undo brings it back', async ({ page }) => {
+  await page.route('**/api/**', (route) => route.fulfill({ json: { verdict: 'food' } }));
+  await openOnboarded(page, { consents: { mealPhoto: true, autoScan: true, report: false } });
+  await buyPro(page);
+  await control(page, 'Settings').click();
+  await control(page, 'Auto-scan new photos', 'switch').click();
+  await expect(control(page, 'Auto-scan new photos', 'switch')).toBeChecked();
+  await audit(page, 'Settings, with auto-scan');
+  await control(page, /^Inbox/).click();
+  await page.evaluate(`{
+    const uri = document.createElement('canvas').toDataURL();
+    for (let photo = 0; photo < 3; photo++) preview.devices.library.add({ uri });
+    preview.foreground();
+  }`);
+  const dismiss = control(page, /^Dismiss photo/);
+  await expect(dismiss).toHaveCount(3);
+
+  await dismiss.first().dblclick({ delay: 60 });
+  await expect(page.getByText('Photo dismissed')).toBeVisible();
+  await expect(dismiss).toHaveCount(2);
+  await control(page, 'Undo').click();
+  await expect(dismiss).toHaveCount(3);
+  await dismiss.first().click();
+  await audit(page, 'Inbox, with Undo');
 });

@@ -1,4 +1,11 @@
-import { createArchiveWriter, daysCsv, inParts, mealsCsv, type ArchiveWriter, type Diary } from '@health-trends/core/archive';
+import {
+  createArchiveWriter,
+  daysCsv,
+  inParts,
+  mealsCsv,
+  type ArchiveWriter,
+  type Diary,
+} from '@health-trends/core/archive';
 import type { Meal } from '@health-trends/core/meals';
 import { sum } from '@health-trends/core/numbers';
 import { selectRecords } from '@/data/archive/records.repo';
@@ -41,7 +48,11 @@ async function addRecords(archive: ArchiveWriter, stored: Records, step: Step): 
 }
 
 /** Writes the zip, with one photo in memory at a time, and hands it to the share sheet. */
-export async function saveArchive({ db, devices, settings }: Context, diary: Diary, task: ArchiveTask): Promise<SavedArchive> {
+export async function saveArchive(
+  { db, devices, settings }: Context,
+  diary: Diary,
+  task: ArchiveTask,
+): Promise<SavedArchive> {
   const { archives, clock, files } = devices;
   const now = clock.now();
   const stored = await db.read(selectRecords);
@@ -49,7 +60,7 @@ export async function saveArchive({ db, devices, settings }: Context, diary: Dia
 
   const file = archives.create(`Health Trends ${clock.calendar().dateOf(now)}.zip`);
   try {
-    const archive = createArchiveWriter(file.write);
+    const archive = createArchiveWriter(file.write, now);
     archive.addText('days.csv', daysCsv(diary));
     const records = await addRecords(archive, stored, step);
     const photos = newestPhotos(records);
@@ -59,7 +70,7 @@ export async function saveArchive({ db, devices, settings }: Context, diary: Dia
       if (jpeg && archive.addPhoto(name, jpeg)) savedPhotos += 1;
       await step(ROWS_PER_PHOTO);
     }
-    archive.end(now, settings());
+    archive.end(settings());
     await step(0);
     task.onProgress(1);
     await file.share();

@@ -12,7 +12,7 @@ import {
 } from './layout';
 import { ARCHIVE_LIMITS } from './limits';
 import { listZipEntries, orDamaged, readZipEntry, type ZipEntry, type ZipFile } from './zip/zipReader';
-import type { Bytes } from './zip/zipWriter';
+import type { Bytes } from './zip/zipFormat';
 
 /** Whatever is wrong with the file is an ArchiveError. */
 export interface ArchiveReader {

@@ -10,7 +10,8 @@ import {
   type Row,
 } from './layout';
 import { ARCHIVE_LIMITS } from './limits';
-import { createZipWriter, type Bytes } from './zip/zipWriter';
+import type { Bytes } from './zip/zipFormat';
+import { createZipWriter } from './zip/zipWriter';
 
 export interface ArchiveWriter {
   addText(name: string, text: string): void;
@@ -18,11 +19,11 @@ export interface ArchiveWriter {
   addRows(table: string, rows: readonly Row[]): void;
   /** Tells whether there was room for it. */
   addPhoto(name: string, jpeg: Bytes): boolean;
-  end(savedAt: Instant, settings: Manifest['settings']): void;
+  end(settings: Manifest['settings']): void;
 }
 
-export function createArchiveWriter(write: (bytes: Bytes) => void): ArchiveWriter {
-  const zip = createZipWriter(write);
+export function createArchiveWriter(write: (bytes: Bytes) => void, savedAt: Instant): ArchiveWriter {
+  const zip = createZipWriter(write, savedAt);
   const addText = (name: string, text: string) => zip.add(name, strToU8(text) as Bytes);
   const rowCounts: Record<string, number> = {};
   const partCounts: Record<string, number> = {};
@@ -42,7 +43,7 @@ export function createArchiveWriter(write: (bytes: Bytes) => void): ArchiveWrite
       if (hasRoom) zip.add(photoPath(name), jpeg);
       return hasRoom;
     },
-    end(savedAt, settings) {
+    end(settings) {
       // Parsing drops the settings that stay on the phone.
       const manifest = manifestSchema.parse({ format: ARCHIVE_FORMAT, savedAt, settings, rows: rowCounts });
       addText(MANIFEST, JSON.stringify(manifest, null, 2));

@@ -6,4 +6,4 @@ export * from './mergeStays';
 export { mergeSettings } from './savedSettings';
 export * from './spreadsheets';
 export type { ZipFile } from './zip/zipReader';
-export type { Bytes } from './zip/zipWriter';
+export type { Bytes } from './zip/zipFormat';

@@ -2,10 +2,7 @@ import { buf as crc32 } from 'crc-32';
 import { inflateSync, strFromU8 } from 'fflate';
 import { ArchiveError } from '../archiveError';
 import { ARCHIVE_LIMITS } from '../limits';
-import type { Bytes } from './zipWriter';
-
-// The zip's directory is read here because no library does so on the phone: zip.js needs Blobs of bytes and
-// native streams, and fflate takes the whole file in memory, or guesses where an entry ends and checks nothing.
+import { DEFLATED, DIRECTORY_ENTRY, END, LOCAL_HEADER, STORED, ZIP64_LOCATOR, type Bytes } from './zipFormat';
 
 export interface ZipFile {
   size: number;
@@ -23,22 +20,20 @@ export interface ZipEntry {
   offset: number;
 }
 
-// The records' signatures and fixed lengths, from PKWARE's APPNOTE.
-const LOCAL_HEADER = { signature: 0x04034b50, length: 30 };
-const DIRECTORY_ENTRY = { signature: 0x02014b50, length: 46 };
-const END = { signature: 0x06054b50, length: 22 };
-const ZIP64_LOCATOR = { signature: 0x07064b50, length: 20 };
 const ZIP64_END_LENGTH = 56;
 const ZIP64_FIELD = 1;
 const IN_ZIP64_FIELD = 0xffffffff;
 const LONGEST_COMMENT = 0xffff;
-const [STORED, DEFLATED] = [0, 8];
 
 /** Reading past the end throws a RangeError. */
 function fieldsOf(bytes: Bytes) {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
   const u32 = (at: number) => view.getUint32(at, true);
-  return { u16: (at: number) => view.getUint16(at, true), u32, u64: (at: number) => u32(at) + u32(at + 4) * 2 ** 32 };
+  return {
+    u16: (at: number) => view.getUint16(at, true),
+    u32,
+    u64: (at: number) => u32(at) + u32(at + 4) * 2 ** 32,
+  };
 }
 
 async function findDirectory(file: ZipFile) {
@@ -76,7 +71,7 @@ function withZip64(entry: ZipEntry, extra: Bytes): ZipEntry {
 function parseDirectory(directory: Bytes, count: number): ZipEntry[] {
   const { u16, u32 } = fieldsOf(directory);
   const entries: ZipEntry[] = [];
-  for (let at = 0; entries.length < count; ) {
+  for (let at = 0; entries.length < count;) {
     if (u32(at) !== DIRECTORY_ENTRY.signature) throw new ArchiveError('damaged');
     const nameStart = at + DIRECTORY_ENTRY.length;
     const extraStart = nameStart + u16(at + 28);
@@ -118,8 +113,15 @@ export async function readZipEntry(file: ZipFile, entry: ZipEntry): Promise<Byte
   if (entry.method !== STORED && entry.method !== DEFLATED) throw new ArchiveError('unsupported');
   if (entry.size > ARCHIVE_LIMITS.entryBytes) throw new ArchiveError('overfull');
   const { u16 } = fieldsOf(await readWithin(file, entry.offset, LOCAL_HEADER.length));
-  const packed = await readWithin(file, entry.offset + LOCAL_HEADER.length + u16(26) + u16(28), entry.packedSize);
-  const bytes = entry.method === STORED ? packed : (orDamaged(() => inflateSync(packed, { out: new Uint8Array(entry.size) })) as Bytes);
+  const packed = await readWithin(
+    file,
+    entry.offset + LOCAL_HEADER.length + u16(26) + u16(28),
+    entry.packedSize,
+  );
+  const bytes =
+    entry.method === STORED
+      ? packed
+      : (orDamaged(() => inflateSync(packed, { out: new Uint8Array(entry.size) })) as Bytes);
   if (bytes.length !== entry.size || crc32(bytes) >>> 0 !== entry.crc) throw new ArchiveError('damaged');
   return bytes;
 }
