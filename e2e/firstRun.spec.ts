@@ -20,20 +20,20 @@ test('onboarding stays on the disclaimer until it is accepted', async ({ page })
   await expect(control(page, 'Continue')).toBeInViewport({ ratio: 1 });
   await audit(page, 'Onboarding, watch');
   await control(page, 'Continue').click();
-  await expect(control(page, 'Connect Health')).toBeInViewport({ ratio: 1 });
+  await expect(control(page, 'Continue to Health')).toBeInViewport({ ratio: 1 });
   await audit(page, 'Onboarding, Health');
 
   await page.mouse.wheel(-2000, 0);
   await expect(control(page, 'Decline')).toBeInViewport({ ratio: 1 });
   await control(page, 'Decline').click();
-  await expect(control(page, 'Connect Health')).toHaveCount(0);
+  await expect(control(page, 'Continue to Health')).toHaveCount(0);
 });
 
 test('a fresh install goes through onboarding and a real export to Metric Detail', async ({ page }) => {
   await page.goto('/');
   await control(page, 'Accept and continue').click();
   await control(page, 'Continue').click();
-  await control(page, 'Connect Health').click();
+  await control(page, 'Continue to Health').click();
   await expect(control(page, /^Recovery: Needs more data/)).toBeVisible();
 
   await page.getByLabel('Load an Apple Health export').setInputFiles(sharedData(`${EXPORT}.zip`));

@@ -46,6 +46,11 @@ test('a watch wearer: mornings, a hard week, a night without the watch and a fli
   await expect(page.getByText('These numbers are from the last sync.')).toBeVisible();
   expect(await recovery(page)).toBe(lastRead);
   await audit(page, 'Today, Health locked');
+
+  await page.evaluate(`preview.change({ isLocked: false, deniedReads: ['hrv'] })`);
+  await expect(control(page, /^No HRV in 28 days\. Allow access/).first()).toBeVisible();
+  await expect(page.getByText(WEAR_YOUR_WATCH)).toBeHidden();
+  await audit(page, 'Today, HRV denied');
 });
 
 test('someone with only a phone is led by their steps', async ({ page }) => {

@@ -3,7 +3,7 @@ import type { DayInput } from '@health-trends/core/today';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { useRootNavigation } from '@/routes';
-import { INPUT_NAMES, eitherOf } from '../wording/inputs';
+import { eitherOf, nameOfInput } from '../wording/inputs';
 
 const ALLOW = 'Allow access in Settings';
 
@@ -11,7 +11,7 @@ const ALLOW = 'Allow access in Settings';
 export function AllowAccess({ inputs }: { inputs: DayInput[] }) {
   const navigation = useRootNavigation();
   if (inputs.length === 0) return null;
-  const gap = `No ${eitherOf(inputs.map((input) => INPUT_NAMES[input]))} in ${BASELINE.windowDays} days.`;
+  const gap = `No ${eitherOf(inputs.map(nameOfInput))} in ${BASELINE.windowDays} days.`;
   return (
     <Tappable
       aria-label={`${gap} ${ALLOW}`}

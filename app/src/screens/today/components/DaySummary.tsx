@@ -46,7 +46,7 @@ export function DaySummary({ date, day, isToday }: DaySummaryProps) {
         <Text variant="label">{formatDate(date, 'EEEE d MMMM')}</Text>
         <TagButton date={date} />
       </View>
-      <Text variant="cardTitle" className="leading-snug tracking-tight">
+      <Text testID="daySentence" variant="cardTitle" className="leading-snug tracking-tight">
         {day ? daySentence(day, isToday, FORMATS) : 'Nothing was recorded on this day.'}
       </Text>
     </View>

@@ -1,15 +1,9 @@
 import { sourceOfTracker } from '@health-trends/core/days';
 import type { Sample, Tracker } from '@health-trends/core/model';
 import type { DayInput } from '@health-trends/core/today';
+import { HEALTH_TYPE_WORDING } from '@/format/healthTypes';
 
-export const INPUT_NAMES: Record<DayInput, string> = {
-  hrv: 'HRV',
-  restingHr: 'resting heart rate',
-  sleep: 'sleep',
-  steps: 'steps',
-  activeKcal: 'active energy',
-  workouts: 'workouts',
-};
+export const nameOfInput = (input: DayInput): string => HEALTH_TYPE_WORDING[input].name;
 
 /** "HRV, resting heart rate or sleep". */
 export const eitherOf = (names: readonly string[]): string =>

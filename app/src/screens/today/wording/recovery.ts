@@ -6,7 +6,7 @@ import {
   type ScoredDay,
 } from '@health-trends/core/scores';
 import { baselineGapOf } from '@health-trends/core/today';
-import { INPUT_NAMES, eitherOf, joinSentences, nameOfTracker } from './inputs';
+import { eitherOf, joinSentences, nameOfInput, nameOfTracker } from './inputs';
 
 type HeartInput = 'hrv' | 'restingHr';
 
@@ -30,15 +30,15 @@ function describeLearning(days: readonly ScoredDay[], day: ScoredDay, input: Hea
   const progress = `${count} ${timing === 'night' ? 'nights' : 'days'}`;
   const gap = baselineGapOf(days, day, input);
   if (gap === 'otherTracker' && tracker)
-    return `${nameOfTracker(tracker)} measures ${INPUT_NAMES[input]} its own way, so it needs its own usual: ${progress}.`;
+    return `${nameOfTracker(tracker)} measures ${nameOfInput(input)} its own way, so it needs its own usual: ${progress}.`;
   if (gap === 'otherTiming' && timing && timing !== 'night')
     return `The only HRV was taken ${TAKEN[timing]}, and you have too few such readings to compare it with.`;
   if (gap === 'setAside') return `Without sick days and sensor errors, your usual has only ${progress}.`;
-  return `Learning your usual ${INPUT_NAMES[input]}: ${progress}.`;
+  return `Learning your usual ${nameOfInput(input)}: ${progress}.`;
 }
 
 const describeArtefact = (input: HeartInput) =>
-  `The ${INPUT_NAMES[input]} reading looks like a sensor error.`;
+  `The ${nameOfInput(input)} reading looks like a sensor error.`;
 
 /** Why a day has no Recovery. */
 export function describeRecoveryGap(days: readonly ScoredDay[], day: ScoredDay, isToday: boolean): string {
@@ -65,7 +65,7 @@ function describeHeartInput(days: readonly ScoredDay[], day: ScoredDay, input: H
 export function describeCaveats(days: readonly ScoredDay[], day: ScoredDay): string {
   const { recovery, metrics } = day;
   const missing = [
-    ...HEART_INPUTS.filter((input) => recovery.points[input] === null).map((input) => INPUT_NAMES[input]),
+    ...HEART_INPUTS.filter((input) => recovery.points[input] === null).map(nameOfInput),
     ...(recovery.points.sleepEfficiency === null ? ['sleep efficiency'] : []),
   ];
   return joinSentences([
