@@ -78,8 +78,8 @@ test('nights and workouts that are not the usual kind say what they are', async 
   await openOnboarded(page);
   for (const [name, text] of [
     ['afternoon-nap', /^Nap, 1h\s30m/],
-    ['watch-dies-at-night', /^Source: /],
-    ['tracking-stops-early', /^Only partly tracked/],
+    ['watch-dies-at-night', /^Only partly tracked/],
+    ['two-sleep-trackers', /^Source: /],
   ] as const) {
     await loadCase(page, name);
     await control(page, /^Last night: /).click();

@@ -37,7 +37,8 @@ test('a watch wearer: mornings, a hard week, a night without the watch and a fli
   await expect(page.getByText(WEAR_YOUR_WATCH)).toBeHidden();
 
   await page.evaluate(`preview.change({ zone: 'America/Los_Angeles' })`);
-  await expect(page.getByText('Sunday 3 May')).toBeVisible();
+  // It is still Sunday there, but a date that has been lived is never taken back.
+  await expect(page.getByText('Monday 4 May')).toBeVisible();
   await audit(page, 'Today, after a flight');
 
   await page.evaluate(`preview.change({ zone: 'Europe/Prague' })`);

@@ -54,7 +54,7 @@ test('a day that was last read before it ended says so, and keeps the load of th
   await phone.foreground();
   expect(await control('Training Load: 1.00, optimal')).toBeOnTheScreen();
   await tap(/^Tuesday 12 May/);
-  expectText('2,269 steps by the last sync, in a typical week of activity.');
+  expectText('2,269 steps by the last sync, in a typical week.');
 });
 
 test('the night shows its stages against the usual, its tracker and a nap', async () => {

@@ -1,5 +1,5 @@
 import { sampleHistory, sampleSetOf } from '@health-trends/core/localHealth';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { TODAY, at, calendar, control, launchWith, night, sample, span, usualNights } from '../testing/healthSamples';
 import { createPhone, expectText, settle, tap } from '../testing/phone';
@@ -18,7 +18,7 @@ test('check 1: declining the disclaimer stays on onboarding, and Today cannot be
 
   phone.devices.health.set({ deniedReads: ['hrv'], deniedWrites: ['fat'] });
   await tap('Accept and continue');
-  await tap('Continue');
+  await userEvent.press(await screen.findByLabelText('Continue'));
   await tap('Continue to Health');
   expect(await screen.findByRole('heading', { name: 'Today' })).toBeOnTheScreen();
 });
@@ -31,7 +31,7 @@ test('check 2: with steps alone, Recovery needs more data and Training Load has 
   expect(await control(/^Recovery: Needs more data/)).toBeOnTheScreen();
   // Loads of 40 and 20 at 0.04 kcal a step: 40 over (7 × 40 + 3 × 20) / 10.
   expect(await control('Training Load: 1.18, optimal')).toBeOnTheScreen();
-  expect(screen.getByText(/estimated from your steps/)).toBeOnTheScreen();
+  expect(screen.getByText(/estimated from steps/)).toBeOnTheScreen();
 });
 
 test('check 3: a 7-day load of 60 over a 28-day load of 40 is 1.5, labelled high', async () => {
@@ -81,10 +81,10 @@ test('a usual value that rounds to the reading shows the decimal that explains t
 
 test('after midnight the night is still to come, and is not reported as missed', async () => {
   const phone = await launchWith(usualNights);
-  expect(screen.getByText(/^If you did, let it sync/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Wore it\? Let it sync/)).toBeOnTheScreen();
   phone.setNow(`${TODAY}T00:30`);
   await phone.foreground();
-  expect(screen.getByText('Today’s comes after you have slept.')).toBeOnTheScreen();
+  expect(screen.getByText('It comes after you have slept.')).toBeOnTheScreen();
 });
 
 test('a baseline that is still building says how far it is', async () => {

@@ -6,7 +6,7 @@ import { Text } from './Text';
 /** Equal, divided columns: in threes where they come out even, else in twos. With large text they wrap instead of clipping. */
 export function Columns({ children }: { children: ReactNode }) {
   const columns = Children.toArray(children);
-  const share = columns.length % 3 === 0 ? 'min-w-[33%]' : 'min-w-[49%]';
+  const share = columns.length % 3 === 0 ? 'min-w-[33.3%]' : 'min-w-[49.9%]';
   return (
     <View className="flex-row flex-wrap gap-y-3 overflow-hidden">
       {columns.map((column, index) => (

@@ -22,7 +22,7 @@ const RECOVERED: Record<RecoveryBand, string> = {
 
 const WEEKS: Record<LoadLabel, string> = {
   low: 'a lighter week than usual',
-  optimal: 'a typical week of activity',
+  optimal: 'a typical week',
   high: 'a heavier week than usual',
   'very high': 'a much heavier week than usual',
 };
@@ -33,11 +33,12 @@ const STRESSED: Partial<Record<StressLevel, string>> = {
   wellAbove: 'stress well above your usual',
 };
 
-function describeNight({ metrics }: ScoredDay, formats: FigureFormats): string | null {
+function describeNight({ metrics, derived }: ScoredDay, formats: FigureFormats): string | null {
   if (metrics.sleepMinutes === null) return null;
   // What the tracker saw of such a night is not how long it was.
   if (metrics.isNightIncomplete) return 'a partly tracked night';
-  return `${isShortNight(metrics) ? 'only ' : ''}${formats.duration(metrics.sleepMinutes)} of sleep`;
+  const length = `${isShortNight(metrics) ? 'only ' : ''}${formats.duration(metrics.sleepMinutes)}`;
+  return derived.recovery === null ? `you slept ${length}` : `${length} of sleep`;
 }
 
 function describeSteps(day: ScoredDay, isToday: boolean, formats: FigureFormats): string | null {

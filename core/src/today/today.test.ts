@@ -25,16 +25,16 @@ const sentenceOf = (today, before = ordinary) =>
   daySentence(life((age) => (age === 0 ? today : before(age))).at(-1), true, FORMATS);
 
 test.each([
-  [{ ...heart(58, 60), sleepMinutes: 460 }, 'Well recovered after 460 min of sleep, in a typical week of activity.'],
-  [{ ...heart(58, 60), sleepMinutes: 240 }, 'Well recovered after only 240 min of sleep, in a typical week of activity.'],
+  [{ ...heart(58, 60), sleepMinutes: 460 }, 'Well recovered after 460 min of sleep, in a typical week.'],
+  [{ ...heart(58, 60), sleepMinutes: 240 }, 'Well recovered after only 240 min of sleep, in a typical week.'],
   [
     { ...heart(50, 60), sleepMinutes: 200, isNightIncomplete: true },
-    'Moderately recovered after a partly tracked night, in a typical week of activity.',
+    'Moderately recovered after a partly tracked night, in a typical week.',
   ],
-  [heart(35, 66), 'Low on recovery, in a typical week of activity, with stress well above your usual.'],
-  [{ sleepMinutes: 400, workoutMinutes: 300 }, '400 min of sleep, in a much heavier week than usual.'],
-  [{ steps: 900 }, '900 steps so far, in a typical week of activity.'],
-  [{}, 'A typical week of activity.'],
+  [heart(35, 66), 'Low on recovery, in a typical week, with stress well above your usual.'],
+  [{ sleepMinutes: 400, workoutMinutes: 300 }, 'You slept 400 min, in a much heavier week than usual.'],
+  [{ steps: 900 }, '900 steps so far, in a typical week.'],
+  [{}, 'A typical week.'],
 ])('the sentence for %j', (today, sentence) => expect(sentenceOf(today)).toBe(sentence));
 
 test('with nothing known, the sentence says so', () =>

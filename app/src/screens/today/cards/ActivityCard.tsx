@@ -1,4 +1,4 @@
-import { MAX_SCORE, summaryOf } from '@health-trends/core/scores';
+import { seriesOf } from '@health-trends/core/scores';
 import { rangeEnding } from '@health-trends/core/time';
 import { Text } from '@/components/Text';
 import { formatMetric } from '@/format/metrics';
@@ -8,8 +8,8 @@ import { useSilentInputs } from '../useSilentInputs';
 import { AllowAccess } from './AllowAccess';
 import type { DayCardProps } from './card.types';
 import { InputRows } from './InputRows';
-import { ProgressBar } from './ProgressBar';
 import { NeedsData, ScoreCard } from './ScoreCard';
+import { WeekBars } from './WeekBars';
 
 const WEEK = 7;
 
@@ -18,14 +18,14 @@ export function ActivityCard({ day, isToday, isTile = false }: DayCardProps & { 
   const { score } = day.activity;
   const days = useHealth((state) => state.days);
   const silent = useSilentInputs(day.date, ['steps']);
-  const week = summaryOf(days, 'steps', rangeEnding(day.date, WEEK));
+  const { points, summary: week } = seriesOf(days, 'steps', rangeEnding(day.date, WEEK));
   const extent = isToday ? ' so far' : day.isUnfinished ? ' by the last sync' : '';
   const noSteps = isToday && silent.length === 0 ? 'No steps yet' : 'No steps recorded';
   const rows: [string, string][] = [];
   if (score !== null)
     rows.push([`Score${day.isUnfinished ? ' so far' : ''}`, formatMetric('activityScore', score)]);
   if (activeKcal !== null) rows.push(['Active energy', formatMetric('activeKcal', activeKcal)]);
-  if (week?.despite.length === 0) rows.push([`${WEEK}-day average`, formatMetric('steps', week.average)]);
+  if (week?.despite.length === 0) rows.unshift([`${WEEK}-day average`, formatMetric('steps', week.average)]);
 
   return (
     <ScoreCard
@@ -45,7 +45,7 @@ export function ActivityCard({ day, isToday, isTile = false }: DayCardProps & { 
       }
       spokenResult={steps === null ? noSteps : `${countOf(steps, 'step')}${extent}`}
     >
-      {score !== null && <ProgressBar share={score / MAX_SCORE} />}
+      {week && <WeekBars points={points} />}
       <InputRows rows={rows} />
       <AllowAccess inputs={silent} />
     </ScoreCard>

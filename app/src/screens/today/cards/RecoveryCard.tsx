@@ -26,7 +26,7 @@ export function RecoveryCard({ day, isToday }: DayCardProps) {
       result: (
         <>
           <Text variant="figure">{word}</Text>
-          {place && <Text variant="secondary">{place}</Text>}
+          <Text variant="secondary">{place ?? `Out of ${MAX_SCORE}`}</Text>
         </>
       ),
       spokenResult: `${Math.round(value)} of ${MAX_SCORE}, ${word}${place ? `. ${place}` : ''}`,
@@ -56,7 +56,7 @@ export function RecoveryCard({ day, isToday }: DayCardProps) {
 /** For someone whose heart nothing measures, where three empty columns would only take room. */
 export function RecoveryTile({ day }: DayCardProps) {
   const silent = useSilentInputs(day.date, ['hrv', 'restingHr']);
-  const reason = 'It needs HRV or resting heart rate, from a watch.';
+  const reason = 'It needs a watch.';
   return (
     <ScoreCard
       {...CARD}

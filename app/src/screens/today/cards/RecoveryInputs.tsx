@@ -15,7 +15,7 @@ export function RecoveryInputs({ day, isToday }: { day: ScoredDay; isToday: bool
   const navigation = useRootNavigation();
   const isStacked = useIsTextLarge();
   return (
-    <View className={isStacked ? 'gap-2' : 'flex-row'}>
+    <View className={isStacked ? 'gap-2' : 'mb-0.5 mt-1.5 flex-row'}>
       {scoreInputs('recovery', day).map((input, index) => {
         const { metric, value, note, points } = input;
         return (

@@ -6,7 +6,7 @@ import type { ColorName } from '@/theme/colors';
 /** So that a score of 0 leaves a dot, and does not look like no score. */
 const LEAST_SHARE = 0.001;
 
-export function ScoreRing({ score, color }: { score: number; color?: ColorName }) {
+export function ScoreRing({ score, color }: { score: number; color: ColorName }) {
   const whole = Math.round(score);
   return (
     <Ring

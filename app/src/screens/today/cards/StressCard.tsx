@@ -6,7 +6,8 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { formatMetric, shortNameOf } from '@/format/metrics';
 import { useSilentInputs } from '../useSilentInputs';
-import { describeStress, describeStressGap } from '../wording/stress';
+import { joinSentences } from '../wording/inputs';
+import { describeLevel, describeStressGap, describeSwing } from '../wording/stress';
 import { AllowAccess } from './AllowAccess';
 import type { DayCardProps } from './card.types';
 import { InputRows } from './InputRows';
@@ -25,7 +26,8 @@ const INPUTS = ['restingHr', 'hrv'] as const;
 export function StressCard({ day }: DayCardProps) {
   const silent = useSilentInputs(day.date, ['hrv', 'restingHr']);
   const trend = TRENDS[day.derived.stressTrend];
-  const explanation = trend ? describeStress(day) : describeStressGap(day, silent);
+  const [level, swing] = [describeLevel(day), describeSwing(day)];
+  const explanation = trend ? joinSentences([level, swing]) : describeStressGap(day, silent);
 
   const result = trend ? (
     <>
@@ -35,7 +37,9 @@ export function StressCard({ day }: DayCardProps) {
         </Text>
         <Icon icon={trend.icon} size={22} color="muted" />
       </View>
-      <Text variant="caption">{explanation}</Text>
+      <Text variant="caption">
+<Text variant="caption" className="font-semibold text-foreground">{level}</Text>
+{swing && ` ${swing}`}</Text>
     </>
   ) : (
     <NeedsData reason={explanation} />

@@ -72,7 +72,12 @@ export const DayDial = memo(function DayDial(props: DayDialProps) {
           {weekday}
         </Text>
       )}
-      <View className="size-[34px] items-center justify-center">
+      <View
+        className={cn(
+          'size-[34px] items-center justify-center rounded-full',
+          recovery === null && !isLocked && 'border border-dashed border-separator',
+        )}
+      >
         {recovery !== null && !isLocked && <Arc recovery={recovery} />}
         <Text
           variant="secondary"

@@ -41,7 +41,7 @@ interface DaySummaryProps {
 /** The date, its tags, and the sentence that joins its cards. */
 export function DaySummary({ date, day, isToday }: DaySummaryProps) {
   return (
-    <View className="gap-0.5 px-2">
+    <View className="gap-1 px-2 py-0.5">
       <View className="z-10 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2">
         <Text variant="label">{formatDate(date, 'EEEE d MMMM')}</Text>
         <TagButton date={date} />

@@ -39,7 +39,7 @@ function WithoutTracker({ today }: { today: ScoredDay }) {
     <Notice
       icon={Watch}
       title={WEAR_YOUR_WATCH}
-      message="No watch? The rest works without one."
+      message="No watch? The rest still works."
       onDismiss={() => updateSettings({ watchBannerDismissed: true })}
     />
   );
@@ -52,9 +52,9 @@ function MissedNight({ today: { date, metrics } }: { today: ScoredDay }) {
   const wasWorn = metrics.hrvTiming === 'night' || metrics.night?.tracker === 'watch';
   if (wasWorn || silent.length > 0) return null;
   return isStillNight ? (
-    <Notice icon={MoonStar} title={WEAR_YOUR_WATCH} message="Today’s comes after you have slept." />
+    <Notice icon={MoonStar} title={WEAR_YOUR_WATCH} message="It comes after you have slept." />
   ) : (
-    <Notice icon={Watch} title={WEAR_YOUR_WATCH} message="If you did, let it sync and pull down." />
+    <Notice icon={Watch} title={WEAR_YOUR_WATCH} message="Wore it? Let it sync, then pull down." />
   );
 }
 

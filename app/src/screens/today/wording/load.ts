@@ -21,6 +21,6 @@ export function describeLoadBasis({ date, shownLoad, load }: ScoredDay, today: L
   return joinSentences([
     shownLoad.date !== date && `Up to ${end === 'Yesterday' ? 'yesterday' : end}.`,
     shownLoad.acuteDays < LOAD.acuteDays && `From ${shownLoad.acuteDays} of ${LOAD.acuteDays} days.`,
-    (shownLoad.estimatedDays > 0 || load.day?.isEstimated === true) && 'Energy estimated from your steps.',
+    (shownLoad.estimatedDays > 0 || load.day?.isEstimated === true) && 'Energy estimated from steps.',
   ]);
 }

@@ -6,7 +6,6 @@ import {
   type StressLevel,
 } from '@health-trends/core/scores';
 import type { DayInput } from '@health-trends/core/today';
-import { joinSentences } from './inputs';
 
 const LEVELS: Record<StressLevel, string> = {
   wellAbove: 'Well above',
@@ -16,15 +15,16 @@ const LEVELS: Record<StressLevel, string> = {
   wellBelow: 'Well below',
 };
 
-/** The level comes first: "Falling" alone misleads on the last days of a cold. */
-export function describeStress({ derived, stress }: ScoredDay): string {
-  const isMoving = derived.stressTrend !== 'steady' && stress.isWithinUsualSwing !== null;
-  return joinSentences([
-    derived.stressIndex === null
-      ? 'The day’s own level is unknown.'
-      : `${LEVELS[stressLevelOf(derived.stressIndex)]} your ${BASELINE.windowDays}\u2011day usual.`,
-    isMoving && `A move ${stress.isWithinUsualSwing ? 'within' : 'beyond'} your usual swing.`,
-  ]);
+/** "Falling" alone misleads on the last days of a cold. */
+export const describeLevel = ({ derived: { stressIndex } }: ScoredDay): string =>
+  stressIndex === null
+    ? 'Based on the days before.'
+    : `${LEVELS[stressLevelOf(stressIndex)]} your ${BASELINE.windowDays}\u2011day usual.`;
+
+export function describeSwing({ derived: { stressTrend }, stress }: ScoredDay): string | null {
+  if (stressTrend === 'steady' || stress.isWithinUsualSwing === null) return null;
+  const move = stressTrend === 'rising' ? 'rise' : 'fall';
+  return `The ${move} is ${stress.isWithinUsualSwing ? 'within' : 'beyond'} your usual swing.`;
 }
 
 /** Why there is no trend. */
@@ -32,7 +32,7 @@ export function describeStressGap(
   { hrv, restingHr, stress }: ScoredDay,
   silent: readonly DayInput[],
 ): string {
-  if (silent.length > 0) return 'It needs both HRV and resting heart rate.';
+  if (silent.length > 0) return silent.length > 1 ? 'It needs a watch.' : 'It needs both readings.';
   if (hrv.status === 'building' || restingHr.status === 'building')
     return 'It starts a few days after both readings have a usual.';
   const needed = STRESS.minValuesPerSide;

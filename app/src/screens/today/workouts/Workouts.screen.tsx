@@ -10,25 +10,23 @@ import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Columns, Statistic } from '@/components/Columns';
 import { EmptyState } from '@/components/EmptyState';
-import { ListRow, ListSection } from '@/components/List';
 import { formatDay } from '@/format/dates';
 import { formatDuration, formatNumber } from '@/format/numbers';
-import type { ScreenProps } from '@/routes';
 import { useToday } from '@/stores/clock.store';
 import { useHealth } from '@/stores/health.store';
 import { useFirstOpenDate } from '@/stores/openDays.store';
 import { useTier } from '@/stores/plan.store';
+import { LongerWindowRow } from '../components/LongerWindowRow';
 import { WorkoutRow } from './WorkoutRow';
 
 const PADDING = { padding: 16, paddingBottom: 48 };
-const PRO_WINDOW = LIMITS.pro.longestWindow;
 
 interface Row {
   date: LocalDate;
   workout: DayWorkout;
 }
 
-export function WorkoutsScreen({ navigation }: ScreenProps<'Workouts'>) {
+export function WorkoutsScreen() {
   const days = useHealth((state) => state.days);
   const [first, today] = [useFirstOpenDate(), useToday()];
   const { longestWindow } = LIMITS[useTier()];
@@ -74,19 +72,7 @@ export function WorkoutsScreen({ navigation }: ScreenProps<'Workouts'>) {
           />
         )
       }
-      ListFooterComponent={
-        longestWindow < PRO_WINDOW ? (
-          <View className="mt-4">
-            <ListSection>
-              <ListRow
-                title={`The last ${PRO_WINDOW} days`}
-                isLocked
-                onPress={() => navigation.navigate('Paywall', { reason: PRO_WINDOW })}
-              />
-            </ListSection>
-          </View>
-        ) : null
-      }
+      ListFooterComponent={<View className="mt-4"><LongerWindowRow /></View>}
       contentContainerStyle={PADDING}
       showsVerticalScrollIndicator={false}
     />
