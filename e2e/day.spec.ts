@@ -34,7 +34,9 @@ test('Today fits one screenful, and leads to the night, a workout and tags', asy
 
   await control(page, 'All workouts').click();
   await audit(page, 'Workouts');
-  await control(page, /^Running, /).first().click();
+  await control(page, /^Running, /)
+    .first()
+    .click();
   await expect(page.getByText('Pace')).toBeVisible();
   await audit(page, 'Workout');
   await control(page, 'Leave this workout out', 'switch').click();

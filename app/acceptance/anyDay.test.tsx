@@ -58,10 +58,20 @@ test('a day that was last read before it ended says so, and keeps the load of th
 });
 
 test('the night shows its stages against the usual, its tracker and a nap', async () => {
-  const staged = (daysAgo, deepHours) => [sleep(daysAgo, 'deep', -1, deepHours - 1), sleep(daysAgo, 'core', deepHours - 1, 7)];
-  await launchWith([...span(1, 10).flatMap((daysAgo) => staged(daysAgo, 1)), ...staged(0, 1.5), sleep(0, 'asleep', 14, 14.5)], {
-    now: '2026-05-12T18:00',
-  });
+  const staged = (daysAgo, deepHours) => [
+    sleep(daysAgo, 'deep', -1, deepHours - 1),
+    sleep(daysAgo, 'core', deepHours - 1, 7),
+  ];
+  await launchWith(
+    [
+      ...span(1, 10).flatMap((daysAgo) => staged(daysAgo, 1)),
+      ...staged(0, 1.5),
+      sleep(0, 'asleep', 14, 14.5),
+    ],
+    {
+      now: '2026-05-12T18:00',
+    },
+  );
   await tap(/^Last night: 8h 00m asleep\. 23:00 – 07:00\. About your usual 8h 00m/);
   ['1h 30m', 'usual 1h 00m', 'Source: Apple Watch.', 'Nap, 30m'].forEach(expectText);
 });

@@ -22,13 +22,21 @@ const samplesOf = ({ hrv, asleepMinutes, workoutMinutes, ...quantities }, daysAg
     hrv && sample('hrv', daysAgo, hrv, { hour: 5 }),
     asleepMinutes && sleep(daysAgo, 'inBed', 6.5 - asleepMinutes / 60, 7),
     asleepMinutes && sleep(daysAgo, 'core', 7 - asleepMinutes / 60, 7),
-    workoutMinutes > 0 && { type: 'workout', sport: 'running', source: 'watch', value: workoutMinutes, start: at(daysAgo, 7), end: at(daysAgo, 8.9) },
+    workoutMinutes > 0 && {
+      type: 'workout',
+      sport: 'running',
+      source: 'watch',
+      value: workoutMinutes,
+      start: at(daysAgo, 7),
+      end: at(daysAgo, 8.9),
+    },
     ...Object.entries(quantities).map(([type, value]) => value && sample(type, daysAgo, value)),
   ].filter(Boolean);
 
 // Written apart from the app's own formats, so that a fault in those shows too.
 const whole = (value) => Math.round(value).toLocaleString('en');
-const duration = (minutes) => (minutes < 60 ? `${minutes}m` : `${Math.floor(minutes / 60)}h ${String(minutes % 60).padStart(2, '0')}m`);
+const duration = (minutes) =>
+  minutes < 60 ? `${minutes}m` : `${Math.floor(minutes / 60)}h ${String(minutes % 60).padStart(2, '0')}m`;
 const capitalised = (word) => word[0].toUpperCase() + word.slice(1);
 
 /** Each control's name as the command line's row has it. */
@@ -36,13 +44,24 @@ function expectedNames(row, isToday) {
   const known = (value, name, unknown) => (value === null ? unknown : name());
   return [
     known(row.recovery, () => `Recovery: ${whole(row.recovery)} of 100`, 'Recovery: Needs more data'),
-    known(row.shownLoadRatio, () => `Training Load: ${row.shownLoadRatio.toFixed(2)}, ${isToday ? '' : row.loadLabel}`, 'Training Load: Needs more data'),
+    known(
+      row.shownLoadRatio,
+      () => `Training Load: ${row.shownLoadRatio.toFixed(2)}, ${isToday ? '' : row.loadLabel}`,
+      'Training Load: Needs more data',
+    ),
     `Stress Trend: ${row.stressTrend === 'unknown' ? 'Needs more data' : capitalised(row.stressTrend)}`,
     known(row.hrvMs, () => `HRV ${whole(row.hrvMs)} ms`, 'HRV, no reading'),
     known(row.restingHr, () => `Resting HR ${whole(row.restingHr)} bpm`, 'Resting HR, no reading'),
-    known(row.sleepEfficiency, () => `Sleep efficiency ${whole(row.sleepEfficiency * 100)}%`, 'Sleep efficiency, no'),
+    known(
+      row.sleepEfficiency,
+      () => `Sleep efficiency ${whole(row.sleepEfficiency * 100)}%`,
+      'Sleep efficiency, no',
+    ),
     known(row.steps, () => `Activity: ${whole(row.steps)} steps`, 'Activity: No steps'),
-    known(row.sleepMinutes, () => `${isToday ? 'Last night' : 'The night before'}: ${duration(row.sleepMinutes)} asleep`),
+    known(
+      row.sleepMinutes,
+      () => `${isToday ? 'Last night' : 'The night before'}: ${duration(row.sleepMinutes)} asleep`,
+    ),
     known(row.dietKcal, () => `Calories: ${whole(row.dietKcal)} of 2,000`),
     known(row.protein, () => `Protein: ${whole(row.protein)} of 100`),
     row.workoutMinutes > 0 && `Running, 07:00, ${duration(row.workoutMinutes)}, +${row.workoutMinutes} load`,
@@ -53,12 +72,17 @@ function expectShown(row, isToday) {
   for (const name of expectedNames(row, isToday)) screen.getByLabelText(name, { exact: false });
 
   const loads = isToday ? [] : [row.acuteLoad, row.chronicLoad].map((load) => (load + 1e-9).toFixed(1));
-  const others = [row.activityScore !== null && whole(row.activityScore), row.activeKcal !== null && `${whole(row.activeKcal)} kcal`];
+  const others = [
+    row.activityScore !== null && whole(row.activityScore),
+    row.activeKcal !== null && `${whole(row.activeKcal)} kcal`,
+  ];
   for (const text of [...loads, ...others].filter(Boolean)) screen.getAllByText(text);
 
   const sentence = screen.getByTestId('daySentence').props.children.replace(/\s/g, ' ');
   const steps = row.recovery === null && row.steps !== null ? [whole(row.steps)] : [];
-  expect(sentence.match(/\d+h \d+m|\d[\d,]*/g) ?? []).toEqual(row.sleepMinutes === null ? steps : [duration(row.sleepMinutes)]);
+  expect(sentence.match(/\d+h \d+m|\d[\d,]*/g) ?? []).toEqual(
+    row.sleepMinutes === null ? steps : [duration(row.sleepMinutes)],
+  );
 }
 
 test('every figure in the sentence and the day view is the one that the command line gives', async () => {

@@ -1,7 +1,17 @@
 import { sampleHistory, sampleSetOf } from '@health-trends/core/localHealth';
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
-import { TODAY, at, calendar, control, launchWith, night, sample, span, usualNights } from '../testing/healthSamples';
+import {
+  TODAY,
+  at,
+  calendar,
+  control,
+  launchWith,
+  night,
+  sample,
+  span,
+  usualNights,
+} from '../testing/healthSamples';
 import { createPhone, expectText, settle, tap } from '../testing/phone';
 
 test('check 1: declining the disclaimer stays on onboarding, and Today cannot be reached', async () => {
@@ -55,7 +65,9 @@ test('Recovery shows each input against the usual, with points that add up to th
   await launchWith([...usualNights, ...night(0, 54, 61)]);
 
   // HRV: 25 × 4 / 5.09. Resting HR: −15 × 1 / the floor of 1. Efficiency: 10 × 0.05 / 0.05.
-  expect(await control(/^Recovery: 65 of 100, Moderate\. Higher than 11 of your last 21 mornings/)).toBeOnTheScreen();
+  expect(
+    await control(/^Recovery: 65 of 100, Moderate\. Higher than 11 of your last 21 mornings/),
+  ).toBeOnTheScreen();
   expect(await control('HRV 54 ms, usual 50: +20')).toBeOnTheScreen();
   expect(await control('Resting HR 61 bpm, usual 60: −15')).toBeOnTheScreen();
   expect(await control('Sleep efficiency 90%, neutral 85%: +10')).toBeOnTheScreen();
@@ -166,6 +178,9 @@ test('a first read that fails does not speak of a last sync', async () => {
 
 test('on the last days of a cold, a falling stress trend still gives its high level', async () => {
   const before = span(7, 40).flatMap((daysAgo) => night(daysAgo, daysAgo % 2 ? 45 : 55, 60));
-  await launchWith([...before, ...span(0, 6).flatMap((daysAgo) => night(daysAgo, 42 - daysAgo, 64 + daysAgo))]);
+  await launchWith([
+    ...before,
+    ...span(0, 6).flatMap((daysAgo) => night(daysAgo, 42 - daysAgo, 64 + daysAgo)),
+  ]);
   expect(await control(/^Stress Trend: Falling\. (Well a|A)bove your 28.day usual/)).toBeOnTheScreen();
 });

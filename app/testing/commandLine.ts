@@ -7,7 +7,14 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 const COMMAND = join(__dirname, '../../cli/fromSource.js');
-const STAGES = { inBed: 'InBed', asleep: 'Asleep', awake: 'Awake', core: 'AsleepCore', deep: 'AsleepDeep', rem: 'AsleepREM' };
+const STAGES = {
+  inBed: 'InBed',
+  asleep: 'Asleep',
+  awake: 'Awake',
+  core: 'AsleepCore',
+  deep: 'AsleepDeep',
+  rem: 'AsleepREM',
+};
 
 const stamp = (instant: Instant) => `${new Date(instant).toISOString().slice(0, 19).replace('T', ' ')} +0000`;
 
@@ -29,7 +36,9 @@ export function scoresFromCommandLine(samples: readonly LocalSample[], now: Inst
   const elements = [`<ExportDate value="${stamp(now)}"/>`, ...samples.map(elementOf)];
   try {
     writeFileSync(path, `<HealthData locale="en_US">\n${elements.join('\n')}\n</HealthData>\n`);
-    return JSON.parse(execFileSync(process.execPath, [COMMAND, 'scores', path, '--tz', zone, '--json']).toString());
+    return JSON.parse(
+      execFileSync(process.execPath, [COMMAND, 'scores', path, '--tz', zone, '--json']).toString(),
+    );
   } finally {
     rmSync(folder, { recursive: true });
   }

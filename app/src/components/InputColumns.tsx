@@ -1,13 +1,13 @@
 import type { SourceMetricId } from '@health-trends/core/scores';
 import { View } from 'react-native';
-import { METRIC_WORDING, shortNameOf } from '@/format/metrics';
+import { METRIC_DESCRIPTORS } from '@/format/metricDescriptors';
+import { shortNameOf } from '@/format/metrics';
 import { UNKNOWN, formatSigned } from '@/format/numbers';
 import { describeInput, type ScoreInput } from '@/format/scoreInputs';
 import { toneOfPoints } from '@/theme/colors';
 import { Badge } from './Badge';
 import { Columns, Figure } from './Columns';
 import { IconDisc } from './Icon';
-import { METRIC_ICONS } from './metricIcons';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -22,7 +22,7 @@ export function InputColumns({ inputs, onOpen }: InputColumnsProps) {
     <Columns>
       {inputs.map((input) => {
         const { metric, value, note, points } = input;
-        const { figure, unit } = METRIC_WORDING[metric];
+        const { figure, unit } = METRIC_DESCRIPTORS[metric];
         return (
           <Tappable
             key={metric}
@@ -31,7 +31,7 @@ export function InputColumns({ inputs, onOpen }: InputColumnsProps) {
             className="items-center gap-0.5"
           >
             <View className="mb-1">
-              <IconDisc icon={METRIC_ICONS[metric]} tone={value === null ? 'neutral' : 'accent'} />
+              <IconDisc icon={METRIC_DESCRIPTORS[metric].icon} tone={value === null ? 'neutral' : 'accent'} />
             </View>
             {value === null ? <Figure figure={UNKNOWN} /> : <Figure figure={figure(value)} unit={unit} />}
             <Text variant="label">{shortNameOf(metric)}</Text>

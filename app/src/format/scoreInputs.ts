@@ -10,7 +10,8 @@ import {
   type ScoredDay,
   type SourceMetricId,
 } from '@health-trends/core/scores';
-import { METRIC_WORDING, formatMetric } from './metrics';
+import { METRIC_DESCRIPTORS } from './metricDescriptors';
+import { formatMetric } from './metrics';
 import { formatNumber, formatSigned } from './numbers';
 
 /** One input of a score, in words. */
@@ -59,7 +60,7 @@ export function scoreInputs(id: ScoreId, day: ScoredDay): ScoreInput[] {
   const scored = <Input extends SourceMetricId>(breakdown: Breakdown<Input>, metric: Input, note: string) =>
     input(metric, note, breakdown.score === null ? null : wholePoints(breakdown, metric));
   const aim = (metric: SourceMetricId, word: string, value: number) =>
-    `${word} ${METRIC_WORDING[metric].figure(value)}`;
+    `${word} ${METRIC_DESCRIPTORS[metric].figure(value)}`;
   const hrvNote = againstUsual(day, 'hrv');
   const restingNote = againstUsual(day, 'restingHr');
 
@@ -113,7 +114,7 @@ function loadInputs(
 /** "HRV 62 ms, usual 51: +19". */
 export function describeInput({ metric, value, note, points }: ScoreInput): string {
   const reading = value === null ? '' : ` ${formatMetric(metric, value)}`;
-  return `${METRIC_WORDING[metric].name}${reading}, ${note}${points === null ? '' : `: ${formatSigned(points)}`}`;
+  return `${METRIC_DESCRIPTORS[metric].name}${reading}, ${note}${points === null ? '' : `: ${formatSigned(points)}`}`;
 }
 
 /** How the points add up to the score, for the scores that are made of points. */

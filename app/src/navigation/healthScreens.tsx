@@ -1,4 +1,4 @@
-import { METRIC_WORDING } from '@/format/metrics';
+import { METRIC_DESCRIPTORS } from '@/format/metricDescriptors';
 import { MethodSheet } from '@/screens/method/Method.sheet';
 import { TagsSheet } from '@/screens/tags/Tags.sheet';
 import { CalendarScreen } from '@/screens/today/Calendar.screen';
@@ -25,7 +25,7 @@ export const healthScreens = (
     <Stack.Screen
       name="MetricDetail"
       getComponent={() => MetricDetailScreen}
-      options={({ route }) => ({ ...WITH_DRAGGING, title: METRIC_WORDING[route.params.metric].name })}
+      options={({ route }) => ({ ...WITH_DRAGGING, title: METRIC_DESCRIPTORS[route.params.metric].name })}
     />
     <Stack.Screen
       name="Insight"

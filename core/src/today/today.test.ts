@@ -2,7 +2,15 @@ import fc from 'fast-check';
 import { emptyDay } from '../model';
 import { scoreDays } from '../scores';
 import { addDays, datesIn, rangeEnding, weekdayOf } from '../time';
-import { baselineGapOf, daySentence, measureWorkout, monthsOf, silentInputs, usualNight, weekAround } from '.';
+import {
+  baselineGapOf,
+  daySentence,
+  measureWorkout,
+  monthsOf,
+  silentInputs,
+  usualNight,
+  weekAround,
+} from '.';
 
 const TODAY = '2026-05-12';
 const FORMATS = { duration: (minutes) => `${minutes} min`, count: (count, noun) => `${count} ${noun}s` };
@@ -56,7 +64,9 @@ test('the sentence claims only what the day’s scores hold', () => {
       const { recovery, stressIndex } = day.derived;
       const { ratio } = day.shownLoad;
       const { sleepMinutes, steps, isNightIncomplete } = day.metrics;
-      const claims = [/Well recovered/, /Low on/, /lighter/, /heavier/, /stress/].map((claim) => claim.test(sentence));
+      const claims = [/Well recovered/, /Low on/, /lighter/, /heavier/, /stress/].map((claim) =>
+        claim.test(sentence),
+      );
       expect(claims).toEqual([
         recovery !== null && recovery >= 66.5,
         recovery !== null && recovery < 33.5,
@@ -87,7 +97,10 @@ test('a missing baseline has its own cause', () => {
 });
 
 test('the usual night leaves out its own night, sick days, partly tracked nights and other trackers', () => {
-  const slept = (sleepMinutes, tracker = 'watch') => ({ sleepMinutes, night: { tracker, deepMinutes: sleepMinutes / 10 } });
+  const slept = (sleepMinutes, tracker = 'watch') => ({
+    sleepMinutes,
+    night: { tracker, deepMinutes: sleepMinutes / 10 },
+  });
   const odd = [slept(100), slept(700), { ...slept(90), isNightIncomplete: true }, slept(600, 'app:Ring')];
   const days = life((age) => odd[age] ?? slept(420));
   const usual = usualNight(days, days.at(-1), new Set([addDays(TODAY, -1)]));

@@ -38,8 +38,11 @@ export function StressCard({ day }: DayCardProps) {
         <Icon icon={trend.icon} size={22} color="muted" />
       </View>
       <Text variant="caption">
-<Text variant="caption" className="font-semibold text-foreground">{level}</Text>
-{swing && ` ${swing}`}</Text>
+        <Text variant="caption" className="font-semibold text-foreground">
+          {level}
+        </Text>
+        {swing && ` ${swing}`}
+      </Text>
     </>
   ) : (
     <NeedsData reason={explanation} />

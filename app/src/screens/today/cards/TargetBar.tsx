@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { Text } from '@/components/Text';
-import { METRIC_WORDING, formatMetric } from '@/format/metrics';
+import { METRIC_DESCRIPTORS } from '@/format/metricDescriptors';
+import { formatMetric } from '@/format/metrics';
 import { UNKNOWN, formatNumber } from '@/format/numbers';
 import { ProgressBar } from './ProgressBar';
 
@@ -13,7 +14,7 @@ interface TargetBarProps {
 export function TargetBar({ metric, value, target }: TargetBarProps) {
   const figure = value === null ? UNKNOWN : formatNumber(value);
   const aim = `of ${formatMetric(metric, target)}`;
-  const { name } = METRIC_WORDING[metric];
+  const { name } = METRIC_DESCRIPTORS[metric];
   return (
     <View accessible role="img" aria-label={`${name}: ${figure} ${aim}`} className="min-w-[40%] grow gap-1">
       <Text variant="caption">{name}</Text>

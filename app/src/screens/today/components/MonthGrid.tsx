@@ -31,7 +31,12 @@ export function MonthGrid({ month, weekStart, onSelect }: MonthGridProps) {
       </Text>
       <View aria-hidden className="flex-row">
         {[...WEEKDAYS.slice(weekStart), ...WEEKDAYS.slice(0, weekStart)].map((weekday) => (
-          <Text key={weekday} variant="caption" allowFontScaling={false} className="flex-1 text-center text-[11px]">
+          <Text
+            key={weekday}
+            variant="caption"
+            allowFontScaling={false}
+            className="flex-1 text-center text-[11px]"
+          >
             {weekday}
           </Text>
         ))}

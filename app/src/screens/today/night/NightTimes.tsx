@@ -18,14 +18,19 @@ const FIGURES = [
 ] as const;
 
 /** Where the tracker missed part of the night, its first and last sleep say nothing of the sleeper's. */
-const PARTLY_TRACKED: Record<string, string | undefined> = { bedMinute: 'Tracked from', wakeMinute: 'Tracked to' };
+const PARTLY_TRACKED: Record<string, string | undefined> = {
+  bedMinute: 'Tracked from',
+  wakeMinute: 'Tracked to',
+};
 
 export function NightTimes({ metrics, usual }: { metrics: DailyMetrics; usual: UsualNight }) {
   const statistics = FIGURES.flatMap(({ field, label, format }) => {
     const [value, usualValue] = [metrics[field], usual[field]];
     const name = metrics.isNightIncomplete ? PARTLY_TRACKED[field] : undefined;
     const note = usualValue === null || metrics.isNightIncomplete ? undefined : `usual ${format(usualValue)}`;
-    return value === null ? [] : [<Statistic key={field} figure={format(value)} label={name ?? label} note={note} />];
+    return value === null
+      ? []
+      : [<Statistic key={field} figure={format(value)} label={name ?? label} note={note} />];
   });
   return (
     <Card>

@@ -72,7 +72,11 @@ export function WorkoutsScreen() {
           />
         )
       }
-      ListFooterComponent={<View className="mt-4"><LongerWindowRow /></View>}
+      ListFooterComponent={
+        <View className="mt-4">
+          <LongerWindowRow />
+        </View>
+      }
       contentContainerStyle={PADDING}
       showsVerticalScrollIndicator={false}
     />
