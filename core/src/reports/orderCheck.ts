@@ -4,6 +4,7 @@ import { datesNamedIn, figuresIn } from './figures';
 const QUALIFIERS = [
   'more|longer|above|higher|raised|over(?= \\d)',
   'less|fewer|shorter|below|lower|under',
+  'most recent(?:ly)?|latest',
   'highest|longest|hardest|most|peak\\w*',
   'lowest|shortest|fewest|least',
   "no(?! (?:\\w+ )?change)|not|none|neither|never|nothing|\\w+n['’]t",

@@ -97,8 +97,10 @@ test.each([
   expect(wordingFault(text.replace(plain, worded), passage)).toBe(fault);
 });
 
-test('a peak is not an average', () => {
+test('a peak is neither the latest nor an average', () => {
   const [passage] = passagesOf('Activity');
+  const redated = textOf(passage.statements).replace('walked the most', 'took your most recent steps');
+  expect(wordingFault(redated, passage)).not.toBeNull();
   const swapped = textOf(passage.statements).replace(/8,000(.*)10,100/, '10,100$18,000');
   expect(wordingFault(swapped, passage)).toBe('wrong_number');
 });

@@ -11,7 +11,9 @@ jest.mock('../config/limits', () => ({
 const WORDING = 'Over this period you averaged 8,000 steps a day, with no clear change.';
 
 async function sectionsWith(write, body = {}) {
-  const server = await serve(write && { reports: { titles: ['Activity', 'Sleep'], write } });
+  const server = await serve(
+    write && { reports: { takes: (title) => ['Activity', 'Sleep'].includes(title), write } },
+  );
   return (await (await server.report(body)).json()).sections;
 }
 

@@ -28,9 +28,10 @@ export function createReportService(models: Models, ceilings: Ceilings) {
   ): Promise<Map<Passage, string>> {
     const wordings = new Map<Passage, string>();
     const model = models.reports.current();
-    if (!model?.titles.includes(title) || passages.length === 0) return wordings;
+    const taken = passages.filter(({ statements }) => model?.takes(title, textOf(statements)));
+    if (!model || taken.length === 0) return wordings;
     const wordAll = async () => {
-      for (const passage of passages) {
+      for (const passage of taken) {
         const { text, fault } = await wordPassage(model, passage, signal);
         if (fault === null) wordings.set(passage, text);
       }

@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import type { SectionTitle } from '@health-trends/core/model';
 import { messageOf } from '../../apiError';
 import type { Hub } from '../../config/config';
 import type { ModelSource, OnLost } from '../modelSlot';
@@ -9,6 +10,9 @@ import { MAX_SECTION_TOKENS, type ReportModel } from './reportModel.types';
 
 const IDLE_MS = 30_000;
 const RETRY_SECONDS = 600;
+const TITLES: readonly SectionTitle[] = ['Summary', 'Suggestions for reflection'];
+/** A longer one takes seconds, and comes back copied or garbled. */
+const MAX_PARAGRAPH_LENGTH = 160;
 const TRIAL: HostRequest = { chat: [{ role: 'user', content: 'Hello' }], maxTokens: 1 };
 
 /** `model` is a name on the hub, or a folder. It is in memory only while reports are being written. */
@@ -57,7 +61,7 @@ export function createEmbeddedReportModel(model: string, hub: Hub): ModelSource<
   }
 
   const modelFor = (onLost: OnLost): ReportModel => ({
-    titles: ['Summary', 'Suggestions for reflection'],
+    takes: (title, paragraph) => TITLES.includes(title) && paragraph.length <= MAX_PARAGRAPH_LENGTH,
     async write(chat, signal) {
       signal.throwIfAborted();
       signal.addEventListener('abort', stop);

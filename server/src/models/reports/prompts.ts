@@ -19,10 +19,6 @@ const TASKS: Record<Passage['kind'], Task> = {
         'You read under 20 pages on 3 of 9 evenings. The longest chapter, 2 hours 5 minutes, ended on Sunday 4 June.',
         'You read under 20 pages on 3 of 9 evenings, and your longest chapter, 2 hours 5 minutes, ended on Sunday 4 June.',
       ],
-      [
-        'Your busiest spell ran from Monday 5 October to Friday 9 October, with 14 calls. Volume averaged 31 on the 4 days after, against 47 on the others. Noise peaked at 2.15 (loud) on Friday 9 October. By Sunday 11 October it was 0.65 (quiet).',
-        'Your busiest spell ran from Monday 5 October to Friday 9 October, with 14 calls. Volume then averaged 31 on the 4 days after, against 47 on the others. Noise peaked at 2.15 (loud) on Friday 9 October, and by Sunday 11 October it was 0.65 (quiet).',
-      ],
     ],
   },
   reflection: {

@@ -4,8 +4,8 @@ import type { HostRequest } from './hostMessages';
 export type ChatMessage = HostRequest['chat'][number];
 
 export interface ReportModel {
-  /** The sections that it is fast enough to word. */
-  titles: readonly SectionTitle[];
+  /** Whether it is quick and able enough to word this paragraph of a section. */
+  takes(title: SectionTitle, paragraph: string): boolean;
   write(chat: ChatMessage[], signal: AbortSignal): Promise<string>;
 }
 

@@ -1,10 +1,9 @@
-import { REPORT_SECTION_TITLES } from '@health-trends/core/model';
 import { generateText } from 'ai';
 import type { ModelServer } from '../modelServer';
 import { MAX_SECTION_TOKENS, type ReportModel } from './reportModel.types';
 
 export const selfHostedReportModel = (server: ModelServer): ReportModel => ({
-  titles: REPORT_SECTION_TITLES,
+  takes: () => true,
   write: (messages, signal) =>
     server(signal, async (settings) => {
       const { text } = await generateText({

@@ -8,16 +8,16 @@ import { View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { IconDisc } from '@/components/Icon';
-import { METRIC_ICONS } from '@/components/metricIcons';
 import { Text } from '@/components/Text';
 import { useIsTextLarge } from '@/components/useIsTextLarge';
+import { METRIC_DESCRIPTORS } from '@/format/metricDescriptors';
 import { SectionChart } from './SectionChart';
 
 const ICONS: Partial<Record<string, LucideIcon>> = {
-  Activity: METRIC_ICONS.activityScore,
-  Heart: METRIC_ICONS.heartScore,
-  Sleep: METRIC_ICONS.sleepScore,
-  Nutrition: METRIC_ICONS.nutritionScore,
+  Activity: METRIC_DESCRIPTORS.activityScore.icon,
+  Heart: METRIC_DESCRIPTORS.heartScore.icon,
+  Sleep: METRIC_DESCRIPTORS.sleepScore.icon,
+  Nutrition: METRIC_DESCRIPTORS.nutritionScore.icon,
   'Suggestions for reflection': Lightbulb,
 } satisfies Partial<Record<SectionTitle, LucideIcon>>;
 
