@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { databaseFile, replaceDatabaseFile } from '../../testing/sqlite';
 import { openDatabase } from './database';
-import { healthSync, latestDays, replaceDays } from './days.repo';
+import { healthSync, replaceDays, selectDays } from './days.repo';
 import { emptyAllButPlan } from './erase.repo';
 import { mealsSince } from './meals.repo';
 import { MIGRATIONS } from './migrations';
@@ -24,7 +24,7 @@ function launch(migrations = MIGRATIONS) {
 
 const stored = (db) =>
   db.read(async (sql) => ({
-    days: await latestDays(sql, TODAY, 400),
+    days: await selectDays(sql, { first: '', last: TODAY }),
     sync: await healthSync(sql),
     meals: (await mealsSince(sql, '')).map(({ name }) => name),
   }));

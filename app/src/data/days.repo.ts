@@ -1,5 +1,5 @@
 import { dailyMetricsSchema, type DailyMetrics } from '@health-trends/core/model';
-import type { DateRange, Instant, LocalDate } from '@health-trends/core/time';
+import type { DateRange, Instant } from '@health-trends/core/time';
 import * as z from 'zod';
 import type { Sql } from './database';
 
@@ -10,12 +10,12 @@ interface HealthSync {
   fullReadStamp: string | null;
 }
 
-/** The newest days up to a date, in date order. A damaged row is left out, and a refresh replaces it. */
-export async function latestDays(sql: Sql, last: LocalDate, limit: number): Promise<DailyMetrics[]> {
+/** In date order. A damaged row is left out, and a refresh replaces it. */
+export async function selectDays(sql: Sql, { first, last }: DateRange): Promise<DailyMetrics[]> {
   const row = await sql.getFirstAsync<{ days: string }>(
     `SELECT json_group_array(json_set(metrics, '$.syncedAt', synced_at)) AS days
-     FROM (SELECT * FROM days WHERE date <= ? AND json_valid(metrics) ORDER BY date DESC LIMIT ?)`,
-    [last, limit],
+     FROM days WHERE date BETWEEN ? AND ? AND json_valid(metrics)`,
+    [first, last],
   );
   return z
     .array(dailyMetricsSchema.nullable().catch(null))

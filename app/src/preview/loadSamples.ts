@@ -4,7 +4,7 @@ import { clearDays } from '@/data/days.repo';
 import { inTurn } from '@/data/inTurn';
 import { replaceStays } from '@/data/travel.repo';
 import { tick } from '@/stores/clock.store';
-import { loadHealth } from '@/stores/health.store';
+import { loadRecentDays } from '@/stores/health.store';
 import { stopRefresh } from '@/stores/refresh.store';
 import { context } from '@/stores/runtime';
 import { loadTravel } from '@/stores/travel.store';
@@ -43,7 +43,7 @@ async function install({ samples, ...changes }: Loaded): Promise<void> {
     await loadTravel();
   } finally {
     tick();
-    await loadHealth();
+    await loadRecentDays();
   }
   await foreground();
 }

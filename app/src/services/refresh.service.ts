@@ -21,7 +21,7 @@ const OLDER: readonly Slice[] = [
   [308, CACHED_DAYS],
 ];
 
-const ALL_TIME: DateRange = { first: '0000-01-01', last: '9999-12-31' };
+export const ALL_TIME: DateRange = { first: '0000-01-01', last: '9999-12-31' };
 
 interface RefreshOptions {
   /** Cuts each date in the zone in which it was lived. */
@@ -30,8 +30,8 @@ interface RefreshOptions {
   isFull: boolean;
   /** Once this is aborted, nothing more is stored. */
   signal: AbortSignal;
-  /** Called after each slice is stored. */
-  onStored(hasChanged: boolean): Promise<void>;
+  /** Called after each slice is stored, with its range if any value has changed. */
+  onStored(changed: DateRange | null): Promise<void>;
 }
 
 /**
@@ -70,7 +70,7 @@ async function readSlices({ db, devices }: Context, options: RefreshOptions): Pr
       await also?.(sql, hasChanged);
       return hasChanged;
     });
-    if (!signal.aborted) await onStored(hasChanged);
+    if (!signal.aborted) await onStored(hasChanged ? range : null);
   }
 
   const [recentDays, lastHeartRateAt, olderVo2max] = await Promise.all([

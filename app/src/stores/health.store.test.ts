@@ -1,4 +1,5 @@
 import { daysOf, sampleHistory, sampleSetOf } from '@health-trends/core/localHealth';
+import { recoveryStandingOf } from '@health-trends/core/scores';
 import { SICK } from '@health-trends/core/tags';
 import { HOUR_MS, addDays, datesIn, rangeEnding } from '@health-trends/core/time';
 import fc from 'fast-check';
@@ -10,7 +11,7 @@ import { loadChoices, setFoodAppMuted, setWorkoutLeftOut } from './choices.store
 import { tick } from './clock.store';
 import { resetStores } from './createStore';
 import { setTargets } from './days.store';
-import { loadHealth, reloadLoggedMeals, useHealth } from './health.store';
+import { loadOlderDays, loadRecentDays, reloadLoggedMeals, useHealth } from './health.store';
 import { refreshHealth, rereadHealth, stopRefresh } from './refresh.store';
 import { setTag } from './tags.store';
 
@@ -20,6 +21,8 @@ const TODAY = '2026-05-12';
 const ago = (days) => addDays(TODAY, -days);
 const state = () => useHealth.getState();
 const dayOn = (date) => state().days.find((day) => day.date === date);
+const loadHealth = () => loadRecentDays().then(loadOlderDays);
+const rounded = (_, value) => (typeof value === 'number' ? value.toFixed(6) : value);
 const storedRows = () => databaseFile().prepare('SELECT COUNT(*) FROM days').pluck().get();
 
 function sample(type, date, value) {
@@ -219,6 +222,19 @@ describe('a later refresh', () => {
 });
 
 describe('what screens get', () => {
+  it('has today’s final figures before the older days are loaded', async () => {
+    const { health, devices } = await open([]);
+    const { clock } = devices;
+    health.set({ samples: sampleHistory('watch', TODAY, clock.now(), clock.calendar(), { days: 130 }) });
+    await refreshHealth();
+    const figures = () => JSON.stringify([dayOn(TODAY), recoveryStandingOf(state().days, TODAY)], rounded);
+    const whole = figures();
+    await loadRecentDays();
+    expect([state().days.length, figures()]).toEqual([77, whole]);
+    await loadOlderDays();
+    expect(state().days).toHaveLength(130);
+  });
+
   it('knows a VO2max from years ago without holding the years between', async () => {
     const { health } = await open([
       ...walks(5),

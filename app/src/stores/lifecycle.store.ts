@@ -8,7 +8,7 @@ import { loadChoices } from './choices.store';
 import { tick, useClock } from './clock.store';
 import { checkConnection } from './connection.store';
 import { createStore } from './createStore';
-import { loadHealth } from './health.store';
+import { loadOlderDays, loadRecentDays } from './health.store';
 import { loadMeals, resumeMeals } from './meals.store';
 import { loadPlan, verifyPlan } from './plan.store';
 import { refreshHealth } from './refresh.store';
@@ -39,10 +39,10 @@ export async function launch(devices: Devices): Promise<void> {
     await loadTravel();
     tick();
     // The days come after what their scores depend on, so that they are scored once.
-    await Promise.all([loadTags(), loadChoices(), loadHealth(), loadPlan()]);
+    await Promise.all([loadTags(), loadChoices(), loadRecentDays(), loadPlan()]);
     useLaunch.setState({ phase: 'ready' }, true);
     await letScreenUpdate();
-    await Promise.all([loadMeals(), loadReports(), loadScan()]);
+    await Promise.all([loadOlderDays(), loadMeals(), loadReports(), loadScan()]);
   } catch (error) {
     useLaunch.setState(
       { phase: 'failed', cause: error instanceof Error ? error.message : String(error) },

@@ -2,7 +2,7 @@ import { HealthLockedError } from '@/device/health/health.types';
 import { refreshDays } from '@/services/refresh.service';
 import { tick, useClock } from './clock.store';
 import { createStore } from './createStore';
-import { loadHealth, loadSync, useHealth, type HealthState } from './health.store';
+import { loadDays, loadSync, useHealth, type HealthState } from './health.store';
 import { context } from './runtime';
 import { useSettings } from './settings.store';
 
@@ -32,8 +32,8 @@ async function refreshOnce(queue: Queue, depth: Depth): Promise<HealthState['fai
       calendar: useClock.getState().calendar,
       isFull: depth === 'full',
       signal: queue.stop.signal,
-      async onStored(hasChanged) {
-        if (isCurrent(queue)) await (hasChanged ? loadHealth() : loadSync());
+      async onStored(changed) {
+        if (isCurrent(queue)) await Promise.all([changed && loadDays(changed), loadSync()]);
       },
     });
     return null;
