@@ -2,7 +2,7 @@ import { sum } from '../numbers';
 import { changeFromUsual, trendOf } from './differences';
 import { valuesOf, type MeasureFacts, type ReportFacts } from './facts';
 import { MEASURES, counted, type Measure } from './measures';
-import { about, dayName, extreme, optional, type Statement } from './statements';
+import { about, dayName, optionalExtreme, quoting, type Statement } from './statements';
 
 const AVERAGES: Partial<Record<Measure, (amount: string) => string>> = {
   steps: (amount) => `You averaged ${amount} a day`,
@@ -28,7 +28,8 @@ type Teller = (report: ReportFacts, measure: Measure) => Statement[];
 
 export const level: Teller = ({ measures }, measure) => {
   const facts = measures[measure];
-  return facts ? [about(measure, `${levelText(measure, facts)}.`)] : [];
+  if (!facts) return [];
+  return [quoting(about(measure, `${levelText(measure, facts)}.`), MEASURES[measure].show(facts.average))];
 };
 
 /** Also says so where the measure is as usual or, without a usual, did not clearly change. */
@@ -41,7 +42,8 @@ export const levelAndCalm: Teller = (report, measure) => {
     : trendOf(measure, facts)?.direction === 'steady';
   if (!isCalm) return level(report, measure);
   const calm = fromUsual ? 'close to your usual' : 'with no clear change along the way';
-  return [{ measure, direction: 'steady', text: `${levelText(measure, facts)}, ${calm}.` }];
+  const text = `${levelText(measure, facts)}, ${calm}.`;
+  return level(report, measure).map((statement) => ({ ...statement, text, direction: 'steady' }));
 };
 
 export const range: Teller = ({ measures }, measure) => {
@@ -50,16 +52,14 @@ export const range: Teller = ({ measures }, measure) => {
   const { show } = MEASURES[measure];
   const [low, high] = [show(facts.lowest.value), show(facts.highest.value)];
   if (low === high) return [];
-  const texts: Partial<Record<Measure, string[]>> = {
-    steps: [`You walked the least on ${dayName(facts.lowest.date)}, with ${low}.`],
-    sleepMinutes: [
-      `The shortest night lasted ${low}.`,
-      `Your longest night, ${high}, ended on ${dayName(facts.highest.date)}.`,
-    ],
-  };
-  return (texts[measure] ?? [`It ranged from ${low} to ${high}.`]).map((text) =>
-    optional(extreme(measure, text)),
-  );
+  const tell = (text: string, ...quotes: string[]) => optionalExtreme(measure, text, ...quotes);
+  if (measure === 'steps')
+    return [tell(`You walked the least on ${dayName(facts.lowest.date)}, with ${low}.`, low)];
+  if (measure !== 'sleepMinutes') return [tell(`It ranged from ${low} to ${high}.`, low, high)];
+  return [
+    tell(`The shortest night lasted ${low}.`, low),
+    tell(`Your longest night, ${high}, ended on ${dayName(facts.highest.date)}.`, high),
+  ];
 };
 
 export function workouts({ measures }: ReportFacts): Statement[] {

@@ -99,6 +99,12 @@ test('a month finds the weekends', () => {
   );
 });
 
+test('the lowest morning is told, also where a count happens to equal it', () => {
+  expect(reportOn({ steps: week(1), recovery: [2, 60, 60, 2, 60, 60, 60] }).Summary).toContain(
+    'low on 2 of 7 mornings. It was lowest, at 2, on 2 mornings, most recently on Thursday 5 March.',
+  );
+});
+
 test('Stress Trend is the latest that is known', () => {
   const { Heart } = reportOn({ restingHr: week(55), stressTrend: ['falling', 'rising', 'unknown'] });
   expect(Heart).toContain('Stress Trend was rising on Tuesday 3 March');

@@ -1,7 +1,7 @@
 import { REPORT_SECTION_TITLES, type SectionTitle, type WindowDays } from '../model';
 import { caveatOf } from './caveats';
 import type { ReportFacts } from './facts';
-import { figuresIn } from './figures';
+
 import { rankFindings, type Finding } from './findings';
 import { level, levelAndCalm, range, stressTrend, workouts } from './levels';
 import type { Measure } from './measures';
@@ -48,7 +48,7 @@ function nothingStoodOut({ recordedDays }: ReportFacts): Statement {
   const text =
     recordedDays < MIN_DAYS_FOR_CALM
       ? 'Nothing stands out yet. A few more days will show more.'
-      : 'Nothing stood out: your days were much alike.';
+      : 'Nothing stood out clearly in these days.';
   return about(null, text);
 }
 
@@ -92,8 +92,7 @@ function paragraphsOf(report: ReportFacts): Paragraphs {
 /** Drops each optional statement that would give a figure a second time. */
 function withoutRepeats(paragraphs: Paragraphs): Set<Statement> {
   const statements = Object.values(paragraphs).flat(2);
-  const keysOf = ({ measure, text }: Statement) =>
-    figuresIn(text).map(({ value, unit }) => `${measure} ${value} ${unit}`);
+  const keysOf = ({ measure, quotes = [] }: Statement) => quotes.map((figure) => `${measure} ${figure}`);
   const kept = new Set(statements.filter(({ isOptional }) => !isOptional));
   const said = new Set([...kept].flatMap(keysOf));
   for (const statement of statements) {

@@ -10,7 +10,9 @@ export interface Statement {
   direction?: Direction;
   /** Its figures belong to single days, so they must not be passed off as averages. */
   isExtreme?: boolean;
-  /** It is dropped where another statement already gives one of its figures. */
+  /** Those of its figures, as shown, that another statement could give too. */
+  quotes?: string[];
+  /** It is dropped where another statement already gives one of them. */
   isOptional?: boolean;
 }
 
@@ -21,7 +23,14 @@ export const about = (measure: Measure | null, text: string): Statement => ({ me
 
 export const extreme = (measure: Measure, text: string): Statement => ({ measure, text, isExtreme: true });
 
-export const optional = (statement: Statement): Statement => ({ ...statement, isOptional: true });
+export const quoting = (statement: Statement, ...quotes: string[]): Statement => ({ ...statement, quotes });
+
+/** An extreme that gives way where one of its figures has been said. */
+export const optionalExtreme = (measure: Measure, text: string, ...quotes: string[]): Statement => ({
+  ...extreme(measure, text),
+  quotes,
+  isOptional: true,
+});
 
 export function dayName(date: LocalDate): string {
   const part = (options: Intl.DateTimeFormatOptions) =>

@@ -1,6 +1,7 @@
 import { changeFromUsual, differenceOn, isClear, trendOf, type Difference } from '../differences';
 import type { MeasureFacts, Reading, ReportFacts } from '../facts';
 import { ALL_MEASURES, MEASURES, type Measure } from '../measures';
+import { quoting, type Statement } from '../statements';
 import type { Finding } from './finding';
 
 interface Wording {
@@ -72,7 +73,9 @@ function findingsOn(measure: Measure, facts: MeasureFacts, wording: Wording): Fi
   const along = (trend: Difference) => {
     const moved = `Your ${name} ${trend.direction === 'up' ? 'rose' : 'fell'}`;
     const figures = `from about ${show(trend.from)} in the earlier days to ${show(trend.to)} in the later ones`;
-    return findingOf(trend, `${moved} ${figures}`, `${moved} in the later days`);
+    const finding = findingOf(trend, `${moved} ${figures}`, `${moved} in the later days`);
+    const quote = (statement: Statement) => quoting(statement, show(trend.from), show(trend.to));
+    return { ...finding, statements: finding.statements.map(quote) };
   };
 
   const isWeekend = ({ date }: Reading) => [0, 6].includes(new Date(date).getUTCDay());

@@ -1,7 +1,7 @@
 import { median, standardDeviation } from '../../numbers';
 import { valuesOf, type ReportFacts } from '../facts';
 import { MEASURES } from '../measures';
-import { about, extreme, spanName, type Statement } from '../statements';
+import { about, extreme, quoting, spanName, type Statement } from '../statements';
 import { spellsIn, splitByDates, type Finding, type Run } from './finding';
 
 /** Raised is this many standard deviations above the usual, and at least `MIN_BPM`. */
@@ -35,7 +35,7 @@ export function raisedHeartRateFindings(report: ReportFacts): Finding[] {
     {
       topic: 'restingHr',
       weight: Math.min(4, 1.5 + days / 2),
-      statements: [extreme('restingHr', text), ...hrvDuring(report, run)],
+      statements: [quoting(extreme('restingHr', text), peak), ...hrvDuring(report, run)],
       question: about('restingHr', `Your resting heart rate was raised ${span}. How did you feel then?`),
     },
   ];

@@ -2,7 +2,16 @@ import { RECOVERY, SLEEP, recoveryBandOf, type RecoveryBand } from '../../scores
 import type { MeasureFacts, Reading, ReportFacts } from '../facts';
 import { level } from '../levels';
 import { MEASURES } from '../measures';
-import { about, dayName, extreme, listOf, optional, shareOf, spanName, type Statement } from '../statements';
+import {
+  about,
+  dayName,
+  extreme,
+  listOf,
+  optionalExtreme,
+  shareOf,
+  spanName,
+  type Statement,
+} from '../statements';
 import { spellsIn, type Finding, type Run } from './finding';
 
 const isLow = ({ value }: Reading) => recoveryBandOf(value) === 'low';
@@ -19,7 +28,7 @@ function lowestMorning(report: ReportFacts, { readings, lowest, highest }: Measu
   const times = readings.filter(({ value }) => show(value) === figure).length;
   const when = `${times > 1 ? `on ${times} mornings, most recently ` : ''}on ${dayName(lowest.date)}`;
   const context = followsShortNight(report, lowest) ? ', after a short night' : '';
-  return [optional(extreme('recovery', `It was lowest, at ${figure}, ${when}${context}.`))];
+  return [optionalExtreme('recovery', `It was lowest, at ${figure}, ${when}${context}.`, figure)];
 }
 
 function averageAndBands(report: ReportFacts, { readings, average }: MeasureFacts): Statement[] {

@@ -1,7 +1,7 @@
 import { SLEEP } from '../../scores';
 import type { Reading, ReportFacts } from '../facts';
 import { MEASURES } from '../measures';
-import { about, dayName, extreme, optional, shareOf, type Statement } from '../statements';
+import { about, dayName, extreme, optionalExtreme, shareOf, type Statement } from '../statements';
 import { splitByDates, type Finding } from './finding';
 
 const MIN_NIGHTS_TO_COMPARE = 2;
@@ -22,7 +22,11 @@ export function shortNightFindings(report: ReportFacts): Finding[] {
   if (!facts || facts.isProvisional || facts.readings.length === 1 || short.length === 0) return [];
 
   const { show } = MEASURES.sleepMinutes;
-  const [limit, day] = [show(SLEEP.shortNightMinutes), dayName(facts.lowest.date)];
+  const [limit, shortest, day] = [
+    show(SLEEP.shortNightMinutes),
+    show(facts.lowest.value),
+    dayName(facts.lowest.date),
+  ];
   const nights = shareOf(short.length, facts.readings.length, 'night');
   const after = recoveryAfter(report, short);
   const question =
@@ -35,9 +39,7 @@ export function shortNightFindings(report: ReportFacts): Finding[] {
       weight: Math.min(3, 1 + (4 * short.length) / facts.readings.length) + after.length / 2,
       statements: [
         about('sleepMinutes', `You slept under ${limit} on ${nights}.`),
-        optional(
-          extreme('sleepMinutes', `The shortest night, ${show(facts.lowest.value)}, ended on ${day}.`),
-        ),
+        optionalExtreme('sleepMinutes', `The shortest night, ${shortest}, ended on ${day}.`, shortest),
         ...after,
       ],
       question: extreme('sleepMinutes', question),

@@ -2,7 +2,7 @@ import type { Targets } from '../../model';
 import { ACTIVITY } from '../../scores';
 import type { ReportFacts } from '../facts';
 import { MEASURES, counted } from '../measures';
-import { about, dayName, extreme, listOf, optional, shareOf, type Statement } from '../statements';
+import { about, dayName, extreme, listOf, optionalExtreme, shareOf, type Statement } from '../statements';
 import type { Finding } from './finding';
 
 const KCAL_TOLERANCE = 0.1;
@@ -66,7 +66,7 @@ export function stepFindings({ measures: { steps } }: ReportFacts): Finding[] {
   if (!steps || steps.lowest.value === steps.highest.value) return [];
   const { readings, highest } = steps;
   const reached = readings.filter(({ value }) => value >= ACTIVITY.steps).length;
-  const day = dayName(highest.date);
+  const [day, most] = [dayName(highest.date), show(highest.value)];
   const goal = `You reached ${show(ACTIVITY.steps)} on ${shareOf(reached, readings.length, 'day')}.`;
   return [
     {
@@ -74,7 +74,7 @@ export function stepFindings({ measures: { steps } }: ReportFacts): Finding[] {
       weight: 0.4 + (0.7 * reached) / readings.length,
       statements: [
         ...(reached > 0 ? [about('steps', goal)] : []),
-        optional(extreme('steps', `You walked the most on ${day}, with ${show(highest.value)}.`)),
+        optionalExtreme('steps', `You walked the most on ${day}, with ${most}.`, most),
       ],
       question: extreme('steps', `You took the most steps on ${day}. What made room for so much walking?`),
     },

@@ -4,7 +4,7 @@ import { LOAD, loadLabelOf } from '../../scores';
 import { addDays } from '../../time';
 import { valuesOf, type MeasureFacts, type Reading, type ReportFacts } from '../facts';
 import { MEASURES, counted } from '../measures';
-import { about, dayName, extreme, spanName, type Statement } from '../statements';
+import { about, dayName, extreme, quoting, spanName, type Statement } from '../statements';
 import { splitByDates, type Finding, type Run } from './finding';
 import { hardestStretch } from './hardestStretch';
 
@@ -57,9 +57,10 @@ function stretchStatement(report: ReportFacts, { first, last, readings }: Run): 
   }
   const steps = splitByDates(report, 'steps', dates);
   if (!steps) return extreme('activeKcal', `Your most active ${when}, by active energy.`);
-  return extreme(
-    'steps',
-    `Your most active ${when}, with ${MEASURES.steps.show(steps.on)}${isOneDay ? '' : ' a day'}.`,
+  const walked = MEASURES.steps.show(steps.on);
+  return quoting(
+    extreme('steps', `Your most active ${when}, with ${walked}${isOneDay ? '' : ' a day'}.`),
+    walked,
   );
 }
 
@@ -69,11 +70,14 @@ function morningsAfter(report: ReportFacts, { readings }: Run) {
   if (!split) return null;
   const { show, noticeable } = MEASURES.recovery;
   const when = split.count === 1 ? 'the morning after' : `the ${counted(split.count, 'morning')} after`;
-  const text =
-    Math.abs(split.on - split.off) < noticeable
-      ? `Recovery on ${when} was much like that on the others.`
-      : `Recovery ${split.count === 1 ? 'was' : 'averaged'} ${show(split.on)} on ${when}, against ${show(split.off)} on the others.`;
-  return { statement: about('recovery', text), isLower: split.off - split.on >= noticeable };
+  if (Math.abs(split.on - split.off) < noticeable) {
+    return {
+      statement: about('recovery', `Recovery on ${when} was much like that on the others.`),
+      isLower: false,
+    };
+  }
+  const text = `Recovery ${split.count === 1 ? 'was' : 'averaged'} ${show(split.on)} on ${when}, against ${show(split.off)} on the others.`;
+  return { statement: quoting(about('recovery', text), show(split.on)), isLower: split.on < split.off };
 }
 
 function questionOn(stretch: Run | null, outlier: Reading | null, isRecoveryLower: boolean): Statement {
