@@ -76,6 +76,7 @@ test('a score’s chart marks a tag, explains the day that is touched, and leads
   await audit(page, 'Recovery, touched');
   await control(page, '90 days', 'radio').click();
   await audit(page, 'Recovery, 90 days');
+  await visit(page, 'Recovery patterns', 'tagged');
 });
 
 test('Pro opens long windows and every insight, until it expires', async ({ page }) => {

@@ -40,13 +40,25 @@ test('a sensor error is left out with its reason, and the row, the chart and the
   await launchWith((age) => [asleep(age, 'core'), sample('hrv', age, age === 1 ? 300 : age < 7 ? 50 : 44)]);
   await act(() => setTag('2026-05-11', 'Travel', true));
   await tap('Trends');
-  await tap(/^HRV\s?50.ms on average/);
+  await tap(/^50.ms on average/);
   expectText(/^From 6 of 7 days\. Left out: 1 likely sensor error\./);
   expect(figureOf('Average')).toHaveTextContent(/^50Average/);
   expect(figureOf('Last 7 days')).toHaveTextContent(/^50.msLast 7 days/);
 
   stepBack(/^HRV over/);
-  expectText('Left out: likely a sensor error · Travel');
+  expectText('Left out: likely a sensor error · Tagged Travel');
+}, 60_000);
+
+test('a tag that goes with lower HRV shows among the patterns', async () => {
+  const drank = (age) => age % 5 === 1;
+  await launchWith((age) => [
+    asleep(age, 'core'),
+    sample('hrv', age, 50 + (age % 3) - (drank(age + 1) ? 12 : 0)),
+  ]);
+  for (let age = 1; age < 40; age += 5) await act(() => setTag(addDays(TODAY, -age), 'Alcohol', true));
+  await tap('Trends');
+  await tap(/^Recovery patterns/);
+  expectText('A day tagged “Alcohol” goes with lower HRV');
 }, 60_000);
 
 test('in the morning, the load’s detail has the card’s ratio and the two loads behind it', async () => {

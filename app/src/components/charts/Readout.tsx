@@ -1,6 +1,6 @@
-import type { MetricId, SeriesPoint } from '@health-trends/core/scores';
+import { METRICS, type MetricId, type SeriesPoint } from '@health-trends/core/scores';
 import type { TagsByDate } from '@health-trends/core/tags';
-import type { LocalDate } from '@health-trends/core/time';
+import { addDays, type LocalDate } from '@health-trends/core/time';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatDay } from '@/format/dates';
@@ -35,7 +35,17 @@ export function Readout({ metric, points, shown, tags, today, hasAverage = true,
 
   function noteOf(point: SeriesPoint): string {
     const reason = point.leftOut && !isSoFar(point) && `Left out: ${LEFT_OUT[point.leftOut].label}`;
-    return [reason, tags.get(point.date)?.join(', ')].filter(Boolean).join(' · ');
+    const own = tags.get(point.date) ?? [];
+    // A morning's reading follows from the day before it.
+    const before = METRICS[metric].accrues
+      ? []
+      : (tags.get(addDays(point.date, -1)) ?? []).filter((tag) => !own.includes(tag));
+    const notes = [
+      reason,
+      own.length > 0 && `Tagged ${own.join(', ')}`,
+      before.length > 0 && `Day before: ${before.join(', ')}`,
+    ];
+    return notes.filter(Boolean).join(' · ');
   }
 
   return (

@@ -7,8 +7,8 @@ const TODAY = '2026-05-12';
 
 test.each([
   ['sleepScore', {}, /^Needs a tracked night/, ['sleepEfficiency', 'sleepMinutes']],
-  ['sleepScore', { sleepMinutes: 420 }, /no efficiency/, []],
-  ['sleepEfficiency', { sleepMinutes: 420 }, /no efficiency/, []],
+  ['sleepScore', { sleepMinutes: 420 }, /^Needs sleep efficiency/, []],
+  ['sleepEfficiency', { sleepMinutes: 420 }, /no waking/, []],
   ['heartScore', {}, /^Needs HRV and resting HR$/, ['hrv', 'restingHr']],
   ['heartScore', { restingHr: 55 }, /^Needs HRV too$/, ['hrv']],
   ['heartScore', { restingHr: 55, hrvMs: 50 }, /4 of 7/, []],

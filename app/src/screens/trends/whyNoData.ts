@@ -11,14 +11,17 @@ import {
 } from '@health-trends/core/scores';
 import type { DateRange } from '@health-trends/core/time';
 
-export interface NoDataReason {
+interface NoDataReason {
   /** One short line, without a full stop. */
   text: string;
   /** The inputs of which the window has nothing, so that access or logging could help. */
   missing: SourceMetricId[];
 }
 
-const NO_EFFICIENCY = 'Your nights have no efficiency: they lack waking, or are short or partly tracked';
+const NO_EFFICIENCY = {
+  sleepScore: 'Needs sleep efficiency, which these nights lack',
+  sleepEfficiency: 'These nights recorded no waking, or were very short or partly tracked',
+};
 
 function heartReason(score: ScoreId, window: ScoredDay[], lacking: SourceMetricId[]): NoDataReason {
   const missing = lacking.filter((input) => input !== 'sleepEfficiency');
@@ -48,7 +51,7 @@ export function whyNoData(days: readonly ScoredDay[], metric: MetricId, range: D
     case 'sleepScore':
     case 'sleepEfficiency':
       return has('sleepMinutes')
-        ? { text: NO_EFFICIENCY, missing: [] }
+        ? { text: NO_EFFICIENCY[metric], missing: [] }
         : { text: 'Needs a tracked night', missing };
     case 'activityScore':
       return { text: 'Needs steps', missing: ['steps'] };

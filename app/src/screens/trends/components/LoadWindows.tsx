@@ -17,7 +17,7 @@ function describeOwnLoad({ date, load, shownLoad, isUnfinished }: ScoredDay, tod
     : `${subject} is not known yet.`;
   return shownLoad.date === date
     ? own
-    : `${own} It joins in from ${figureOf(shownLoad.acute)}, or once the day is over. Until then, both averages end on ${formatDate(shownLoad.date)}.`;
+    : `${own} It joins in once it reaches ${figureOf(shownLoad.acute)}, or the whole day is in. Until then, both averages end on ${formatDate(shownLoad.date)}.`;
 }
 
 /** The two averages behind a day's ratio, as its card on Today has them. */

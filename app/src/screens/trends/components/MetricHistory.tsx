@@ -58,13 +58,15 @@ export const MetricHistory = memo(function MetricHistory({
   const series = useSeries(metric, windowDays);
   const today = useToday();
   const tags = useTags((state) => state.tags);
-  const usual = useUsualRange(metric, windowDays);
+  const usualRange = useUsualRange(metric, windowDays);
   const [selected, setSelected] = useState(openedOn ?? null);
   const { points, summary } = series;
   const shown = shownPointOf(points, selected);
   if (!summary || !shown) return <NoData metric={metric} windowDays={windowDays} />;
 
   const hasZones = zonesOf(metric) !== null;
+  // A shaded range would hide the zones.
+  const usual = hasZones ? null : usualRange;
   const hollow = points.filter(({ leftOut }) => leftOut !== null);
   const isOnlySoFar = METRICS[metric].accrues && hollow.every(({ date }) => date === today);
 

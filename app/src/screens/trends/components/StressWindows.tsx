@@ -22,7 +22,7 @@ export function StressWindows({ day: { stress, derived } }: { day: ScoredDay }) 
         />
       </Columns>
       <Text variant="secondary">
-        The exact change, {formatSigned(change, 2)}, reads as {derived.stressTrend}
+        The change, {formatSigned(change, 2)}, reads as {derived.stressTrend}
         {isWithinUsualSwing && derived.stressTrend !== 'steady' && ', but lies within your usual swing'}.
       </Text>
       <Divider />

@@ -50,7 +50,7 @@ function Compared({
       </Columns>
       <VariationBar difference={difference} margin={margin} />
       <Text variant="secondary">
-        The exact difference, {signedWithUnit(difference)},{' '}
+        Before rounding, the difference is {signedWithUnit(difference)}. That{' '}
         {status === 'steady' ? 'lies within' : 'stands out from'} your ordinary variation, which can make up
         to {size(margin)} either way.
       </Text>
