@@ -89,7 +89,7 @@ function withPortions(listed: Listed, lenders: Catalogue): Listed {
     .rank(query, LIKE.sought)
     .hits.find(
       (hit) =>
-        hit.hasNoun &&
+        hit.noun &&
         hit.named & nouns &&
         Math.abs(richness(hit.food) - richness(food)) < Math.log(LIKE.kcalRatio),
     );

@@ -89,15 +89,13 @@ function describedWords(food: Food, description: string): LabelWord[] {
     ) &&
     (HEADINGS.test(segment) || (isBrand(segment) && (at === 0 || /^[A-Z]/.test(segments[at + 1] ?? ''))));
   const first = segments.findIndex((segment, at) => !isFiling(segment, at));
-  const filing = segments
-    .slice(0, first)
-    .flatMap((segment) =>
-      stemsOf(segment).map((term) => ({
-        term,
-        role: KINDS.has(term) ? ROLE.noun : ROLE.naming,
-        weight: isBrand(segment) ? UNSAID.brand : UNSAID.heading,
-      })),
-    );
+  const filing = segments.slice(0, first).flatMap((segment) =>
+    stemsOf(segment).map((term) => ({
+      term,
+      role: KINDS.has(term) ? ROLE.noun : ROLE.naming,
+      weight: isBrand(segment) ? UNSAID.brand : UNSAID.heading,
+    })),
+  );
   const words = segments.slice(first).flatMap((segment, place) => segmentWords(segment, place, food));
   return distinct([...words, ...filing, ...(food.state ? [detail(food.state, 0)] : [])]);
 }
@@ -160,6 +158,8 @@ export function tableLabels(foods: readonly { food: Food; entry: Entry }[]): Lab
   });
 }
 
+const UNSWEETENED_CARBS = 1;
+
 /** A plain food also answers to the words of its table entry. */
 export function plainLabels(food: Food): LabelWord[][] {
   const { source, name, aliases, state } = food;
@@ -169,6 +169,11 @@ export function plainLabels(food: Food): LabelWord[][] {
     STATES.includes(term) && !isStated ? detail(term, 0) : extra(term),
   );
   return [name, ...aliases].map((label) =>
-    distinct([...spokenWords(label), ...(state ? [detail(state, 0)] : []), ...known]),
+    distinct([
+      ...spokenWords(label),
+      ...(state ? [detail(state, 0)] : []),
+      ...known,
+      ...(food.per100g.carbs < UNSWEETENED_CARBS ? [detail('-sugar', 0)] : []),
+    ]),
   );
 }

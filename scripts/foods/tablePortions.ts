@@ -6,7 +6,7 @@ export const HUNDRED_GRAMS: Portion = { label: '100 g', grams: 100 };
 const SURVEY_DEFAULT = 'Quantity not specified';
 /** Weights, which need no portion, and the survey's aids for coders. */
 const USELESS =
-  /^(Guideline|Quantity|Topping|Juice of)|surface inch|linear inch|^[\d.]+ (oz|lb)\b(?! (container|can|bottle|bar|bag|package|jar))|dry,? yield|, yields$|reconstituted|crust not eaten/;
+  /^(Guideline|Quantity|Topping|Juice of)|100 calorie|surface inch|linear inch|^[\d.]+ (oz|lb)\b(?! (container|can|bottle|bar|bag|package|jar))|dry,? yield|, yields$|reconstituted|crust not eaten/;
 
 const tidy = (label: string) =>
   label

@@ -102,6 +102,9 @@ function partAt(words: readonly Word[], at: number, word: Word): Part {
   return { kind: 'count', value, isArticle: !stated && value === 1, isOfOne, words: through(last) };
 }
 
+export const isPlural = (word: Word | undefined): boolean =>
+  word !== undefined && /..[^su]s$/.test(word.text) && !NARRATIVE.has(word.term) && !JOINS.has(word.term);
+
 export function partsOf(words: readonly Word[]): Part[] {
   const parts: Part[] = [];
   for (let at = 0, word = words[0]; word; word = words[at]) {
@@ -191,7 +194,7 @@ export function quantityOf(parts: readonly Part[], isName: (word: Word) => boole
     inches: inches?.kind === 'inches' ? inches.value : null,
     measured,
     counted: after?.kind === 'word' ? after.word.term : null,
-    isPlural: words.some(({ text }) => /[^su]s$/.test(text)),
+    isPlural: words.some(isPlural),
     isAbsurd: measured
       ? !(totalOf(measured) > 0 && totalOf(measured) <= MAX_GRAMS)
       : value !== null && !(value > 0 && value <= MAX_GRAMS),

@@ -7,12 +7,16 @@ export interface QueryWord {
   isOptional: boolean;
   /** It says what the food is: "sandwich" in "ham sandwich". */
   isNoun: boolean;
+  followsJoin?: boolean;
 }
 
 /** A label's matches are the bits of one integer. */
 export const MAX_QUERY_WORDS = 30;
 
-export const bitsOf = (
-  query: readonly QueryWord[],
-  isSet: (word: QueryWord, at: number) => boolean,
+export const bitsOf = <Sought extends QueryWord>(
+  query: readonly Sought[],
+  isSet: (word: Sought, at: number) => boolean,
 ): number => query.reduce((bits, word, at) => (isSet(word, at) ? bits | (1 << at) : bits), 0);
+
+/** "Unsalted" and "skinless" are good to match, but "sugar-free" makes another food. */
+export const isMereAbsence = (term: string): boolean => term.startsWith('-') && term !== '-sugar';

@@ -1,20 +1,34 @@
 import type { Food } from '../food.types';
-import { ROLE } from '../tables/labels';
 import type { Shelf } from '../tables/shelf';
-import { POSTING } from '../tables/wordIndex';
 import { bitsOf, type QueryWord } from './query';
-import { importanceOf, oppositesOf, readingsOf, type Reading } from './readings';
+import { importanceOf, readingsOf } from './readings';
+import { GUESSED_NOUN, scoreLabels } from './scoreLabels';
 
 export interface Hit {
   food: Food;
   kind: string;
-  /** For the words of the label that were not said, the words said that it lacks, and the food's rarity. */
+  /** The sum of `missed`, `unsaid` and the food's rarity, less the user's habit. */
   cost: number;
+  /** The importance of the query's words that the food lacks. */
+  missed: number;
+  /** For the label's words that the query lacks, and for typos. About -1 for a name said in full. */
+  unsaid: number;
   /** A bit for each word of the query: those that the food accounts for, and those among them that name it. */
   found: number;
   named: number;
-  /** The query holds the word that says what this food is. */
-  hasNoun: boolean;
+  /** Whether the query holds the word that says what this food is. */
+  noun: 'said' | 'guessed' | null;
+  nounWords: number;
+}
+
+export interface Ranking {
+  hits: Hit[];
+  /** The importance of some words of the query, but for optional ones. */
+  weigh(words: number): number;
+  /** A bit for each word that no food holds. */
+  unknown: number;
+  /** The words that say what the food is. Where no food holds those, the known word before them. */
+  nouns: number;
 }
 
 export interface Stock {
@@ -24,70 +38,11 @@ export interface Stock {
   favourByRow: ReadonlyMap<number, number>;
 }
 
-const NOUN_GAIN = 1;
-const OPPOSITE_COST = 4;
-/** The share of a word's importance that a food gains where only its notes hold the word. */
-const EXTRA_SHARE = 0.65;
-
-function scoreLabels(
-  query: readonly QueryWord[],
-  readingsByWord: Reading[][],
-  nounBits: number,
-  shelf: Shelf,
-) {
-  const { index } = shelf;
-  const gains = new Float32Array(index.labelCount);
-  const found = new Int32Array(index.labelCount);
-  const named = new Int32Array(index.labelCount);
-  const nouns = new Int32Array(index.labelCount);
-  const candidates: number[] = [];
-  const { labelShift, roleShift, roleMask, weightMask, weightStep } = POSTING;
-  const { extra, naming, noun } = ROLE;
-
-  readingsByWord.forEach((readings, at) => {
-    const bit = 1 << at;
-    const nounGain = nounBits & bit ? NOUN_GAIN : 0;
-    readings.forEach(({ id, gain, share, labelLimit, isPart }) => {
-      const postings = index.postingsOf(id);
-      const step = weightStep * share;
-      for (let i = 0, count = postings.length; i < count; i++) {
-        const posting = postings[i] ?? 0;
-        const label = posting >> labelShift;
-        if (label >= labelLimit) break;
-        const before = found[label] ?? 0;
-        if (before & bit && !isPart) continue;
-        found[label] = before | bit;
-        const role = (posting >> roleShift) & roleMask;
-        let gained = role === extra ? gain * EXTRA_SHARE : gain + (posting & weightMask) * step;
-        if (role >= naming) {
-          const names = named[label] ?? 0;
-          if (names === 0) candidates.push(label);
-          named[label] = names | bit;
-          if (role === noun) {
-            gained += nounGain;
-            nouns[label] = 1;
-          }
-        }
-        gains[label] = (gains[label] ?? 0) + gained;
-      }
-    });
-  });
-
-  query.flatMap(oppositesOf).forEach((term) => {
-    const id = query.some((word) => word.term === term) ? null : index.idOf(term);
-    const postings = id === null ? [] : index.postingsOf(id);
-    for (let i = 0; i < postings.length; i++) {
-      const posting = postings[i] ?? 0;
-      const label = posting >> labelShift;
-      if (found[label] && ((posting >> roleShift) & roleMask) !== extra)
-        gains[label] = (gains[label] ?? 0) - OPPOSITE_COST;
-    }
-  });
-  return { gains, found, named, nouns, candidates };
+interface Scored {
+  label: number;
+  row: number;
+  cost: number;
 }
-
-/** A hit whose row has not been read. */
-type Scored = Omit<Hit, 'food' | 'kind'> & { row: number };
 
 /** Keeps `best` sorted and within `limit`, with each food once. */
 function keep(best: Scored[], scored: Scored, limit: number): void {
@@ -104,39 +59,28 @@ function keep(best: Scored[], scored: Scored, limit: number): void {
   if (best.length > limit) best.pop();
 }
 
-/** Where the noun is a word that no food holds, the known word before it stands in. */
 function nounsOf(query: readonly QueryWord[], known: number): number {
   const nouns = bitsOf(query, ({ isNoun }) => isNoun);
   const before = known & ((nouns & -nouns) - 1);
   return nouns & known || before === 0 ? nouns : nouns | (1 << (31 - Math.clz32(before)));
 }
 
-export interface Ranking {
-  hits: Hit[];
-  /** Of each word of the query. */
-  importances: number[];
-  /** A bit for each word that no food holds, and for those that say what the food is. */
-  unknown: number;
-  /** Those that are read as typos. */
-  guessed: number;
-  nouns: number;
-}
-
-/** The foods that a word of the query names, cheapest first: up to `limit` of each stock. The first stock is the tables. */
+/** The foods that a word of the query names, cheapest first: up to `limit` of each stock. The first is the tables. */
 export function rank(
   query: readonly QueryWord[],
   stocks: readonly [Stock, ...Stock[]],
   limit: number,
 ): Ranking {
   const importances = query.map((word) => importanceOf(word, stocks[0].shelf));
-  const isKnown = (term: string) => stocks.some(({ shelf }) => shelf.index.idOf(term) !== null);
-  // An optional word is a gain where it is found, and no loss elsewhere.
-  const total = query.reduce((cost, word, at) => cost + (word.isOptional ? 0 : (importances[at] ?? 0)), 0);
   const required = bitsOf(query, (word) => !word.isOptional);
+  const weigh = (words: number) =>
+    importances.reduce((total, importance, at) => total + (words & required & (1 << at) ? importance : 0), 0);
+  const total = weigh(required);
+  const isKnown = (term: string) => stocks.some(({ shelf }) => shelf.index.idOf(term) !== null);
   const readings = stocks.map(({ shelf }) => readingsOf(query, importances, shelf, isKnown));
   const unknown = bitsOf(query, (_, at) => readings.every((ofShelf) => ofShelf[at]?.length === 0));
-  const guessed = bitsOf(query, ({ term }) => !isKnown(term)) & ~unknown;
   const nounBits = nounsOf(query, required & ~unknown);
+
   const hits = stocks.flatMap(({ shelf, favour, favourByRow }, stock) => {
     const { index } = shelf;
     const { gains, found, named, nouns, candidates } = scoreLabels(
@@ -145,41 +89,35 @@ export function rank(
       nounBits,
       shelf,
     );
+    const plainCostOf = (label: number) => total + index.costOf(label) - (gains[label] ?? 0);
     const best: Scored[] = [];
     let worst = Infinity;
     candidates.forEach((label) => {
-      const names = named[label] ?? 0;
-      if (!(names & required)) return;
-      const words = found[label] ?? 0;
-      let cost = total + index.costOf(label) - (gains[label] ?? 0);
+      if (!((named[label] ?? 0) & required)) return;
+      let cost = plainCostOf(label);
       // No habit makes up for a word that the food lacks.
-      if ((words & required) === required)
+      if (((found[label] ?? 0) & required) === required)
         cost -= favour + (favourByRow.size > 0 ? (favourByRow.get(index.rowOf(label)) ?? 0) : 0);
       if (cost >= worst) return;
-      keep(
-        best,
-        { row: index.rowOf(label), cost, found: words, named: names, hasNoun: nouns[label] === 1 },
-        limit,
-      );
+      keep(best, { label, row: index.rowOf(label), cost }, limit);
       worst = best[limit - 1]?.cost ?? Infinity;
     });
-    return best.map((scored): Hit => {
-      const { food, kind } = shelf.rowAt(scored.row);
+    return best.map(({ label, row, cost }): Hit => {
+      const { food, kind } = shelf.rowAt(row);
+      const missed = weigh(~(found[label] ?? 0));
+      const noun = nouns[label] ?? 0;
       return {
         food,
         kind,
-        cost: scored.cost,
-        found: scored.found,
-        named: scored.named,
-        hasNoun: scored.hasNoun,
+        cost,
+        missed,
+        unsaid: plainCostOf(label) - missed - index.priorOf(label),
+        found: found[label] ?? 0,
+        named: named[label] ?? 0,
+        noun: noun & ~GUESSED_NOUN ? 'said' : noun ? 'guessed' : null,
+        nounWords: noun & ~GUESSED_NOUN,
       };
     });
   });
-  return {
-    hits: hits.sort((a, b) => a.cost - b.cost),
-    importances,
-    unknown,
-    guessed,
-    nouns: nounBits & required,
-  };
+  return { hits: hits.sort((a, b) => a.cost - b.cost), weigh, unknown, nouns: nounBits & required };
 }

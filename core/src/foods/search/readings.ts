@@ -3,6 +3,7 @@ import { COOKED, COOKING, DRY, RAW } from '../words/states';
 import { stem, stemSet } from '../words/stem';
 import { countSlips, lacksOver, lettersOf } from '../words/typos';
 import { negated } from '../words/words';
+import { kindOf, nearTermsOf } from './nearTerms';
 import type { QueryWord } from './query';
 
 /** A term of the index that a typed word may stand for. */
@@ -15,21 +16,23 @@ export interface Reading {
   /** Only labels before this one are looked at. */
   labelLimit: number;
   /** It adds to the word's other readings, and is not one of several guesses. */
-  isPart?: true;
+  isPart?: boolean;
+  /** Too little was typed to be sure of it: "deal" is a slip from "dal". */
+  isGuess?: boolean;
 }
 
 const IMPORTANCE = { least: 3, naming: 3, unknown: 5, decisive: 6, optional: 0.6, absence: 2.4 };
 /** Words that change a food's figures several times over. */
-const DECISIVE = stemSet('raw dry diet meatless nonalcoholic powder');
+const DECISIVE = stemSet('raw dry diet meatless nonalcoholic powder -sugar');
 
 const MIN_PART_LENGTH = 3;
+const MIN_SURE_LENGTH = 5;
 
-const COST = { slip: 1.6, completion: 0.4, completionOfWord: 4, rareWord: 1, nearState: 2 };
+const COST = { slip: 1.6, completion: 0.4, completionOfWord: 4, rareWord: 1, nearTerm: 2, kind: 2.5 };
 
 /** How much it matters that a food's name holds this word. */
 export function importanceOf({ term, isOptional }: QueryWord, { index }: Shelf): number {
-  if (term.startsWith('-')) return IMPORTANCE.absence;
-  if (isOptional) return IMPORTANCE.optional;
+  if (isOptional) return term.startsWith('-') ? IMPORTANCE.absence : IMPORTANCE.optional;
   if (DECISIVE.has(term)) return IMPORTANCE.decisive;
   const id = index.idOf(term);
   return id === null ? IMPORTANCE.unknown : IMPORTANCE.least + IMPORTANCE.naming * index.namingShareOf(id);
@@ -41,13 +44,6 @@ export function oppositesOf({ term, isOptional }: QueryWord): string[] {
   if (isOptional) return [];
   if (term === RAW || term === DRY) return [COOKED];
   return term === COOKED || COOKING.has(term) ? [RAW] : [negated(term)];
-}
-
-/** Tables call dry rice raw, and much that is boiled only cooked. */
-function nearStateOf(term: string): string | null {
-  if (term === RAW) return DRY;
-  if (term === DRY) return RAW;
-  return COOKING.has(term) && term !== 'fried' ? COOKED : null;
 }
 
 const isOrdinary = (id: number, shelf: Shelf) => shelf.index.firstLabelOf(id) < shelf.plainLabels;
@@ -110,43 +106,52 @@ export function readingsOf(
   const exact = query.map(({ term }) => index.idOf(term));
   return query.map((word, at) => {
     const readings: Reading[] = [];
-    const add = (id: number | null, cost: number, share = 1, labelLimit = Infinity) => {
+    const add = (id: number | null, cost: number, more?: Partial<Reading>) => {
       const gain = (importances[at] ?? 0) - cost;
       if (id !== null && gain > 0 && (id === exact[at] || !exact.includes(id)))
-        readings.push({ id, gain, share, labelLimit });
+        readings.push({ id, gain, share: 1, labelLimit: Infinity, ...more });
     };
+    const { term, unfinished, isOptional } = word;
     const own = exact[at] ?? null;
     add(own, 0);
-    if (word.isOptional && !word.unfinished) return readings;
+    if (isOptional && !unfinished) return readings;
 
     const [before, after] = [query[at - 1], query[at + 1]];
-    const compounds = [before && before.term + word.term, after && word.term + after.term].flatMap((term) =>
-      term ? (index.idOf(term) ?? []) : [],
+    const compounds = [before && before.term + term, after && term + after.term].flatMap((joined) =>
+      joined ? (index.idOf(joined) ?? []) : [],
     );
-    compounds.forEach((id) => add(id, 0, 0.5));
-    const near = nearStateOf(word.term);
-    if (near) add(index.idOf(near), COST.nearState);
+    compounds.forEach((id) => add(id, 0, { share: 0.5 }));
+    nearTermsOf(term).forEach((near) => add(index.idOf(near), COST.nearTerm));
+    const kind = after?.isNoun && !word.isNoun && !after.followsJoin && kindOf(term);
+    if (kind) add(index.idOf(kind), COST.kind);
 
-    const completed = word.unfinished ? completions(word.unfinished, shelf) : [];
-    const isWord = own !== null && word.term.length > 2 && isOrdinary(own, shelf);
+    const completed = unfinished ? completions(unfinished, shelf) : [];
+    const isWord = own !== null && term.length > 2 && isOrdinary(own, shelf);
     // A single letter begins a tenth of all words, so it is sought among the plain foods alone.
-    const limit = word.term.length === 1 ? shelf.plainLabels : Infinity;
+    const completion = {
+      labelLimit: term.length === 1 ? shelf.plainLabels : Infinity,
+      isGuess: term.length < MIN_SURE_LENGTH,
+    };
     completed.forEach((id) => {
-      if (index.firstLabelOf(id) < limit) add(id, isWord ? COST.completionOfWord : COST.completion, 1, limit);
+      if (index.firstLabelOf(id) < completion.labelLimit)
+        add(id, isWord ? COST.completionOfWord : COST.completion, completion);
     });
-    if (!isKnown(word.term) && compounds.length === 0 && !word.isOptional) {
-      const mayGoOn = word.unfinished !== undefined && completed.length === 0;
-      misspellings(word.term, mayGoOn, shelf).forEach(({ id, cost }) => add(id, cost));
-      const parts = readings.length === 0 ? partsOf(word.term, shelf) : [];
-      return parts.length > 0
-        ? parts.map((id) => ({
-            id,
-            gain: IMPORTANCE.unknown / 2,
-            share: 1,
-            labelLimit: Infinity,
-            isPart: true,
-          }))
-        : readings.sort((a, b) => b.gain - a.gain);
+
+    // The tables have typos of their own, so a word that only one rare food holds may still be one.
+    const isSuspect =
+      own !== null &&
+      term.length > MIN_SURE_LENGTH &&
+      !isOrdinary(own, shelf) &&
+      index.postingsOf(own).length === 1;
+    if ((isSuspect || !isKnown(term)) && compounds.length === 0 && !isOptional) {
+      const mayGoOn = unfinished !== undefined && completed.length === 0;
+      misspellings(term, mayGoOn, shelf).forEach(({ id, cost }) =>
+        add(id, cost + (isSuspect ? COST.slip : 0), {
+          isGuess: term.length < MIN_SURE_LENGTH || (cost > COST.slip && term.length < 8),
+        }),
+      );
+      if (readings.length === 0)
+        partsOf(term, shelf).forEach((id) => add(id, IMPORTANCE.unknown / 2, { isPart: true }));
     }
     return readings.sort((a, b) => b.gain - a.gain);
   });

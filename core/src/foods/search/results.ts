@@ -1,53 +1,60 @@
 import { NUTRIENTS } from '../../model';
-import type { QueryWord } from './query';
+import { stemSet } from '../words/stem';
+import { bitsOf, type QueryWord } from './query';
 import type { Hit, Ranking } from './rank';
 
 /** Of the importance of what was typed, the share that a food must account for: with its noun, and without. */
 const MIN_COVERAGE = { withNoun: 0.3, withoutNoun: 0.55 };
-/** A food that lacks a typed word must be plainly named by the rest. */
-const MAX_COST_OF_PARTIAL = 4;
-/** The more words a food does hold, the more of its own may go unsaid. */
-const TYPICAL_IMPORTANCE = 4;
+/** A food that lacks a typed word must be plainly named by the rest. The more it holds, the more may go unsaid. */
+const MAX_UNSAID = { base: -0.75, perImportance: 0.25, moreInSentence: 1.5 };
+/** Without one of these, it is another food: cola is no kind of diet cola. */
+const BINDING = stemSet('diet meatless nonalcoholic');
 
-/** The importance of the words that a hit does not account for. */
-export const missedBy = (
-  found: number,
-  query: readonly QueryWord[],
-  importances: readonly number[],
-): number =>
-  query.reduce(
-    (missed, word, at) => missed + (word.isOptional || found & (1 << at) ? 0 : (importances[at] ?? 0)),
-    0,
-  );
-
-/** The hits that are the food sought, or a near kind of it. An unrelated food is worse than none. `excused` words are not held against a hit. */
+/**
+ * The hits that are the food sought, or a near kind of it. An unrelated food is worse than none.
+ * In a sentence, words that no food holds are not held against a hit, since they are shown to the user.
+ */
 export function fitting(
-  { hits, importances, nouns }: Ranking,
+  { hits, weigh, nouns, unknown }: Ranking,
   query: readonly QueryWord[],
-  excused = 0,
+  isSentence = false,
 ): Hit[] {
-  const total = missedBy(excused, query, importances);
-  return hits.filter(({ found, hasNoun, cost }) => {
-    const allMissed = missedBy(found, query, importances);
-    if (allMissed === 0) return true;
-    const missed = missedBy(found | excused, query, importances);
-    const least = found & nouns ? MIN_COVERAGE.withNoun : MIN_COVERAGE.withoutNoun;
+  const counted = isSentence ? ~unknown : ~0;
+  const ownNouns = isSentence ? nouns : nouns & bitsOf(query, ({ isNoun }) => isNoun);
+  const binding = bitsOf(query, ({ term }) => BINDING.has(term));
+  return hits.filter(({ found, noun, missed, unsaid }) => {
+    if (missed === 0) return true;
+    const held = weigh(found);
+    const least = found & ownNouns ? MIN_COVERAGE.withNoun : MIN_COVERAGE.withoutNoun;
     const isPlainlyNamed =
-      cost - allMissed <= MAX_COST_OF_PARTIAL * Math.max(1, (total - missed) / TYPICAL_IMPORTANCE / 2);
-    return hasNoun && 1 - missed / total >= least && isPlainlyNamed;
+      noun === 'said' &&
+      unsaid <=
+        MAX_UNSAID.base + MAX_UNSAID.perImportance * held + (isSentence ? MAX_UNSAID.moreInSentence : 0);
+    return isPlainlyNamed && held >= least * weigh(counted) && (binding & ~found) === 0;
   });
 }
 
-const NEAR = { share: 0.12, kcal: 8, protein: 2, carbs: 2, fat: 2 };
+const NEAR = { kcal: 8, protein: 2, carbs: 2, fat: 2 };
+/** Another table's "Bananas" is the same food, even where its figures differ more than a variety's may. */
+const NEAR_SHARE = { variety: 0.12, namesake: 0.3 };
+const MAX_UNSAID_OF_NAMESAKE = -0.7;
 
-const isNear = (a: Hit, b: Hit) =>
-  a.kind === b.kind &&
-  (b.found & ~a.found) === 0 &&
-  NUTRIENTS.every(
-    (key) =>
-      Math.abs(a.food.per100g[key] - b.food.per100g[key]) <=
-      Math.max(NEAR[key], NEAR.share * a.food.per100g[key]),
+function isDuplicateOf({ food: shown, kind, found }: Hit, hit: Hit): boolean {
+  const { id, name, per100g } = hit.food;
+  if (
+    name === shown.name ||
+    (shown.source.kind === 'table' && id === `${shown.source.table}:${shown.source.code}`)
+  )
+    return true;
+  const share = hit.unsaid <= MAX_UNSAID_OF_NAMESAKE ? NEAR_SHARE.namesake : NEAR_SHARE.variety;
+  return (
+    kind === hit.kind &&
+    (hit.found & ~found) === 0 &&
+    NUTRIENTS.every(
+      (key) => Math.abs(shown.per100g[key] - per100g[key]) <= Math.max(NEAR[key], share * shown.per100g[key]),
+    )
   );
+}
 
 /** Leaves out a table's food where a better hit is of its kind and has nearly its figures. */
 export function folded(hits: readonly Hit[], isKept: (hit: Hit) => boolean = () => false): Hit[] {
@@ -55,14 +62,7 @@ export function folded(hits: readonly Hit[], isKept: (hit: Hit) => boolean = () 
   hits.forEach((hit) => {
     const { id, source } = hit.food;
     const isTableRow = source.kind === 'table' && id.startsWith(source.table);
-    const isTwinOf = ({ food }: Hit) =>
-      food.source.kind === 'table' && id === `${food.source.table}:${food.source.code}`;
-    if (
-      !isTableRow ||
-      isKept(hit) ||
-      !shown.some((other) => isNear(other, hit) || isTwinOf(other) || other.food.name === hit.food.name)
-    )
-      shown.push(hit);
+    if (!isTableRow || isKept(hit) || !shown.some((other) => isDuplicateOf(other, hit))) shown.push(hit);
   });
   return shown;
 }

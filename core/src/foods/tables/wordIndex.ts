@@ -44,6 +44,7 @@ export function writeIndex(
     packNumbers(terms.map((term) => Math.round(100 * namingShare(term)))),
     packNumbers(labels.map(({ row }) => row)),
     packNumbers(labels.map((label) => Math.round(costOf(label)))),
+    packNumbers(labels.map(({ prior }) => Math.round(prior / COST_STEP))),
   ]);
 }
 
@@ -68,6 +69,8 @@ export interface WordIndex {
   rowOf(label: number): number;
   /** What a label costs when none of its words is said. */
   costOf(label: number): number;
+  /** The part of that which is its food's rarity. */
+  priorOf(label: number): number;
 }
 
 export function openIndex(text: string, start = 0): WordIndex {
@@ -108,6 +111,7 @@ export function openIndex(text: string, start = 0): WordIndex {
     firstLabelOf: (id) => numberAt(text, 0, lists.startOf(id)) >> POSTING.labelShift,
     namingShareOf: (id) => numberAt(text, id, shares) / 100,
     rowOf: (label) => numberAt(text, label, rows),
+    priorOf: (label) => numberAt(text, label, parts.startOf(5)) * COST_STEP,
     costOf: (label) => numberAt(text, label, costs) * COST_STEP,
   };
 }

@@ -30,6 +30,9 @@ const CUES = [NARRATIVE, DESCRIBING, MORE, LEAVING, SHARES_EATEN, JOINS, RULING_
 export const isContent = (word: Word): boolean =>
   isTelling(word) && !isAmountWord(word.term) && !CUES.some((cues) => cues.has(word.term));
 
+export const isInside = (join: Join): boolean => join === 'inside' || join === 'madeOf';
+export const isAttached = ({ join }: Clause): boolean => join === 'with' || isInside(join);
+
 const isContentPart = (part: Part) => part.kind === 'word' && isContent(part.word);
 const isAmount = ({ kind }: Part) => kind === 'count' || kind === 'measured';
 export const isStatedAmount = (part: Part): boolean =>

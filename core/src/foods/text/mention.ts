@@ -1,14 +1,14 @@
-import { hasUnit } from '../amounts/amountOf';
+import { hasUnit } from '../amounts/portions';
 import { quantityOf, type Part, type Quantity } from '../amounts/quantity';
-import { HELPINGS, MEASURES, PIECES, isAmountWord } from '../amounts/vocabulary';
+import { HELPINGS, MEASURES, PACKAGING, PIECES, isAmountWord } from '../amounts/vocabulary';
 import type { Catalogue, Food } from '../food.types';
-import { MAX_QUERY_WORDS, bitsOf, type QueryWord } from '../search/query';
+import { MAX_QUERY_WORDS, bitsOf, isMereAbsence, type QueryWord } from '../search/query';
 import type { Hit } from '../search/rank';
-import { fitting, folded, missedBy } from '../search/results';
+import { fitting, folded } from '../search/results';
 import { isState } from '../words/states';
 import { stem } from '../words/stem';
 import { negated, type Word } from '../words/words';
-import { contentOf, isContent, type Clause } from './clauses';
+import { contentOf, isAttached, isContent, type Clause } from './clauses';
 import { DESCRIBING, NARRATIVE } from './vocabulary';
 
 /** A clause that may name a food, with what follows it and names none: "salmon, 200 g, no skin". */
@@ -21,6 +21,8 @@ export interface Piece {
 /** One food, as one or more pieces name it. */
 export interface Mention {
   food: Food;
+  /** The word for what it is. */
+  kind: string;
   alternatives: Food[];
   quantity: Quantity;
   /** The words plainly name it, so it may be taken for a food where no amount promises one. */
@@ -33,11 +35,9 @@ export interface Mention {
 
 const RANKED = 8;
 const MAX_ALTERNATIVES = 4;
-const MISSING_UNIT_COST = { measure: 0.8, other: 1.2 };
-/** What a food may cost for its rarity and for the words of its name that were not said. */
-const MAX_UNSAID = { sure: 3, withoutNoun: 4.5 };
-/** Too many short words are a slip from a food: "deal" from "dal". */
-const MIN_SURE_TYPO_LENGTH = 5;
+const MISSING_UNIT_COST = { measure: 0.8, packaging: 2.2, other: 1.2 };
+/** What a food may cost for the words of its name that were not said. */
+const MAX_UNSAID = { sure: 0.8, withoutNoun: 3 };
 const CANNED = stem('canned');
 
 interface Sought extends QueryWord {
@@ -69,7 +69,8 @@ function soughtIn(pieces: readonly Piece[]): Sought[] {
       const { term } = word;
       const [before, next] = [parts[at - 1], parts[at + 1]?.words[0]];
       const isNoun = nouns.includes(word);
-      if (isContent(word)) return [{ word, term, isNoun, isOptional: term.startsWith('-') }];
+      if (isContent(word))
+        return [{ word, term, isNoun, isOptional: isMereAbsence(term), followsJoin: at === 0 }];
       if (term === 'can') return [{ word, term: CANNED, isNoun, isOptional: true }];
       // "2 cups noodles" and "a bar of chocolate" are amounts, where "cup noodles" may be a name.
       const isMeasure = next?.term === 'of' || (MEASURES.has(term) && before?.kind === 'count');
@@ -99,40 +100,43 @@ export function readingOf(catalogue: Catalogue, pieces: readonly Piece[]): Readi
   const query = soughtIn(pieces).slice(0, MAX_QUERY_WORDS);
   const ranking = catalogue.rank(query, RANKED);
   const parts = pieces.flatMap((piece) => piece.parts);
-  const costOfNone = missedBy(0, query, ranking.importances);
+  const costOfNone = ranking.weigh(~0);
   const { unit, measured } = quantityOf(parts);
   const unitCost = ({ food }: Hit) => {
     if (!unit || measured || HELPINGS.has(unit) || hasUnit(food, unit)) return 0;
+    if (PACKAGING.has(unit)) return MISSING_UNIT_COST.packaging;
     return MEASURES.has(unit) ? MISSING_UNIT_COST.measure : MISSING_UNIT_COST.other;
   };
-  const unsaidOf = ({ cost, found }: Hit) => cost - missedBy(found, query, ranking.importances);
   const naming = bitsOf(query, ({ term, isOptional }) => !isOptional && !isState(term));
-  // A sentence holds words that are no food's, and those are shown to the user.
-  const hits = fitting(ranking, query, ranking.unknown)
-    .filter((hit) => hit.named & naming && (hit.hasNoun || unsaidOf(hit) <= MAX_UNSAID.withoutNoun))
-    .map((hit) => ({ ...hit, cost: hit.cost + unitCost(hit) }))
-    .sort((a, b) => a.cost - b.cost);
+  // "Coffee with cream" is a coffee, and not coffee cream.
+  const attached =
+    pieces.find(({ clause }, at) => at > 0 && isAttached(clause))?.parts[0]?.words[0]?.start ?? Infinity;
+  const head = bitsOf(query, ({ word }) => word.start < attached);
+  const isHeaded = ({ nounWords }: Hit) =>
+    !(head & naming & ~ranking.unknown) || !nounWords || (nounWords & head) !== 0;
+  const hits = fitting(ranking, query, true)
+    .filter(({ named, noun, unsaid }) => named & naming && (noun || unsaid <= MAX_UNSAID.withoutNoun))
+    .filter(isHeaded)
+    .map((hit) => ({ hit, cost: hit.cost + unitCost(hit) }))
+    .sort((a, b) => a.cost - b.cost)
+    .map(({ hit }) => hit);
   const [hit] = hits;
   if (!hit) return { mention: null, cost: Infinity, costOfNone };
 
   const termsIn = (bits: number) => query.filter((_, at) => bits & (1 << at)).map(({ term }) => term);
   const [found, named] = [termsIn(hit.found), termsIn(hit.named)];
-  const shaky = ranking.guessed & bitsOf(query, ({ term }) => term.length < MIN_SURE_TYPO_LENGTH);
-  const unsaid = unsaidOf(hit) - unitCost(hit);
   const mention = {
     food: hit.food,
+    kind: hit.kind,
     alternatives: folded(hits)
       .slice(1, MAX_ALTERNATIVES + 1)
       .map(({ food }) => food),
     quantity: quantityOf(parts, ({ term }) => named.includes(term) && !PIECES.has(term)),
-    isSure:
-      hit.hasNoun &&
-      unsaid <= MAX_UNSAID.sure * Math.max(1, named.length / 2) &&
-      (hit.named & naming & ~shaky) !== 0,
+    isSure: hit.noun === 'said' && hit.unsaid <= MAX_UNSAID.sure * named.length,
     missed: contentOf({ parts }).filter(({ term }) => !found.includes(term)),
     ignored: pieces
       .flatMap(({ without }) => without)
       .filter((clause) => !contentOf(clause).some(({ term }) => found.includes(negated(term)))),
   };
-  return { mention, cost: hit.cost - unitCost(hit), costOfNone };
+  return { mention, cost: hit.cost, costOfNone };
 }

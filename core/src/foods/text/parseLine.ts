@@ -35,8 +35,16 @@ interface Served {
 
 const itemsNeeded = (food: Food, { grams }: Amount) => Math.max(1, Math.ceil(grams / maxGramsOf(food)));
 
-function itemsOf({ phrase, mention, amount: total }: Served, text: string): LineItem[] {
-  const { food, alternatives, quantity } = mention;
+/** People weigh food before cooking as often as after, so that is the first thing offered in its place. */
+function alternativesOf(catalogue: Catalogue, { food, alternatives, quantity }: Mention): Food[] {
+  const uncooked = food.state === 'cooked' && quantity.measured && catalogue.match(`raw ${food.name}`);
+  return uncooked && !uncooked.state
+    ? [uncooked, ...alternatives.filter(({ id }) => id !== uncooked.id)]
+    : alternatives;
+}
+
+function itemsOf(catalogue: Catalogue, { phrase, mention, amount: total }: Served, text: string): LineItem[] {
+  const { food, quantity } = mention;
   const length = itemsNeeded(food, total);
   const amount = amountIn(total.unit, total.count / length);
   const words = tellingWordsOf(phrase);
@@ -47,11 +55,11 @@ function itemsOf({ phrase, mention, amount: total }: Served, text: string): Line
     return { ...itemOf(other, (own ?? amount).grams), ...(own && measureOf(own)) };
   };
   const item = {
-    ...itemOf(food, amount.grams),
+    ...itemOf(food, Math.max(1, amount.grams)),
     ...measureOf(amount),
     amount,
     said: text.slice(words[0]?.start, words[words.length - 1]?.end),
-    alternatives: alternatives.map(alternativeOf),
+    alternatives: alternativesOf(catalogue, mention).map(alternativeOf),
   };
   return Array.from({ length }, () => ({ ...item }));
 }
@@ -78,7 +86,7 @@ export function parseLine(catalogue: Catalogue, line: string): ParsedLine {
       const amount = said && itemsNeeded(mention.food, said) <= MAX_ITEMS_OF_ONE_FOOD ? said : null;
       served.push({ phrase, mention, amount: amount ?? usualAmount(mention.food) });
       unplaced.push(
-        ...mention.missed,
+        ...mention.missed.filter(({ text: word }) => !amount?.unit.name.split(' ').includes(word)),
         ...straysOf(phrase),
         ...ignoredWordsOf(mention),
         ...(amount ? [] : amountWordsOf(phrase)),
@@ -92,7 +100,7 @@ export function parseLine(catalogue: Catalogue, line: string): ParsedLine {
   });
   const rest = line.slice(MAX_LINE_LENGTH).trim();
   return {
-    items: served.flatMap((each) => itemsOf(each, text)),
+    items: served.flatMap((each) => itemsOf(catalogue, each, text)),
     unplaced: [...stretchesOf(text, unplaced), ...(rest ? [rest] : [])],
   };
 }

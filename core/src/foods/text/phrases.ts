@@ -1,12 +1,14 @@
 import { DISHES } from '../amounts/amountOf';
-import { quantityOf, type Part } from '../amounts/quantity';
+import { isPlural, quantityOf, type Part } from '../amounts/quantity';
 import { isAmountWord, isUnit } from '../amounts/vocabulary';
-import type { Catalogue, Food } from '../food.types';
+import type { Catalogue } from '../food.types';
 import { stemSet } from '../words/stem';
 import type { Word } from '../words/words';
 import {
   clausesOf,
   contentOf,
+  isAttached,
+  isInside,
   isPlainlyWithout,
   isStatedAmount,
   leadingAmountOf,
@@ -41,9 +43,9 @@ const LISTED_AS_ONE_COST = 1.5;
 /** An amount, or the start of a text, promises a food. */
 const PROMISED_FOOD_COST = 4;
 
+const FILLED_BREAD = /sandwich|burger|\b(sub|wrap|dog|blt)\b/i;
 const TOTAL = stemSet('total altogether');
 
-const isInside = (join: Join) => join === 'inside' || join === 'madeOf';
 const hasWeight = (parts: readonly Part[]) => parts.some(({ kind }) => kind === 'measured');
 
 /** "Salmon, 200 g" weighs the salmon. A bare "half" or "200 g in total" may speak of the whole meal. */
@@ -90,9 +92,7 @@ function piecesOf(clauses: readonly Clause[]): Piece[] {
   return pieces;
 }
 
-const isAttached = ({ join }: Clause) => join === 'with' || isInside(join);
 const namesFood = ({ clause }: Piece) => !clause.rulingOut && contentOf(clause).length > 0;
-const isPlural = (word: Word | undefined) => Boolean(word?.text.endsWith('s') && !/(ss|us)$/.test(word.text));
 
 /** The cost of reading one more piece as part of the same food, or Infinity where it cannot be. */
 function joinCost(span: readonly Piece[], next: Piece): number {
@@ -133,8 +133,14 @@ function runTogether({ clause, without }: Piece, read: (pieces: Piece[]) => Read
   }
   const lastGroup = phrases[phrases.length - 1]?.mention?.food.group ?? 'main';
   const endsInDish = DISHES.includes(lastGroup) || lastGroup === 'drink' || lastGroup === 'snack';
+  // "Cheese wrap" and "toast butter jam" are bread and what is on it.
+  const isFilledBread =
+    !endsInDish &&
+    phrases.some(({ mention }) => mention?.food.group === 'bread' && !/ bread$/.test(mention.food.name));
   const hasPluralInside = phrases.slice(0, -1).some((phrase) => isPlural(contentOf(phrase).pop()));
-  return phrases.length > 1 && (hasPluralInside || (phrases.length > 2 && !endsInDish)) ? phrases : null;
+  return phrases.length > 1 && (hasPluralInside || isFilledBread || (content.length > 2 && !endsInDish))
+    ? phrases
+    : null;
 }
 
 /** A list after "made with" goes on naming ingredients. */
@@ -144,11 +150,11 @@ function joinAt(pieces: readonly Piece[], at: number): Join {
   return isListed ? 'madeOf' : join;
 }
 
-/** A sandwich's figures already hold the bread that it is "on". */
-const isPartOf = (host: Food | undefined, { food }: Mention, { joiner }: Clause) =>
-  food.group === 'bread' &&
-  /^(on|in)$/.test(joiner) &&
-  /sandwich|burger|\b(sub|wrap|dog|blt)\b/i.test(host?.name ?? '');
+/** A sandwich already holds the bread that it is "on", and a pizza "from a pizza chain" is one pizza. */
+function isPartOf(host: Mention | undefined, { food, kind }: Mention, { join, joiner }: Clause): boolean {
+  const isBread = food.group === 'bread' && /^(on|in)$/.test(joiner);
+  return (isBread && FILLED_BREAD.test(host?.food.name ?? '')) || (isInside(join) && kind === host?.kind);
+}
 
 interface Path {
   cost: number;
@@ -168,7 +174,7 @@ function grouped(pieces: readonly Piece[], read: (pieces: Piece[]) => Reading): 
     const lead = leadingAmountOf(first.clause);
     const isPromised =
       from === 0 || first.parts.some(isStatedAmount) || (lead !== undefined && !isInside(first.clause.join));
-    const host = before.spans.filter(({ mention }) => mention).pop()?.mention?.food;
+    const host = before.spans.filter(({ mention }) => mention).pop()?.mention ?? undefined;
     const newFoodCost = isPromised || !host ? 0 : NEW_FOOD_COST[joinAt(pieces, from)];
     const { unit, measured } = quantityOf(first.parts);
     const isMeasured = unit !== null || measured !== null;

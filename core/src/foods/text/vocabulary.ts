@@ -3,7 +3,7 @@ import { stemMap, stemSet } from '../words/stem';
 /** Words of a sentence about eating that say nothing of the food. */
 export const NARRATIVE = stemSet(
   [
-    'i im ive id ill we were weve you he she they me my myself our us your his her their it this that these those there thisis',
+    'i im ive id ill we were weve you he she they me my myself our us your his her their it this these those there thisis',
     'am is are was be been being have has had having will would do did does got get getting go going went',
     'eat ate eaten eating drink drank drunk drinking consume consumed consuming enjoy enjoyed enjoying savor savoring savouring',
     'take took taken taking grab grabbed make made making prepare preparing cook cooking use used ordered ordering bought',
@@ -11,7 +11,7 @@ export const NARRATIVE = stemSet(
     'possess want like love chose choice decided plan planning comes started ready placed put poured shared treat received opted picked selected decide ideal perfect pure',
     'today tonight yesterday morning afternoon evening night noon now currently later earlier usual usually again',
     'about around roughly approx approximately maybe probably nearly almost only just exactly really very quite so too well',
-    'some any all each per total totaling totalling size sized amount worth weigh weighs weighed weighing measuring measured yielding equal',
+    'some any all each per total totaling totalling size sized amount worth weigh weighs weighed weighing measure measuring measured across diameter length top yielding equal',
     'instead the of at as by to up out off over into onto some lot bit full filled variety kind type assorted various',
     'friend family mum mom dad wife husband partner colleague home work office cafe canteen deal',
     'meal dish lunch brunch supper delicious tasty yummy nice lovely good great hearty refreshing healthy simple quick warm favorite favourite',
@@ -35,7 +35,7 @@ const joins = (list: string, join: Join) => Object.fromEntries(list.split(' ').m
 export const JOINS = stemMap<Join>({
   ...joins(', and & n or nor but ( )', 'list'),
   ...joins('with w on', 'with'),
-  ...joins('in from for which while during as', 'inside'),
+  ...joins('in from for that which while during as', 'inside'),
   ...joins('containing using meantfor', 'madeOf'),
   ...joins('plus +', 'plus'),
   ...joins('; . ! ? \n', 'stop'),

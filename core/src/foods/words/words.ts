@@ -93,8 +93,8 @@ export function wordsOf(text: string): Word[] {
 
 export const NEGATIONS = stemSet('no not without w/o except insteadof');
 /** After these, the words of a name tell what comes with the food, and no longer what it is. */
-export const ATTACHING = stemSet('with containing in on from for au al con de');
-const LINKS = stemSet('a an and or of the to as at by plus added any other than n');
+export const ATTACHING = stemSet('with containing plus in on from for au al con de');
+const LINKS = stemSet('a an and or of the to as at by added any other than n');
 
 /** Whether a word helps to tell foods apart. */
 export const isTelling = ({ term }: Word): boolean =>

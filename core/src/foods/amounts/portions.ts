@@ -1,0 +1,124 @@
+import type { Food } from '../food.types';
+import { stem, stemSet } from '../words/stem';
+import { stemsOf } from '../words/words';
+import type { Quantity } from './quantity';
+import { portionUnitsOf, type PortionUnit } from './units';
+import { HELPINGS, MEASURES, PACKAGING, SIZES, VOLUMES, WEIGHTS, isUnit } from './vocabulary';
+
+/** A food with the way its amount was said. `terms` are those of the whole phrase. */
+export interface Asked {
+  food: Food;
+  quantity: Quantity;
+  terms: readonly string[];
+}
+
+/** What a portion gains in being chosen. */
+const FIT = {
+  counted: 8,
+  size: 4,
+  otherSize: -2.5,
+  noun: 3,
+  usual: 2.2,
+  whole: 2,
+  half: -5,
+  said: 1.2,
+  unsaid: -0.3,
+  later: -0.02,
+};
+/** "A cake" is a piece of one, while "a pizza" is the whole. */
+const MAX_KCAL_OF_ONE = 2200;
+const WHOLE = stemSet('whole fruit item regular medium each');
+const PARTS = stemSet('slice piece wedge square');
+const BABY = stem('baby');
+const HEAPS = stemSet('handful bunch splash');
+
+export const sizeOf = (term: string | null): number => SIZES.get(term ?? '') ?? 1;
+
+export const hasSize = ({ terms }: PortionUnit, size: string | null): boolean =>
+  terms.some((term) => term === size || (SIZES.get(size ?? '') === 1 && SIZES.get(term) === 1));
+
+function best(
+  portions: readonly PortionUnit[],
+  { food, quantity, terms }: Asked,
+  bonus: (portion: PortionUnit) => number,
+) {
+  const [usual] = portionUnitsOf(food);
+  const fitOf = (portion: PortionUnit, at: number) => {
+    const sizes = portion.terms.filter((term) => SIZES.has(term));
+    const isOdd =
+      sizes.length > 0
+        ? sizes.every((term) => sizeOf(term) !== 1)
+        : portion.terms.includes(BABY) && !terms.includes(BABY);
+    const isOtherSize = isOdd && (portion !== usual || quantity.size !== null);
+    const wordFit = portion.terms
+      .filter((term) => !SIZES.has(term) && !isUnit(term))
+      .reduce((fit, term) => fit + (terms.includes(term) ? FIT.said : FIT.unsaid), 0);
+    return (
+      (hasSize(portion, quantity.size) ? FIT.size : isOtherSize ? FIT.otherSize : 0) +
+      wordFit +
+      bonus(portion) +
+      at * FIT.later
+    );
+  };
+  const fits = portions.map(fitOf);
+  return portions[fits.indexOf(Math.max(...fits))];
+}
+
+/** The portion for "2 slices" or "a cup". One kind of packaging stands for another. */
+export function portionIn(unit: string, asked: Asked): PortionUnit | undefined {
+  const portions = portionUnitsOf(asked.food);
+  const [usual] = portions;
+  const named = portions.filter(({ measure = '', terms }, at) => {
+    if (MEASURES.has(unit)) return measure === unit;
+    return (
+      (terms.includes(unit) && !MEASURES.has(measure)) ||
+      (at === 0 && unit === 'package' && PACKAGING.has(measure))
+    );
+  });
+  return best(named, asked, (portion) => Number(portion === usual));
+}
+
+/** A cup or a serving is no one thing, but a "medium cup" of coffee is. */
+const isBulk = ({ measure = '', terms }: PortionUnit) =>
+  [VOLUMES, WEIGHTS, HELPINGS, HEAPS].some((units) => units.has(measure)) || MEASURES.has(terms[0] ?? '');
+
+/** The portion for a count with no unit, which is of the food itself: eggs, grapes, mugs of coffee. */
+export function countedPortion(asked: Asked): PortionUnit | undefined {
+  const { food, quantity, terms } = asked;
+  const { size, inches, isPlural, counted } = quantity;
+  const count = quantity.count ?? 1;
+  const portions = portionUnitsOf(food);
+  const [usual] = portions;
+  // "Medium fries" are not one fry.
+  const nouns = isPlural && count === 1 ? [] : [...terms.slice(-1), ...stemsOf(food.name)];
+  const isOne = ({ terms: own, measure }: PortionUnit) =>
+    own.some((term) => nouns.includes(term) && (!measure || term === measure));
+  const isWhole = ({ terms: own, measure }: PortionUnit) => !measure && own.some((term) => WHOLE.has(term));
+  const mayBeHuge = count < 1 || terms.includes('whole') || size !== null || inches !== null;
+  const isServedInBulk = usual !== undefined && isBulk(usual) && count <= 1;
+
+  const countable = portions.filter((portion) => {
+    if (!mayBeHuge && (portion.grams * food.per100g.kcal) / 100 > MAX_KCAL_OF_ONE) return false;
+    if (hasSize(portion, size)) return !MEASURES.has(portion.terms[0] ?? '');
+    return !isBulk(portion) && (!isServedInBulk || isOne(portion) || (isWhole(portion) && !isPlural));
+  });
+  // "Half a pizza" is not half a slice.
+  const isUsualAPart =
+    PARTS.has(usual?.measure ?? '') &&
+    countable.some((other) => isOne(other) || (count < 1 && isWhole(other)));
+  return best(
+    countable,
+    asked,
+    (portion) =>
+      Math.max(isOne(portion) ? FIT.noun : 0, isWhole(portion) ? FIT.whole : 0) +
+      (portion === usual && !isUsualAPart ? FIT.usual : 0) +
+      (portion.name === counted && count > 1 ? FIT.counted : 0) +
+      (portion.terms.includes('half') ? FIT.half : 0),
+  );
+}
+
+/** Whether the tables weigh a food in this unit, which speaks for its being the food meant. */
+export const hasUnit = (food: Food, unit: string): boolean =>
+  portionUnitsOf(food).some(({ terms }) =>
+    terms.some((term) => term === unit || (PACKAGING.has(unit) && PACKAGING.has(term))),
+  );
