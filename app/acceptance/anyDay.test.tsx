@@ -76,6 +76,12 @@ test('the night shows its stages against the usual, its tracker and a nap', asyn
   ['1h 30m', 'usual 1h 00m', 'Source: Apple Watch.', 'Nap, 30m'].forEach(expectText);
 });
 
+test('a phone that records only time in bed shows that, and no sleep', async () => {
+  await launchWith([{ ...sleep(0, 'inBed', -1, 6.5), source: 'phone' }]);
+  await tap(/^Last night: 7h 30m in bed\. 23:00 – 06:30/);
+  expectText('Source: iPhone. It recorded time in bed, and no sleep.');
+});
+
 test('a workout shows its figures in the user’s units, and one that is left out takes its copy along', async () => {
   const copy = run(0, { source: 'other', sourceName: 'Run Club', averageHr: null });
   const phone = await launchWith([run(0), copy], { settings: { units: 'imperial' } });

@@ -1,6 +1,6 @@
 import type { DailyMetrics } from '../model';
 import { isKnown } from '../numbers';
-import { BASELINE, daysIn, type ScoredDay } from '../scores';
+import { BASELINE, STRESS, daysIn, type Comparison, type ScoredDay } from '../scores';
 import { addDays, rangeEnding, type LocalDate } from '../time';
 
 const HAS_READING = {
@@ -43,4 +43,19 @@ export function baselineGapOf(
   if (all.length < BASELINE.minDays) return 'fewReadings';
   if (ofTracker.length < BASELINE.minDays) return 'otherTracker';
   return ofTiming.length < BASELINE.minDays ? 'otherTiming' : 'setAside';
+}
+
+export type StressGap = { cause: 'baseline' } | { cause: 'recentDays' | 'priorDays'; found: number };
+
+/** Why a day has no stress trend: too few days with both readings on one side, or nothing yet to compare them with. */
+export function stressGapOf(days: readonly ScoredDay[], { date, hrv, restingHr }: ScoredDay): StressGap {
+  if (hrv.status === 'building' || restingHr.status === 'building') return { cause: 'baseline' };
+  const isSound = ({ status }: Comparison) => status === 'compared' || status === 'building';
+  const lastOf = { recentDays: date, priorDays: addDays(date, -STRESS.recentDays) };
+  for (const cause of ['recentDays', 'priorDays'] as const) {
+    const side = daysIn(days, rangeEnding(lastOf[cause], STRESS[cause]));
+    const found = side.filter((day) => day && isSound(day.hrv) && isSound(day.restingHr)).length;
+    if (found < STRESS.minValuesPerSide) return { cause, found };
+  }
+  return { cause: 'baseline' };
 }

@@ -8,6 +8,7 @@ import {
   measureWorkout,
   monthsOf,
   silentInputs,
+  stressGapOf,
   usualNight,
   weekAround,
 } from '.';
@@ -94,6 +95,16 @@ test('a missing baseline has its own cause', () => {
   expect(gapOf(life((age) => heart(50, 60, age ? 'night' : 'daytime')))).toBe('otherTiming');
   expect(gapOf(life((age) => heart(50, 60, 'night', age < 3 ? 'watch' : 'app:Ring')))).toBe('otherTracker');
   expect(gapOf(life(ordinary, month))).toBe('setAside');
+});
+
+test('a missing stress trend is blamed on missing readings only where they are missing', () => {
+  const gapOf = (isWorn) => {
+    const days = life((age) => (isWorn(age) ? ordinary(age) : {}));
+    return stressGapOf(days, days.at(-1));
+  };
+  expect(gapOf((age) => age < 8)).toEqual({ cause: 'baseline' });
+  expect(gapOf((age) => age > 1)).toEqual({ cause: 'recentDays', found: 1 });
+  expect(gapOf((age) => age < 3 || age > 6)).toEqual({ cause: 'priorDays', found: 0 });
 });
 
 test('the usual night leaves out its own night, sick days, partly tracked nights and other trackers', () => {

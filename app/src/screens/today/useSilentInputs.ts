@@ -10,11 +10,11 @@ export function useSilentInputs(date: LocalDate, inputs: readonly DayInput[]): D
   return useToday() === date && hasRead ? silentInputs(days, date, inputs) : [];
 }
 
-/** Whether anything measured the user's heart in the 28 days up to the date. */
+/** Whether anything measured the user's heart in the 28 days up to the date. Assumed until Health is read. */
 export function useWearsTracker(date: LocalDate): boolean {
   const isToday = useToday() === date;
   return useHealth(
-    ({ days, hasWatch }) =>
-      (isToday && hasWatch) || silentInputs(days, date, ['hrv', 'restingHr']).length < 2,
+    ({ days, hasRead, hasWatch }) =>
+      !hasRead || (isToday && hasWatch) || silentInputs(days, date, ['hrv', 'restingHr']).length < 2,
   );
 }

@@ -7,7 +7,7 @@ import { describeCaveats, describeRecoveryGap, describeStanding } from '../wordi
 import { AllowAccess } from './AllowAccess';
 import type { DayCardProps } from './card.types';
 import { RecoveryInputs } from './RecoveryInputs';
-import { NEEDS_DATA, NeedsData, ScoreCard } from './ScoreCard';
+import { NEEDS_DATA, NEEDS_WATCH, NeedsData, ScoreCard } from './ScoreCard';
 import { ScoreRing } from './ScoreRing';
 
 const CARD = { score: 'recovery', title: 'Recovery' } as const;
@@ -56,14 +56,13 @@ export function RecoveryCard({ day, isToday }: DayCardProps) {
 /** For someone whose heart nothing measures, where three empty columns would only take room. */
 export function RecoveryTile({ day }: DayCardProps) {
   const silent = useSilentInputs(day.date, ['hrv', 'restingHr']);
-  const reason = 'It needs a watch.';
   return (
     <ScoreCard
       {...CARD}
       isTile
       date={day.date}
-      result={<NeedsData reason={reason} />}
-      spokenResult={`${NEEDS_DATA}. ${reason}`}
+      result={<NeedsData reason={NEEDS_WATCH} />}
+      spokenResult={`${NEEDS_DATA}. ${NEEDS_WATCH}`}
     >
       <AllowAccess inputs={silent} />
     </ScoreCard>

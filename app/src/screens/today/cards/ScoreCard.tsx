@@ -16,6 +16,7 @@ import { useHealth } from '@/stores/health.store';
 import { CardTitle } from './CardTitle';
 
 export const NEEDS_DATA = 'Needs more data';
+export const NEEDS_WATCH = 'It needs a watch.';
 
 interface ScoreCardProps {
   score: ScoreId;

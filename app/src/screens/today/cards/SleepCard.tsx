@@ -27,7 +27,7 @@ export function SleepCard({ day, isToday }: DayCardProps) {
         {silent.length > 0 ? (
           <AllowAccess inputs={silent} />
         ) : (
-          <Text variant="secondary">No sleep recorded.</Text>
+          <Text variant="secondary">{isToday ? 'No sleep has come in.' : 'No sleep recorded.'}</Text>
         )}
       </Card>
     );

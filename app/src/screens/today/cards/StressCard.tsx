@@ -1,3 +1,4 @@
+import { stressGapOf } from '@health-trends/core/today';
 import ArrowDownRight from 'lucide-react-native/icons/arrow-down-right';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
@@ -5,13 +6,14 @@ import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { formatMetric, shortNameOf } from '@/format/metrics';
-import { useSilentInputs } from '../useSilentInputs';
+import { useHealth } from '@/stores/health.store';
+import { useSilentInputs, useWearsTracker } from '../useSilentInputs';
 import { joinSentences } from '../wording/inputs';
 import { describeLevel, describeStressGap, describeSwing } from '../wording/stress';
 import { AllowAccess } from './AllowAccess';
 import type { DayCardProps } from './card.types';
 import { InputRows } from './InputRows';
-import { NEEDS_DATA, NeedsData, ScoreCard } from './ScoreCard';
+import { NEEDS_DATA, NEEDS_WATCH, NeedsData, ScoreCard } from './ScoreCard';
 
 // No colours: on unchanging data the trend still reads rising or falling on most days.
 const TRENDS = {
@@ -25,9 +27,16 @@ const INPUTS = ['restingHr', 'hrv'] as const;
 
 export function StressCard({ day }: DayCardProps) {
   const silent = useSilentInputs(day.date, ['hrv', 'restingHr']);
+  const wearsTracker = useWearsTracker(day.date);
+  const days = useHealth((state) => state.days);
   const trend = TRENDS[day.derived.stressTrend];
   const [level, swing] = [describeLevel(day), describeSwing(day)];
-  const explanation = trend ? joinSentences([level, swing]) : describeStressGap(day, silent);
+
+  function describeGap() {
+    if (!wearsTracker) return NEEDS_WATCH;
+    return silent.length > 0 ? 'It needs both readings.' : describeStressGap(stressGapOf(days, day));
+  }
+  const explanation = trend ? joinSentences([level, swing]) : describeGap();
 
   const result = trend ? (
     <>

@@ -22,13 +22,8 @@ export function WorkoutsCard({ day, isToday }: DayCardProps) {
       >
         <CardTitle title="Workouts" />
       </Tappable>
-      {workouts.map((workout) => (
-        <WorkoutRow
-          key={workout.id}
-          date={day.date}
-          workout={workout}
-          when={formatTime(workout.startMinute)}
-        />
+      {workouts.map((workout, index) => (
+        <WorkoutRow key={index} date={day.date} workout={workout} when={formatTime(workout.startMinute)} />
       ))}
       {workouts.length === 0 && silent.length === 0 && (
         <Text variant="secondary">{isToday ? 'None yet today.' : 'None recorded.'}</Text>

@@ -5,7 +5,7 @@ import {
   type ScoredDay,
   type StressLevel,
 } from '@health-trends/core/scores';
-import type { DayInput } from '@health-trends/core/today';
+import type { StressGap } from '@health-trends/core/today';
 
 const LEVELS: Record<StressLevel, string> = {
   wellAbove: 'Well above',
@@ -27,16 +27,11 @@ export function describeSwing({ derived: { stressTrend }, stress }: ScoredDay): 
   return `The ${move} is ${stress.isWithinUsualSwing ? 'within' : 'beyond'} your usual swing.`;
 }
 
-/** Why there is no trend. */
-export function describeStressGap(
-  { hrv, restingHr, stress }: ScoredDay,
-  silent: readonly DayInput[],
-): string {
-  if (silent.length > 0) return silent.length > 1 ? 'It needs a watch.' : 'It needs both readings.';
-  if (hrv.status === 'building' || restingHr.status === 'building')
-    return 'It starts a few days after both readings have a usual.';
-  const needed = STRESS.minValuesPerSide;
-  return stress.recentDays < needed
-    ? `It needs both readings on ${needed} of the last ${STRESS.recentDays} days, and has ${stress.recentDays}.`
-    : `It needs ${needed} earlier days of the week to compare with, and has ${stress.priorDays}.`;
+export function describeStressGap(gap: StressGap): string {
+  if (gap.cause === 'baseline') return 'It starts a few days after both readings have a usual.';
+  const side =
+    gap.cause === 'recentDays'
+      ? `the last ${STRESS.recentDays} days`
+      : `the ${STRESS.priorDays} days before the last ${STRESS.recentDays}`;
+  return `It needs both readings on ${STRESS.minValuesPerSide} of ${side}, and has ${gap.found}.`;
 }

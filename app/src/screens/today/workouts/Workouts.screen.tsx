@@ -45,7 +45,6 @@ export function WorkoutsScreen() {
   return (
     <FlashList
       data={rows}
-      keyExtractor={({ workout }, index) => `${workout.id} ${index}`}
       renderItem={({ item: { date, workout } }) => (
         <Card className="mt-3 py-3">
           <WorkoutRow date={date} workout={workout} when={formatDay(date, today)} />
