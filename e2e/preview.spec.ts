@@ -10,7 +10,7 @@ const panel = (page: Page) => page.getByRole('complementary', { name: 'Preview c
 const app = (page: Page) => page.getByRole('main');
 const section = (page: Page, title: string) => panel(page).locator('summary', { hasText: title });
 const exportInput = (page: Page) => page.getByLabel('Load an Apple Health export');
-const recoveryScore = (page: Page) => app(page).getByText('of 100', { exact: true });
+const recoveryScore = (page: Page) => app(page).getByRole('button', { name: /^Recovery: \d/ });
 
 async function loadWatchSample(page: Page) {
   await control(page, 'Sample: Watch wearer').click();
@@ -80,12 +80,38 @@ test.describe('beside the phone', () => {
     await page.evaluate(
       `preview.setNow('2026-12-15T20:00').then(() => preview.loadSample('watch', { days: 40 }))`,
     );
-    const recovery = app(page).getByRole('button', { name: /^Recovery: \d/ });
+    const recovery = recoveryScore(page);
     const before = (await recovery.getAttribute('aria-label')) ?? '';
     await page.evaluate(`preview.change({ zone: 'America/Chicago' })`);
     await page.reload();
     await page.evaluate('preview.foreground()');
     await expect(recovery).toHaveAttribute('aria-label', before);
+  });
+
+  test('a zeroed page in the cache is mended from Health', async ({ page }) => {
+    await openOnboarded(page);
+    await loadWatchSample(page);
+    await page.goto('/metadata.json');
+    // Each of the browser's SQLite files starts with a page that holds its name.
+    const damaged = await page.evaluate(`(async () => {
+      const root = await navigator.storage.getDirectory();
+      for await (const folder of root.values()) for await (const file of folder.values()) {
+        if (!(await (await file.getFile()).slice(0, 16).text()).startsWith('/health-days.db\\0')) continue;
+        const writer = await file.createWritable({ keepExistingData: true });
+        await writer.write({ type: 'write', position: 4096 + 8192, data: new Uint8Array(8192) });
+        await writer.close();
+        return true;
+      }
+    })()`);
+    expect(damaged).toBe(true);
+    await page.goto('/');
+    await page.evaluate('preview.foreground()');
+    await expect(recoveryScore(page)).toBeVisible();
+
+    // Only a new file can hold the days over a reload while Health is locked.
+    await page.evaluate('preview.change({ isLocked: true })');
+    await page.reload();
+    await expect(recoveryScore(page)).toBeVisible();
   });
 
   test('a fresh install forgets the app’s data and keeps Health’s', async ({ page }) => {

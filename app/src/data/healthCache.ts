@@ -55,15 +55,13 @@ export async function upgradeCache(sql: Sql): Promise<void> {
   }
 }
 
-/** No code survives the bridge but in the error's text. */
-const DAMAGE = /malformed|not a database|corrupt/i;
-
 /** SQLite finds a damaged page only on reaching it. Work that fails so runs once more, on an empty cache. */
 export async function despiteDamagedCache<Result>(sql: Sql, work: () => Promise<Result>): Promise<Result> {
   try {
     return await work();
   } catch (error) {
-    if (!DAMAGE.test(String(error)) || (await isCacheWhole(sql))) throw error;
+    // The library's errors carry no code, and not always the cause, so the cache itself is asked.
+    if (await isCacheWhole(sql)) throw error;
     await replaceCache(sql);
     return work();
   }
