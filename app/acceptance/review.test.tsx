@@ -5,6 +5,9 @@ import { databaseFile } from '../testing/sqlite';
 
 jest.setTimeout(60_000);
 
+const moveTo = (date: Date) =>
+  act(async () => fireEvent(screen.getByLabelText('Eaten'), 'valueChange', {}, date));
+
 describe('Review', () => {
   test('halves, swaps and removes in a tap each, renames the meal, and asks before leaving', async () => {
     const phone = await open();
@@ -27,7 +30,9 @@ describe('Review', () => {
     await tap(/^Save/);
     expectText('Not saved yet. Add a food first.');
     await tap('Undo the removal');
+    await tap('Undo the removal');
     expect(screen.queryByText(/^Not saved yet/)).toBeNull();
+    expect(button('Save · 560 kcal')).toBeOnTheScreen();
     await tap('Close');
     await phone.answer('Discard changes');
     expectText(/^Not logged yet/);
@@ -52,6 +57,7 @@ describe('Review', () => {
     await open({ units: 'imperial' });
     await tap('Add a meal');
     await tap(/^Enter by hand/);
+    expect(screen.queryByRole('alert')).toBeNull();
     await type('Food name', 'Gran’s pie');
     await type('Ounces of Gran’s pie', '4');
     for (const [text, message] of [
@@ -76,8 +82,6 @@ describe('Review', () => {
     const phone = await open();
     await logSalmon(phone);
     await tap(/^Salmon with rice, /);
-    const moveTo = (date: Date) =>
-      act(async () => fireEvent(screen.getByLabelText('Eaten'), 'valueChange', {}, date));
     await moveTo(new Date('2026-05-12T19:00+02:00'));
     expect(await screen.findByText('This time has not come yet')).toBeOnTheScreen();
     await moveTo(new Date('2026-05-11T19:00+02:00'));
@@ -85,6 +89,41 @@ describe('Review', () => {
     await tap(/^Save/);
     expect(button('Salmon with rice, Dinner · 19:00, 560 kcal, Local')).toBeOnTheScreen();
     expect([meals()[0]?.date, inHealth(phone)]).toEqual(['2026-05-11', []]);
+  });
+
+  test('keeps a chosen type whatever the time, and drops a removed food from a saved meal’s name', async () => {
+    const phone = await open();
+    await review(phone);
+    await tap('Dinner', 'radio');
+    await moveTo(new Date('2026-05-11T21:00+02:00'));
+    await moveTo(new Date('2026-05-12T01:00+02:00'));
+    await tap(/^Save/);
+    await tap(/^Salmon with rice, Dinner/);
+    await tap('Remove White rice');
+    await tap(/^Save/);
+    expect(meals()).toMatchObject([{ name: 'Salmon', mealType: 'dinner' }]);
+  });
+
+  test('keeps its changes through a kill, until they are saved or discarded', async () => {
+    const phone = await open();
+    const kill = () => phone.restart().then(() => tap('Log'));
+    await review(phone);
+    await type('Grams of Salmon', '300');
+    await type('Meal name', 'Sunday');
+    await kill();
+    await tap(/Changed, not saved yet/);
+    await tap('Save · 860 kcal');
+
+    await tap(/^Sunday, /);
+    await tap('Halve the meal');
+    await kill();
+    await tap(/Not saved yet/);
+    expect(button('Save · 430 kcal')).toBeOnTheScreen();
+    await tap('Close');
+    await phone.answer('Discard changes');
+    await kill();
+    expect(screen.queryByText('Unsaved changes')).toBeNull();
+    expect(meals()).toMatchObject([{ name: 'Sunday', totalKcal: 860 }]);
   });
 
   test('shows a save that failed, and keeps the form for another try', async () => {

@@ -30,7 +30,7 @@ export async function logSalmon(phone: Phone) {
   await tap(/^Save/);
 }
 
-export async function type(label: string, text: string) {
+export async function type(label: string | RegExp, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await settle();
 }

@@ -5,8 +5,9 @@ import { ask } from './prompt/ask';
 /**
  * Asks before a form with changes is left. On iPhone this also holds its sheet against a swipe down.
  * Returns what closes it without the question, once however often it is called.
+ * `onEnd` hears of it when the changes are done with, either way.
  */
-export function useFormExit(isDirty: boolean, message?: string): () => void {
+export function useFormExit(isDirty: boolean, message?: string, onEnd?: () => void): () => void {
   const navigation = useNavigation();
   const isFinished = useRef(false);
 
@@ -19,12 +20,15 @@ export function useFormExit(isDirty: boolean, message?: string): () => void {
         choices: [{ label: 'Discard changes', isDestructive: true }],
         cancelLabel: 'Keep editing',
       }));
-    if (mayLeave) navigation.dispatch(data.action);
+    if (!mayLeave) return;
+    onEnd?.();
+    navigation.dispatch(data.action);
   });
 
   return () => {
     if (isFinished.current) return;
     isFinished.current = true;
+    onEnd?.();
     if (navigation.isFocused()) navigation.goBack();
   };
 }

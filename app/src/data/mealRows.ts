@@ -71,6 +71,7 @@ const storedAnalysisSchema = z.object({
   name: z.string(),
   items: z.array(storedItemSchema.extend({ alternatives: storedItemsSchema.default([]) })),
   kcalRange: z.object({ low: amount, high: amount }).nullable().default(null),
+  fingerprint: z.object({ model: z.string(), code: z.string() }).optional(),
 });
 
 export const draftRowSchema = z.object({
@@ -100,7 +101,13 @@ export const ownFoodRowSchema = z
         figures: z.object(nutrition),
         servingGrams: size,
       }),
-      z.object({ ...kept, kind: z.literal('recipe'), items: storedItemsSchema, servings: size, cookedGrams: size }),
+      z.object({
+        ...kept,
+        kind: z.literal('recipe'),
+        items: storedItemsSchema,
+        servings: size,
+        cookedGrams: size,
+      }),
       z.object({ ...kept, kind: z.literal('meal'), items: storedItemsSchema }),
     ]),
   ) satisfies z.ZodType<OwnFood>;

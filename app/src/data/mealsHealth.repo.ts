@@ -11,7 +11,10 @@ export type HealthMeal = z.infer<typeof healthMealRowSchema>;
 
 /** What Health should hold. Null for a meal that is deleted, is not meant for Health, or has no totals to give. */
 export async function mealForHealth(sql: Sql, id: string): Promise<HealthMeal | null> {
-  const row = await sql.getFirstAsync('SELECT * FROM meals WHERE id = ? AND deletedAt IS NULL AND isForHealth', [id]);
+  const row = await sql.getFirstAsync(
+    'SELECT * FROM meals WHERE id = ? AND deletedAt IS NULL AND isForHealth',
+    [id],
+  );
   return healthMealRowSchema.safeParse(row).data ?? null;
 }
 
@@ -81,15 +84,18 @@ export async function endAttempt(
 }
 
 async function countMeals(sql: Sql, condition: string): Promise<number> {
-  const row = await sql.getFirstAsync<{ count: number }>(`SELECT COUNT(*) AS count FROM meals WHERE ${condition}`);
+  const row = await sql.getFirstAsync<{ count: number }>(
+    `SELECT COUNT(*) AS count FROM meals WHERE ${condition}`,
+  );
   return row?.count ?? 0;
 }
 
 /** Deleted meals whose samples Health would not give up. */
-export const countStrandedMeals = (sql: Sql) => countMeals(sql, `deletedAt IS NOT NULL AND healthSync = 'failed'`);
+export const countStrandedMeals = (sql: Sql) =>
+  countMeals(sql, `deletedAt IS NOT NULL AND healthSync = 'failed'`);
 
 export const countHeldBackMeals = (sql: Sql) => countMeals(sql, 'isHeldBack AND deletedAt IS NULL');
 
-export async function hasHealthFailed(sql: Sql, id: string): Promise<boolean> {
-  return (await sql.getFirstAsync(`SELECT 1 FROM meals WHERE id = ? AND healthSync = 'failed'`, [id])) !== null;
+export async function isHealthPending(sql: Sql, id: string): Promise<boolean> {
+  return (await sql.getFirstAsync(`SELECT 1 FROM meals WHERE id = ? AND isHealthPending`, [id])) !== null;
 }

@@ -3,6 +3,7 @@ import type { MealDraft, MealTime } from '@health-trends/core/meals';
 import { randomUUID } from 'expo-crypto';
 import { ApiError, COST_NOTHING } from '@/api/apiError';
 import { allDrafts, deleteDraft, insertDraft, setDraftAnalysis, setDraftNote } from '@/data/mealDrafts.repo';
+import { deleteEdit } from '@/data/mealEdits.repo';
 import { BlockedError, withAllowance } from './allowance.service';
 import type { Context } from './context';
 
@@ -16,7 +17,15 @@ export async function createDraft(
   source: Pick<MealDraft, 'origin' | 'assetId'>,
 ): Promise<MealDraft> {
   const id = randomUUID();
-  const draft = { ...time, ...source, id, note: '', photoUri: `${id}.jpg`, analysis: null, isNoteInAnalysis: false };
+  const draft = {
+    ...time,
+    ...source,
+    id,
+    note: '',
+    photoUri: `${id}.jpg`,
+    analysis: null,
+    isNoteInAnalysis: false,
+  };
   const jpeg = await devices.photos.toUpload(uri);
   try {
     await devices.files.write(draft.photoUri, jpeg);
@@ -34,7 +43,9 @@ export const noteDraft = ({ db }: Context, id: string, note: string): Promise<vo
 /** A draft that has become a meal is gone already, and the meal keeps the photo. */
 export const removeDraft = ({ db, devices }: Context, draft: MealDraft): Promise<void> =>
   db.write(async (sql) => {
-    if (await deleteDraft(sql, draft.id)) await devices.files.remove(draft.photoUri);
+    if (!(await deleteDraft(sql, draft.id))) return;
+    await deleteEdit(sql, draft.id);
+    await devices.files.remove(draft.photoUri);
   });
 
 /** The answer is stored on the draft in the same transaction as its charge. */
@@ -46,8 +57,8 @@ export const analyseDraft = (
   withAllowance(
     context,
     'photo',
-    async () =>
-      context.api.analyseMeal(await context.devices.files.read(draft.photoUri), draft.note.trim(), signal),
+    // The note stays on the phone, which applies it, so that changing it costs no analysis.
+    async () => context.api.analyseMeal(await context.devices.files.read(draft.photoUri), '', signal),
     (sql, analysis) => setDraftAnalysis(sql, draft.id, analysis),
   );
 

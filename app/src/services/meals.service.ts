@@ -1,12 +1,28 @@
-import { logDays, type LogDay, type LoggedMeal, type Meal, type OwnFood } from '@health-trends/core/meals';
+import type { KeptEstimate } from '@health-trends/core/learning';
+import {
+  logDays,
+  type DayElsewhere,
+  type EarlierMeal,
+  type LogDay,
+  type LoggedMeal,
+  type Meal,
+  type OwnFood,
+} from '@health-trends/core/meals';
 import { MINUTE_MS, type LocalDate } from '@health-trends/core/time';
 import { deleteDraft } from '@/data/mealDrafts.repo';
-import { latestMealDates, mealsSince, purgeMeals, putMeal, setDeletedAt, setMealAsset } from '@/data/meals.repo';
-import { latestFoodElsewhere } from '@/data/mealsElsewhere.repo';
+import { deleteEdit } from '@/data/mealEdits.repo';
+import { putMemory, rememberedMeals } from '@/data/mealMemories.repo';
+import {
+  latestMealDates,
+  mealsSince,
+  purgeMeals,
+  putMeal,
+  setDeletedAt,
+  setMealAsset,
+} from '@/data/meals.repo';
 import {
   countHeldBackMeals,
   countStrandedMeals,
-  hasHealthFailed,
   keepHeldBackLocal,
   markForHealth,
 } from '@/data/mealsHealth.repo';
@@ -15,6 +31,8 @@ import type { Context } from './context';
 
 /** Well past the time for which Undo is on offer. */
 const UNDO_SPAN_MS = MINUTE_MS;
+
+const MOST_REMEMBERED = 5000;
 
 export interface MealLog {
   /** Newest first. */
@@ -28,9 +46,12 @@ export interface MealLog {
 }
 
 /** Reads the newest days with any food through an index, so its cost does not grow with the log. */
-export const readLog = ({ db }: Pick<Context, 'db'>, dayCount: number): Promise<MealLog> =>
+export const readLog = (
+  { db }: Pick<Context, 'db'>,
+  dayCount: number,
+  elsewhere: readonly DayElsewhere[] = [],
+): Promise<MealLog> =>
   db.read(async (sql) => {
-    const elsewhere = await latestFoodElsewhere(sql, dayCount + 1);
     const mealDates = await latestMealDates(sql, dayCount + 1);
     const dates = [...new Set([...mealDates, ...elsewhere.map(({ date }) => date)])].sort();
     const [first = ''] = dates.slice(-dayCount);
@@ -50,13 +71,28 @@ export const readLog = ({ db }: Pick<Context, 'db'>, dayCount: number): Promise<
 export const readMealsOn = async ({ db }: Context, date: LocalDate): Promise<LoggedMeal[]> =>
   logDays(await db.read((sql) => mealsSince(sql, date, date)), [])[0]?.meals ?? [];
 
-/** The meal, its intent for Health, the foods kept from it and the end of its draft are one transaction. */
-export const storeMeal = ({ db, devices }: Context, meal: Meal, kept: readonly OwnFood[] = []): Promise<void> =>
+export const readEarlierMeals = ({ db }: Context): Promise<EarlierMeal[]> =>
+  db.read((sql) => rememberedMeals(sql, MOST_REMEMBERED));
+
+export interface KeptWithMeal {
+  ownFoods?: readonly OwnFood[];
+  /** What its photo was estimated as, to learn from. */
+  estimate?: KeptEstimate;
+}
+
+/** The meal, its intent for Health, all that is kept with it and the end of its draft are one transaction. */
+export const storeMeal = (
+  { db, devices }: Context,
+  meal: Meal,
+  { ownFoods = [], estimate }: KeptWithMeal = {},
+): Promise<void> =>
   db.write(async (sql) => {
     await putMeal(sql, meal, !meal.isForHealth && devices.health.writableNutrients().length === 0);
-    for (const own of kept) await putOwnFood(sql, own);
+    for (const own of ownFoods) await putOwnFood(sql, own);
+    await deleteEdit(sql, meal.id);
     const draft = await deleteDraft(sql, meal.id);
     if (draft?.assetId) await setMealAsset(sql, meal.id, draft.assetId);
+    if (draft && estimate) await putMemory(sql, meal.id, draft.analysis?.fingerprint, estimate);
   });
 
 /** Null stands for every meal that was held back. */
@@ -65,11 +101,11 @@ export const sendToHealth = ({ db }: Context, id: string | null): Promise<void> 
 
 export const keepLocal = ({ db }: Context): Promise<void> => db.write(keepHeldBackLocal);
 
-export const didHealthFail = ({ db }: Context, id: string): Promise<boolean> =>
-  db.read((sql) => hasHealthFailed(sql, id));
-
 export const removeMeal = ({ db, devices }: Context, id: string): Promise<void> =>
-  db.write((sql) => setDeletedAt(sql, id, devices.clock.now()));
+  db.write(async (sql) => {
+    await setDeletedAt(sql, id, devices.clock.now());
+    await deleteEdit(sql, id);
+  });
 
 export const restoreMeal = ({ db }: Context, id: string): Promise<void> =>
   db.write((sql) => setDeletedAt(sql, id, null));

@@ -5,6 +5,7 @@ import {
   beginAttempt,
   endAttempt,
   heldNutrients,
+  isHealthPending,
   mealForHealth,
   pendingMealIds,
   reopenPartialMeals,
@@ -73,3 +74,7 @@ export const writeBack = (context: Context): Promise<boolean> =>
     }
     return isInStep;
   });
+
+/** Waits for the replays under way, and tells whether Health still differs from this meal. */
+export const isLeftPending = ({ db }: Context, id: string): Promise<boolean> =>
+  inTurn(db, () => db.read((sql) => isHealthPending(sql, id)));

@@ -12,6 +12,7 @@ import {
 } from '@/services/capture.service';
 import type { Context } from '@/services/context';
 import { createStore } from './createStore';
+import { forgetEdit } from './mealEdits.store';
 import { context } from './runtime';
 
 interface CaptureState {
@@ -65,11 +66,11 @@ function shown(draft: MealDraft): string {
 }
 
 /** For the camera's or the picker's file. Resolves to the new draft's ID. */
-export async function addPhoto({ uri, exif, assetId = null }: PickedPhoto & { assetId?: string | null }): Promise<string> {
+export async function addPhoto({ uri, exif, assetId }: PickedPhoto): Promise<string> {
   const { clock, photos } = context().devices;
   const time = photoTime(exif, clock.now(), clock.calendar());
   try {
-    return shown(await createDraft(context(), uri, time, { origin: 'photo', assetId }));
+    return shown(await createDraft(context(), uri, time, { origin: 'photo', assetId: assetId ?? null }));
   } finally {
     photos.release(uri);
   }
@@ -81,7 +82,11 @@ export async function pickPhoto(): Promise<string | null> {
   return photo && addPhoto(photo);
 }
 
-export async function addScannedPhoto(photo: { uri: string; takenAt: Instant; assetId: string }): Promise<string> {
+export async function addScannedPhoto(photo: {
+  uri: string;
+  takenAt: Instant;
+  assetId: string;
+}): Promise<string> {
   const { clock } = context().devices;
   const time = mealTimeAt(Math.min(photo.takenAt, clock.now()), clock.calendar());
   return shown(await createDraft(context(), photo.uri, time, { origin: 'autoscan', assetId: photo.assetId }));
@@ -101,6 +106,7 @@ export function cancelAnalysis(id: string): void {
 export async function discardDraft(draft: MealDraft): Promise<void> {
   cancelAnalysis(draft.id);
   await removeDraft(context(), draft);
+  forgetEdit(draft.id);
   changeDrafts((drafts) => drafts.filter(({ id }) => id !== draft.id));
 }
 

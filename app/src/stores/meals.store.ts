@@ -1,11 +1,10 @@
-import { mealTimeAt, repeatOf, type LoggedMeal, type Meal, type MealTime, type OwnFood } from '@health-trends/core/meals';
+import { mealTimeAt, repeatOf, type LoggedMeal, type Meal, type MealTime } from '@health-trends/core/meals';
 import type { Nutrient } from '@health-trends/core/model';
 import type { LocalDate } from '@health-trends/core/time';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useMemo } from 'react';
 import type { Context } from '@/services/context';
 import {
-  didHealthFail,
   keepLocal,
   purgeDeletedMeals,
   readLog,
@@ -14,12 +13,16 @@ import {
   removeMeal,
   restoreMeal,
   storeMeal,
+  type KeptWithMeal,
   type MealLog,
 } from '@/services/meals.service';
-import { writeBack } from '@/services/writeBack.service';
+import { isLeftPending, writeBack } from '@/services/writeBack.service';
+import { useHealthAccess } from './access.store';
 import { checkPhotoAccess, loadDrafts } from './capture.store';
 import { createStore } from './createStore';
 import { reloadLoggedMeals, useHealth } from './health.store';
+import { loadEdits } from './mealEdits.store';
+import { dropHistory } from './mealMemories.store';
 import { context as currentContext } from './runtime';
 
 const DAYS_PER_PAGE = 21;
@@ -28,6 +31,8 @@ interface MealsState extends MealLog {
   dayCount: number;
   /** Days that were opened by themselves, and may lie beyond the loaded ones. */
   openedDays: Record<LocalDate, LoggedMeal[] | undefined>;
+  /** Launch has asked for the Log, which it does only after Today's first frame. */
+  wasRead: boolean;
   didReadFail: boolean;
   /** The nutrients that Health lets the app write. */
   writable: Nutrient[];
@@ -41,6 +46,7 @@ export const useMeals = createStore<MealsState>({
   unreadableMeals: 0,
   openedDays: {},
   dayCount: DAYS_PER_PAGE,
+  wasRead: false,
   didReadFail: false,
   writable: [],
 });
@@ -61,7 +67,9 @@ export function useMealsOn(date: LocalDate): LoggedMeal[] {
   useEffect(() => {
     if (!isBeyondLoaded) return;
     readMealsOn(currentContext(), date)
-      .then((meals) => useMeals.setState(({ openedDays }) => ({ openedDays: { ...openedDays, [date]: meals } })))
+      .then((meals) =>
+        useMeals.setState(({ openedDays }) => ({ openedDays: { ...openedDays, [date]: meals } })),
+      )
       .catch(() => useMeals.setState({ didReadFail: true }));
   }, [date, days, isBeyondLoaded]);
   const opened = useMeals((state) => state.openedDays[date]);
@@ -70,12 +78,20 @@ export function useMealsOn(date: LocalDate): LoggedMeal[] {
 
 export function loadedMeal(id: string | undefined): LoggedMeal | undefined {
   const { days, openedDays } = useMeals.getState();
-  return [...days.map((day) => day.meals), ...Object.values(openedDays)].flat().find((meal) => meal?.id === id);
+  return [...days.map((day) => day.meals), ...Object.values(openedDays)]
+    .flat()
+    .find((meal) => meal?.id === id);
 }
+
+const foodElsewhere = ({ days }: ReturnType<typeof useHealth.getState>) =>
+  days.flatMap(({ metrics: { date, foodByApp } }) => (foodByApp.length > 0 ? { date, foodByApp } : []));
 
 async function showLog(context: Context): Promise<void> {
   try {
-    useMeals.setState({ ...(await readLog(context, useMeals.getState().dayCount)), didReadFail: false });
+    useMeals.setState({
+      ...(await readLog(context, useMeals.getState().dayCount, foodElsewhere(useHealth.getState()))),
+      didReadFail: false,
+    });
   } catch {
     useMeals.setState({ didReadFail: true });
   }
@@ -83,7 +99,12 @@ async function showLog(context: Context): Promise<void> {
 
 export async function loadMeals(): Promise<void> {
   const context = currentContext();
-  await Promise.all([showLog(context), loadDrafts(context).catch(() => useMeals.setState({ didReadFail: true }))]);
+  useMeals.setState({ wasRead: true });
+  dropHistory();
+  await showLog(context);
+  await Promise.all([loadDrafts(context), loadEdits(context)]).catch(() =>
+    useMeals.setState({ didReadFail: true }),
+  );
 }
 
 export function showOlderDays(): void {
@@ -93,8 +114,10 @@ export function showOlderDays(): void {
   void showLog(currentContext());
 }
 
+export const checkedWritable = (): Nutrient[] => currentContext().devices.health.writableNutrients();
+
 export function checkWritable(): Nutrient[] {
-  const writable = currentContext().devices.health.writableNutrients();
+  const writable = checkedWritable();
   useMeals.setState({ writable });
   return writable;
 }
@@ -117,11 +140,13 @@ export async function resumeMeals(): Promise<void> {
 async function changeLog(change: (context: Context) => Promise<void>): Promise<void> {
   const context = currentContext();
   await change(context);
-  await Promise.allSettled([showLog(context), loadDrafts(context), reloadLoggedMeals()]);
+  dropHistory();
+  await Promise.allSettled([showLog(context), loadDrafts(context), loadEdits(context), reloadLoggedMeals()]);
   void syncMeals(context);
 }
 
-export const saveMeal = (meal: Meal, kept?: readonly OwnFood[]) => changeLog((context) => storeMeal(context, meal, kept));
+export const saveMeal = (meal: Meal, kept?: KeptWithMeal) =>
+  changeLog((context) => storeMeal(context, meal, kept));
 /** Null stands for every meal that was held back. */
 export const saveToHealth = (id: string | null) => changeLog((context) => sendToHealth(context, id));
 export const keepMealsLocal = () => changeLog(keepLocal);
@@ -129,10 +154,8 @@ export const deleteMeal = (id: string) => changeLog((context) => removeMeal(cont
 export const undoDelete = (id: string) => changeLog((context) => restoreMeal(context, id));
 
 /** Waits for Health to take a meal that was just saved, and tells whether it would not. */
-export async function isRefusedByHealth(id: string): Promise<boolean> {
-  const context = currentContext();
-  return !(await writeBack(context).catch(() => false)) && didHealthFail(context, id).catch(() => true);
-}
+export const isRefusedByHealth = (id: string): Promise<boolean> =>
+  isLeftPending(currentContext(), id).catch(() => true);
 
 export const newMealId = (): string => randomUUID();
 
@@ -148,7 +171,14 @@ export async function logAgain(meal: Meal): Promise<Meal> {
   return repeat;
 }
 
-// Other apps' food arrives with a refresh.
+// Health's own sheet can allow writing without the app ever leaving the foreground.
+useHealthAccess.subscribe(({ unasked }, before) => {
+  if (unasked.length < before.unasked.length && useMeals.getState().wasRead) checkWritable();
+});
+
+// Other apps' food arrives with a refresh, and changes when an app is switched off.
 useHealth.subscribe((now, before) => {
-  if (now.days !== before.days && now.isRefreshing) void showLog(currentContext());
+  if (now.days === before.days || !useMeals.getState().wasRead) return;
+  if (JSON.stringify(foodElsewhere(now)) !== JSON.stringify(foodElsewhere(before)))
+    void showLog(currentContext());
 });

@@ -1,38 +1,53 @@
-import type { Nutrition } from '../model';
+import type { AppFood, Nutrition } from '../model';
 import type { LocalDate } from '../time';
 import type { LoggedMeal, UnreadableMeal } from './meal';
 import { asShown, nutritionOf, perNutrient, totalsOf } from './totals';
+
+/** What one other app has put in Health for a date. */
+export type FoodElsewhere = Nutrition & Pick<AppFood, 'app' | 'isMuted'>;
+
+export interface DayElsewhere {
+  date: LocalDate;
+  foodByApp: readonly AppFood[];
+}
 
 export interface LogDay {
   date: LocalDate;
   meals: LoggedMeal[];
   unreadable: UnreadableMeal[];
-  /** What other apps have put in Health for this date. */
-  elsewhere: Nutrition | null;
+  elsewhere: FoodElsewhere[];
   totals: Nutrition;
 }
+
+const shownFood = (food: AppFood): FoodElsewhere => ({
+  app: food.app,
+  isMuted: food.isMuted,
+  ...perNutrient((nutrient) => asShown(nutrient, food[nutrient] ?? 0)),
+});
 
 /** Groups meals by the date on which they were eaten, newest date first. Meals keep their order. */
 export function logDays(
   meals: readonly (LoggedMeal | UnreadableMeal)[],
-  elsewhere: readonly (Nutrition & { date: LocalDate })[],
+  elsewhere: readonly DayElsewhere[],
 ): LogDay[] {
   const byDate = new Map<LocalDate, Omit<LogDay, 'totals'>>();
-  for (const food of elsewhere) {
-    const shown = perNutrient((nutrient) => asShown(nutrient, food[nutrient]));
-    byDate.set(food.date, { date: food.date, meals: [], unreadable: [], elsewhere: shown });
+  function dayOn(date: LocalDate) {
+    const day = byDate.get(date) ?? { date, meals: [], unreadable: [], elsewhere: [] };
+    byDate.set(date, day);
+    return day;
   }
+  for (const { date, foodByApp } of elsewhere) dayOn(date).elsewhere = foodByApp.map(shownFood);
   for (const meal of meals) {
-    if (meal.date === null) continue;
-    const day = byDate.get(meal.date) ?? { date: meal.date, meals: [], unreadable: [], elsewhere: null };
-    if ('isUnreadable' in meal) day.unreadable.push(meal);
-    else day.meals.push(meal);
-    byDate.set(meal.date, day);
+    if (!('isUnreadable' in meal)) dayOn(meal.date).meals.push(meal);
+    else if (meal.date) dayOn(meal.date).unreadable.push(meal);
   }
   return [...byDate.values()]
     .map((day) => ({
       ...day,
-      totals: totalsOf([...[...day.meals, ...day.unreadable].map(nutritionOf), ...(day.elsewhere ? [day.elsewhere] : [])]),
+      totals: totalsOf([
+        ...[...day.meals, ...day.unreadable].map(nutritionOf),
+        ...day.elsewhere.filter(({ isMuted }) => !isMuted),
+      ]),
     }))
     .sort((a, b) => (a.date < b.date ? 1 : -1));
 }

@@ -1,9 +1,8 @@
 import type { MealAnalysis } from '../contract';
 import type { FoodItem, MealEntry } from '../model';
 import type { Instant, LocalDate } from '../time';
-import type { MealFormValues } from './mealForm';
 import { mealNameOf } from './mealName';
-import { mealTypeAt, type MealTime } from './mealTime';
+import { mealTypeAt, typeAfterMove, type MealTime } from './mealTime';
 import { totalsOf } from './totals';
 
 /** A meal as the user decides it. The rest of an entry is Health's side. */
@@ -44,9 +43,13 @@ export interface MealDraft extends MealTime {
 /** What the form does not change. */
 export type MealIdentity = Pick<Meal, 'id' | 'photoUri' | 'origin' | 'aiConfidence'>;
 
-export function mealOf(identity: MealIdentity, { time, ...values }: MealFormValues, now: Instant): Meal {
+export type MealValues = Pick<Meal, 'name' | 'note' | 'mealType' | 'items' | 'isForHealth'> & {
+  time: MealTime;
+};
+
+export function mealOf(identity: MealIdentity, { time, ...values }: MealValues, now: Instant): Meal {
   const { kcal, ...macros } = totalsOf(values.items);
-  const name = values.name || mealNameOf(values.items);
+  const name = values.name || mealNameOf(values.items.map((item) => item.name));
   return { ...identity, ...values, ...time, ...macros, name, totalKcal: kcal, updatedAt: now };
 }
 
@@ -57,7 +60,7 @@ export const repeatOf = (meal: Meal, id: string, time: MealTime, canWriteHealth:
     {
       name: meal.name,
       note: '',
-      mealType: meal.mealType === 'snack' ? 'snack' : mealTypeAt(time.minute),
+      mealType: meal.mealType === 'snack' ? 'snack' : typeAfterMove(meal.mealType, time.minute),
       time,
       items: meal.items,
       isForHealth: canWriteHealth,
@@ -65,22 +68,14 @@ export const repeatOf = (meal: Meal, id: string, time: MealTime, canWriteHealth:
     time.takenAt,
   );
 
-function firstOfEachName<Named extends { name: string }>(all: readonly Named[]): Named[] {
-  const first = new Map<string, Named>();
-  for (const one of all) if (!first.has(one.name.toLowerCase())) first.set(one.name.toLowerCase(), one);
-  return [...first.values()];
-}
-
 /** The latest of each name, from a log that is newest first. Those eaten at this time of day lead. */
 export function recentMeals(log: readonly Meal[], minute: number): Meal[] {
   const isTimely = (meal: Meal) => meal.mealType === mealTypeAt(minute);
-  const meals = firstOfEachName(log);
+  const latest = new Map<string, Meal>();
+  for (const meal of log) if (!latest.has(meal.name.toLowerCase())) latest.set(meal.name.toLowerCase(), meal);
+  const meals = [...latest.values()];
   return [...meals.filter(isTimely), ...meals.filter((meal) => !isTimely(meal))];
 }
-
-/** Each food as it was last eaten, with the user's own corrections. */
-export const recentFoods = (log: readonly Meal[]): FoodItem[] =>
-  firstOfEachName(log.flatMap((meal) => meal.items));
 
 export const confidenceLevel = (confidence: number) =>
   confidence >= 0.75 ? 'high' : confidence >= 0.45 ? 'medium' : 'low';

@@ -1,44 +1,24 @@
 import * as z from 'zod';
-import { numberField } from '../fields';
-import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MEAL_TYPES, type FoodItem, type Units } from '../model';
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MEAL_TYPES } from '../model';
 import type { Instant } from '../time';
-import { FIGURE_RULES, type ItemForm } from './itemForm';
-import { perNutrient } from './totals';
-import { WEIGHT_RULES } from './weight';
 
-const textUpTo = (length: number) => z.string().trim().max(length, `At most ${length} characters`);
+export const textUpTo = (length: number) => z.string().trim().max(length, `At most ${length} characters`);
 
-const itemSchema = (units: Units) =>
-  z
-    .object({
-      name: textUpTo(MAX_NAME_LENGTH).min(1, 'Name this food'),
-      amount: numberField(WEIGHT_RULES[units]),
-      grams: z.number(),
-      perGram: z.custom<ItemForm['perGram']>(),
-      alternatives: z.custom<ItemForm['alternatives']>(),
-      ...perNutrient((nutrient) => numberField(FIGURE_RULES[nutrient])),
-    })
-    .transform(({ name, grams, kcal, protein, carbs, fat }): FoodItem => ({
-      name,
-      grams,
-      kcal,
-      protein,
-      carbs,
-      fat,
-    }));
-
-/** The rules of the meal form. `latest` is the last instant at which the meal can have been eaten. */
-export const mealFormSchema = (units: Units, latest: Instant) =>
+/** The rules of a meal's fields besides its foods. `latest` is the last instant at which it can have been eaten. */
+export const mealFormSchema = (latest: Instant) =>
   z.object({
-    name: textUpTo(MAX_NAME_LENGTH),
+    /** Null until the user types one. Until then the name follows the foods. */
+    name: textUpTo(MAX_NAME_LENGTH).nullable(),
     note: textUpTo(MAX_NOTE_LENGTH),
     mealType: z.enum(MEAL_TYPES),
+    /** The time no longer suggests the type. */
+    isTypeChosen: z.boolean(),
     time: z
       .object({ takenAt: z.number(), date: z.string(), minute: z.number() })
       .refine(({ takenAt }) => takenAt <= latest, 'This time has not come yet'),
-    items: z.array(itemSchema(units)).min(1, 'Add at least one food'),
     isForHealth: z.boolean(),
+    /** Saving also keeps it among the favourites. */
+    isFavourite: z.boolean(),
   });
 
-export type MealForm = z.input<ReturnType<typeof mealFormSchema>>;
-export type MealFormValues = z.output<ReturnType<typeof mealFormSchema>>;
+export type MealForm = z.infer<ReturnType<typeof mealFormSchema>>;

@@ -1,10 +1,9 @@
+import { stemsOf, withoutState } from '../foods';
 import { MAX_NAME_LENGTH } from '../model';
 
-type Named = { name: string };
-
 /** The name of a meal that was given none: "Rice", "Rice and Salmon", "Rice, Salmon and 2 more". */
-export function mealNameOf(items: readonly Named[]): string {
-  const [first = '', second, ...others] = items.map(({ name }) => name.trim()).filter(Boolean);
+export function mealNameOf(foods: readonly string[]): string {
+  const [first = '', second, ...others] = foods.map((food) => withoutState(food.trim())).filter(Boolean);
   if (!second) return first;
   const last = others.length === 1 ? others[0] : `${others.length} more`;
   const whole = others.length === 0 ? `${first} and ${second}` : `${first}, ${second} and ${last}`;
@@ -13,8 +12,18 @@ export function mealNameOf(items: readonly Named[]): string {
   );
 }
 
-/** Whether a meal's name speaks of a food that is no longer in it. */
-export function namesMissingFood(name: string, before: readonly Named[], after: readonly Named[]): boolean {
-  const gone = before.filter((item) => item.name && !after.some((kept) => kept.name === item.name));
-  return gone.some((item) => name.toLowerCase().includes(item.name.toLowerCase()));
+/** A meal's name with the foods that it was given for. */
+export interface NamedFoods {
+  name: string;
+  foods: string[];
+}
+
+/** A name made of the foods follows them. Any other stays until it speaks of a food that has gone. */
+export function followedName({ name, foods: before }: NamedFoods, foods: readonly string[]): string {
+  if (name === '' || name === mealNameOf(before)) return mealNameOf(foods);
+  const gone = before.filter((food) => !foods.includes(food));
+  if (gone.length === 0) return name;
+  const kept = new Set(foods.flatMap(stemsOf));
+  const lost = new Set(gone.flatMap(stemsOf).filter((stem) => !kept.has(stem)));
+  return stemsOf(name).some((stem) => lost.has(stem)) ? mealNameOf(foods) : name;
 }

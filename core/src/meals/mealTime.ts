@@ -52,5 +52,18 @@ const MEAL_HOURS: [MealType, from: number, until: number][] = [
   ['dinner', 17, 22],
 ];
 
-export const mealTypeAt = (minute: number): MealType =>
-  MEAL_HOURS.find(([, from, until]) => minute >= from * 60 && minute < until * 60)?.[0] ?? 'snack';
+const DAY_MINUTES = DAY_MS / MINUTE_MS;
+
+export function mealTypeAt(minute: number): MealType {
+  // A flight can make a date's minutes run past either of its ends.
+  const hour = ((minute + DAY_MINUTES) % DAY_MINUTES) / 60;
+  return MEAL_HOURS.find(([, from, until]) => hour >= from && hour < until)?.[0] ?? 'snack';
+}
+
+/** The type of a meal that the user has given none, after its time has moved. A late dinner is still dinner. */
+export function typeAfterMove(type: MealType, minute: number): MealType {
+  const suggested = mealTypeAt(minute);
+  const [, from = 0, until = 0] = MEAL_HOURS.find(([named]) => named === type) ?? [];
+  const isNear = minute >= (from - 2) * 60 && minute < (until + 2) * 60;
+  return suggested === 'snack' && type !== 'snack' && isNear ? type : suggested;
+}

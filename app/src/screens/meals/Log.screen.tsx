@@ -5,10 +5,11 @@ import { View } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
 import { useIsLater } from '@/components/Later';
 import { showOlderDays, useMeals } from '@/stores/meals.store';
-import { DayHeading, ElsewhereRow } from './log/DayRows';
+import { DayHeading } from './log/DayRows';
 import { LogHeader } from './log/LogHeader';
 import { logRows, type LogRow } from './log/logRows';
 import { MealRow } from './log/MealRow';
+import { ElsewhereRow, UnreadableRow } from './log/OtherRows';
 
 /** A day's heading and two meals fit below the header. */
 const ROWS_IN_SIGHT = 3;
@@ -20,7 +21,8 @@ const renderRow = ({ item: row }: { item: LogRow }) => (
   <View className="pt-2">
     {row.kind === 'day' && <DayHeading day={row.day} />}
     {row.kind === 'meal' && <MealRow meal={row.meal} />}
-    {row.kind === 'elsewhere' && <ElsewhereRow nutrition={row.nutrition} />}
+    {row.kind === 'unreadable' && <UnreadableRow meal={row.meal} />}
+    {row.kind === 'elsewhere' && <ElsewhereRow food={row.food} />}
   </View>
 );
 

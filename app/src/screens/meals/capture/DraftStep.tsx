@@ -12,12 +12,16 @@ import { Field } from '@/components/Field';
 import { Notice } from '@/components/Notice';
 import { OfflineNotice } from '@/components/OfflineNotice';
 import { useIsTextLarge } from '@/components/useIsTextLarge';
+import { NOTE_HINTS } from '@/format/meals';
 import { Sheet } from '@/layouts/Sheet.layout';
 import { useRootNavigation } from '@/routes';
 import { cancelAnalysis, failureOf, setNote, useCapture } from '@/stores/capture.store';
+import { useCatalogue } from '@/stores/catalogue.store';
 import { useToday } from '@/stores/clock.store';
 import { useIsReachable } from '@/stores/connection.store';
+import { useHistory } from '@/stores/mealMemories.store';
 import { usePermission } from '@/stores/plan.store';
+import { useSettings } from '@/stores/settings.store';
 import { MealPhoto } from '../components/MealPhoto';
 import { askToDiscard, dropDraft } from '../mealActions';
 import { useAnalysis } from './useAnalysis';
@@ -34,6 +38,10 @@ export function DraftStep({ draft, shouldAnalyse }: { draft: MealDraft; shouldAn
   // With large text they would fill a small screen, so there they scroll with the page.
   const isTextLarge = useIsTextLarge();
   const start = useAnalysis(draft, shouldAnalyse);
+  const units = useSettings((settings) => settings.units);
+  // Read while the photo is analysed, so that Review opens at once.
+  useHistory();
+  useCatalogue();
 
   const isRunning = runningId === draft.id;
   const isBehindAnother = runningId !== undefined && !isRunning;
@@ -113,11 +121,10 @@ export function DraftStep({ draft, shouldAnalyse }: { draft: MealDraft; shouldAn
         <Card>
           <Field
             label="Note (optional)"
-            placeholder="Such as: half, or 200 g salmon"
+            placeholder={NOTE_HINTS[units]}
             value={draft.note}
             onChangeText={(note) => setNote(draft.id, note)}
             maxLength={MAX_NOTE_LENGTH}
-            readOnly={isRunning}
             returnKeyType="done"
           />
         </Card>

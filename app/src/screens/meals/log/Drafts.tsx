@@ -11,6 +11,7 @@ import { formatMealTime } from '@/format/meals';
 import { useRootNavigation } from '@/routes';
 import { failureOf, useCapture } from '@/stores/capture.store';
 import { useToday } from '@/stores/clock.store';
+import { useMealEdits } from '@/stores/mealEdits.store';
 import { MealPhoto } from '../components/MealPhoto';
 
 const AT_A_TIME = 5;
@@ -22,15 +23,16 @@ function DraftRow({ draft }: { draft: MealDraft }) {
     return failureOf(state, draft.id) ? 'Analysis failed' : 'Not analysed yet';
   });
   const { id: draftId, analysis } = draft;
+  const hasEdit = useMealEdits(({ edits }) => edits.some(({ identity }) => identity.id === draftId));
   const answer = analysis && (analysis.isFood ? 'Ready to review' : 'No food found');
   return (
     <Tappable
-      onPress={() => navigation.navigate(analysis?.isFood ? 'Review' : 'Capture', { draftId })}
+      onPress={() => navigation.navigate(analysis?.isFood || hasEdit ? 'Review' : 'Capture', { draftId })}
       className="flex-row items-center gap-3 p-3"
     >
       <MealPhoto name={draft.photoUri} />
       <View className="flex-1">
-        <Text variant="strong">{answer ?? progress}</Text>
+        <Text variant="strong">{hasEdit ? 'Changed, not saved yet' : (answer ?? progress)}</Text>
         <Text variant="secondary">{formatMealTime(draft, useToday())}</Text>
       </View>
       <Icon icon={ChevronRight} color="muted" />

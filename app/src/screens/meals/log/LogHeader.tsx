@@ -1,52 +1,45 @@
+import BookMarked from 'lucide-react-native/icons/book-marked';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { ListRow, ListSection } from '@/components/List';
-import { Notice } from '@/components/Notice';
 import { describeInbox } from '@/format/meals';
-import { countOf } from '@/format/numbers';
 import { useRootNavigation } from '@/routes';
-import { loadMeals, useMeals } from '@/stores/meals.store';
 import { usePermission } from '@/stores/plan.store';
 import { useInboxCount } from '@/stores/scan.store';
 import { useSettings } from '@/stores/settings.store';
-import { retryHealth } from '../mealActions';
 import { Drafts } from './Drafts';
+import { HealthNotices, ReadingNotices } from './LogNotices';
 import { TodayCard } from './TodayCard';
+import { UnsavedMeals } from './UnsavedMeals';
 
 export function LogHeader() {
   const navigation = useRootNavigation();
-  const didReadFail = useMeals((state) => state.didReadFail);
-  const strandedMeals = useMeals((state) => state.strandedMeals);
   const isScanning = useSettings((settings) => settings.autoScan);
   const hasAutoScan = usePermission('autoScan').refusal !== 'needsPro';
   const waiting = useInboxCount();
   return (
     <View className="gap-4">
-      {didReadFail && (
-        <Notice
-          tone="danger"
-          title="The log could not be read"
-          message="Nothing has been deleted."
-          action={{ label: 'Try again', onPress: () => void loadMeals() }}
-        />
-      )}
+      <ReadingNotices />
       <TodayCard />
-      <Button
-        label="Add a meal"
-        icon={Plus}
-        variant="tertiary"
-        onPress={() => navigation.navigate('Review')}
-      />
-      {strandedMeals > 0 && (
-        <Notice
-          tone="warning"
-          title={`${countOf(strandedMeals, 'deleted meal is', 'deleted meals are')} still in Health`}
-          message="The app tries again each time it opens."
-          action={{ label: 'Retry', onPress: () => void retryHealth() }}
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          label="Add a meal"
+          icon={Plus}
+          variant="tertiary"
+          className="grow"
+          onPress={() => navigation.navigate('Review')}
         />
-      )}
+        <Button
+          label="My foods"
+          icon={BookMarked}
+          variant="tertiary"
+          className="grow"
+          onPress={() => navigation.navigate('MyFoods')}
+        />
+      </View>
+      <HealthNotices />
       {(waiting > 0 || hasAutoScan) && (
         <ListSection>
           <ListRow
@@ -61,6 +54,7 @@ export function LogHeader() {
         </ListSection>
       )}
       <Drafts />
+      <UnsavedMeals />
     </View>
   );
 }

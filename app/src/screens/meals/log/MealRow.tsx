@@ -8,14 +8,17 @@ import { View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { IconButton, LinkButton } from '@/components/Button';
 import { ask } from '@/components/prompt/ask';
+import { showUndo } from '@/components/toast';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { useIsTextLarge } from '@/components/useIsTextLarge';
 import { formatTime } from '@/format/dates';
 import { MEAL_TYPE_NAMES, formatKcal } from '@/format/meals';
 import { useRootNavigation } from '@/routes';
+import { addFavourite } from '@/stores/ownFoods.store';
 import { MealPhoto } from '../components/MealPhoto';
-import { deleteWithUndo, repeatMeal, retryHealth } from '../mealActions';
+import { deleteWithUndo, repeatMeal, retryHealth, sendToHealth, tryTo } from '../mealActions';
+import { useShowAccess } from '../useShowAccess';
 import { KcalFigure } from './DayRows';
 import { SwipeToDelete } from './SwipeToDelete';
 
@@ -27,12 +30,51 @@ function badgeOf({ healthSync, healthSampleIds, isForHealth }: LoggedMeal) {
   return { label, tone: 'success', icon: Check } as const;
 }
 
+const describeFavourites = (count: number) => `${count} meals added to favourites`;
+
+const keepAsFavourite = (meal: LoggedMeal) =>
+  tryTo('add the favourite', async () => {
+    const takeBack = await addFavourite(meal);
+    showUndo({
+      message: 'Added to favourites',
+      describeSeveral: describeFavourites,
+      undo: () => tryTo('undo that', takeBack),
+    });
+  });
+
 async function offerActions(meal: LoggedMeal): Promise<void> {
   const choice = await ask({
     title: meal.name,
-    choices: [{ label: 'Log again' }, { label: 'Delete', isDestructive: true }],
+    choices: [
+      { label: 'Log again' },
+      { label: 'Add to favourites' },
+      { label: 'Delete', isDestructive: true },
+    ],
   });
-  if (choice) await (choice === 'Delete' ? deleteWithUndo(meal) : repeatMeal(meal));
+  const actions = { 'Log again': repeatMeal, 'Add to favourites': keepAsFavourite, Delete: deleteWithUndo };
+  if (choice) await actions[choice](meal);
+}
+
+/** What would bring the meal into Health. */
+function HealthAction({ meal }: { meal: LoggedMeal }) {
+  const showAccess = useShowAccess();
+  return (
+    <View className={useIsTextLarge() ? 'pl-3' : '-mt-3 pl-18'}>
+      {meal.isHeldBack ? (
+        <LinkButton
+          label="Save to Health"
+          spokenLabel={`Save to Health: ${meal.name}`}
+          onPress={() => void sendToHealth(meal.id, showAccess)}
+        />
+      ) : (
+        <LinkButton
+          label="Retry"
+          spokenLabel={`Retry Health for ${meal.name}`}
+          onPress={() => void retryHealth(showAccess)}
+        />
+      )}
+    </View>
+  );
 }
 
 export function MealRow({ meal }: { meal: LoggedMeal }) {
@@ -71,15 +113,7 @@ export function MealRow({ meal }: { meal: LoggedMeal }) {
               isPlain
             />
           </View>
-          {meal.healthSync === 'failed' && (
-            <View className={isTextLarge ? 'pl-3' : '-mt-3 pl-18'}>
-              <LinkButton
-                label="Retry"
-                spokenLabel={`Retry Health for ${meal.name}`}
-                onPress={() => void retryHealth()}
-              />
-            </View>
-          )}
+          {(meal.healthSync === 'failed' || meal.isHeldBack) && <HealthAction meal={meal} />}
         </View>
       )}
     </SwipeToDelete>

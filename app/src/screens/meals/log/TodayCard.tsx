@@ -7,8 +7,8 @@ import { useIsTextLarge } from '@/components/useIsTextLarge';
 import { formatKcal } from '@/format/meals';
 import { formatNumber } from '@/format/numbers';
 import { useToday } from '@/stores/clock.store';
+import { useTargets } from '@/stores/days.store';
 import { useMeals } from '@/stores/meals.store';
-import { useSettings } from '@/stores/settings.store';
 import { MacroBars } from '../components/MacroBars';
 
 const NOTHING = totalsOf([]);
@@ -16,8 +16,7 @@ const NOTHING = totalsOf([]);
 export function TodayCard() {
   const today = useToday();
   const totals = useMeals((state) => state.days.find(({ date }) => date === today)?.totals ?? NOTHING);
-  const kcalTarget = useSettings((settings) => settings.kcalTarget);
-  const proteinTarget = useSettings((settings) => settings.proteinTarget);
+  const { kcalTarget, proteinTarget } = useTargets();
   const eaten = Math.round(totals.kcal);
   const rest = `${formatNumber(Math.abs(kcalTarget - eaten))} ${eaten > kcalTarget ? 'over' : 'left'}`;
   return (

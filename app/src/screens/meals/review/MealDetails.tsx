@@ -1,13 +1,9 @@
-import { mealNameOf, mealTypeAt, movedTo } from '@health-trends/core/meals';
-import {
-  MAX_NAME_LENGTH,
-  MAX_NOTE_LENGTH,
-  MEAL_TYPES,
-  NUTRIENTS,
-  type Nutrient,
-} from '@health-trends/core/model';
+import { movedTo, typeAfterMove } from '@health-trends/core/meals';
+import { MAX_NAME_LENGTH, MEAL_TYPES, NUTRIENTS, type Nutrient } from '@health-trends/core/model';
 import type { LocalDate } from '@health-trends/core/time';
 import Heart from 'lucide-react-native/icons/heart';
+import Star from 'lucide-react-native/icons/star';
+import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { LinkButton } from '@/components/Button';
@@ -18,10 +14,12 @@ import { Pills } from '@/components/Pills';
 import { Text } from '@/components/Text';
 import { MEAL_TYPE_NAMES, NUTRIENT_NAMES } from '@/format/meals';
 import { useClock } from '@/stores/clock.store';
-import { allowHealthAccess } from '@/stores/health.store';
-import { checkWritable, useMeals } from '@/stores/meals.store';
+import { useMeals } from '@/stores/meals.store';
+import { favouriteNamed, useOwnFoods } from '@/stores/ownFoods.store';
+import { useShowAccess } from '../useShowAccess';
 import { TimePicker } from './TimePicker';
 import type { MealFormState } from './useMealForm';
+import { useMealName } from './useMealName';
 
 const TYPE_OPTIONS = MEAL_TYPES.map((value) => ({ value, label: MEAL_TYPE_NAMES[value] }));
 
@@ -32,10 +30,16 @@ function describeAccess(writable: Nutrient[]): string | undefined {
   return `Not allowed, so left out: ${missing.map((nutrient) => NUTRIENT_NAMES[nutrient].toLowerCase()).join(', ')}.`;
 }
 
-export function MealDetails({ meal: { form, items } }: { meal: MealFormState }) {
-  const { control } = form;
+export function MealDetails({ meal, children }: { meal: MealFormState; children: ReactNode }) {
+  const showAccess = useShowAccess();
+  const { control } = meal.form;
   const name = useController({ control, name: 'name' });
-  const note = useController({ control, name: 'note' });
+  const shownName = useMealName(meal);
+  const isFavouriteTaken = useOwnFoods(
+    ({ ownFoods }) => !!favouriteNamed(ownFoods, shownName.text || shownName.fallback),
+  );
+  const { field: isFavourite } = useController({ control, name: 'isFavourite' });
+  const { field: isTypeChosen } = useController({ control, name: 'isTypeChosen' });
   const time = useController({ control, name: 'time' });
   const { field: mealType } = useController({ control, name: 'mealType' });
   const { field: isForHealth } = useController({ control, name: 'isForHealth' });
@@ -43,7 +47,7 @@ export function MealDetails({ meal: { form, items } }: { meal: MealFormState }) 
   const access = describeAccess(writable);
 
   function move(date: LocalDate, minute: number) {
-    if (mealType.value === mealTypeAt(time.field.value.minute)) mealType.onChange(mealTypeAt(minute));
+    if (!isTypeChosen.value) mealType.onChange(typeAfterMove(mealType.value, minute));
     time.field.onChange(movedTo(time.field.value, date, minute, useClock.getState().calendar));
   }
 
@@ -52,8 +56,8 @@ export function MealDetails({ meal: { form, items } }: { meal: MealFormState }) 
       <Card>
         <Field
           label="Meal name"
-          placeholder={mealNameOf(items)}
-          value={name.field.value}
+          placeholder={shownName.fallback}
+          value={shownName.text}
           onChangeText={name.field.onChange}
           maxLength={MAX_NAME_LENGTH}
           returnKeyType="done"
@@ -63,7 +67,10 @@ export function MealDetails({ meal: { form, items } }: { meal: MealFormState }) 
           label="Meal type"
           options={TYPE_OPTIONS}
           selected={mealType.value}
-          onSelect={mealType.onChange}
+          onSelect={(type) => {
+            mealType.onChange(type);
+            isTypeChosen.onChange(true);
+          }}
         />
         <View className="flex-row flex-wrap items-center justify-between gap-2">
           <Text variant="secondary" aria-hidden>
@@ -81,18 +88,16 @@ export function MealDetails({ meal: { form, items } }: { meal: MealFormState }) 
             {time.fieldState.error.message}
           </Text>
         )}
-        <Field
-          label="Note"
-          value={note.field.value}
-          onChangeText={note.field.onChange}
-          maxLength={MAX_NOTE_LENGTH}
-          multiline
-          submitBehavior="blurAndSubmit"
-          returnKeyType="done"
-          error={note.fieldState.error?.message}
-        />
+        {children}
       </Card>
       <ListSection>
+        <SwitchRow
+          icon={Star}
+          title="Add to favourites"
+          description={isFavouriteTaken ? 'Replaces your favourite of this name.' : undefined}
+          isOn={isFavourite.value}
+          onChange={isFavourite.onChange}
+        />
         <SwitchRow
           icon={Heart}
           title="Also save to Health"
@@ -103,10 +108,7 @@ export function MealDetails({ meal: { form, items } }: { meal: MealFormState }) 
         />
         {access && (
           <View className="px-4">
-            <LinkButton
-              label="Allow access in Settings"
-              onPress={() => void allowHealthAccess().then(checkWritable)}
-            />
+            <LinkButton label="Allow access in Settings" onPress={showAccess} />
           </View>
         )}
       </ListSection>

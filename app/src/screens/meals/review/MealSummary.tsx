@@ -1,6 +1,6 @@
-import { confidenceLevel } from '@health-trends/core/meals';
-import type { Nutrition } from '@health-trends/core/model';
-import { useState } from 'react';
+import { scaled, type Estimate, type MealIdentity } from '@health-trends/core/meals';
+import { memo, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -8,32 +8,26 @@ import { Figure } from '@/components/Columns';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { useIsTextLarge } from '@/components/useIsTextLarge';
-import { formatFigure } from '@/format/meals';
+import { MEAL_TYPE_NAMES, formatFigure, formatMealTime } from '@/format/meals';
 import { formatNumber } from '@/format/numbers';
+import { useToday } from '@/stores/clock.store';
 import { MacroBars } from '../components/MacroBars';
 import { MealPhoto } from '../components/MealPhoto';
-import type { ReviewStart } from './reviewStart';
-
-const CONFIDENCE = {
-  high: { label: 'High confidence', tone: 'success', advice: 'Check the portions.' },
-  medium: { label: 'Medium confidence', tone: 'warning', advice: 'Check the foods and portions.' },
-  low: { label: 'Low confidence', tone: 'danger', advice: 'This is a guess, so check every food.' },
-} as const;
+import { changeItems, useTotals, type ItemsStore } from '../items/itemsStore';
+import type { MealFormState } from './useMealForm';
+import { useMealName } from './useMealName';
 
 const SCALES = { Halve: 0.5, Double: 2 };
 
-function Confidence({ start: { identity, estimate } }: { start: ReviewStart }) {
-  if (identity.aiConfidence === null) return null;
-  const { label, tone, advice } = CONFIDENCE[confidenceLevel(identity.aiConfidence)];
-  const range = estimate?.kcalRange;
-  const likely =
-    range && `From the photo, likely ${formatNumber(range.low)} to ${formatNumber(range.high)}\u00a0kcal. `;
+function Confidence({ confidence, range }: { confidence: number; range?: Estimate['kcalRange'] }) {
   return (
     <Text variant="secondary">
-      <Text variant="secondary" tone={tone} className="font-semibold">
-        {label}
-      </Text>
-      {estimate ? ` · ${likely ?? ''}${advice}` : ' in the photo’s estimate.'}
+      {range && (
+        <Text variant="secondary" className="font-semibold text-foreground">
+          {`Likely ${formatNumber(range.low)} to ${formatNumber(range.high)}\u00a0kcal · `}
+        </Text>
+      )}
+      {`AI\u00a0confidence\u00a0${Math.round(confidence * 100)}%`}
     </Text>
   );
 }
@@ -52,47 +46,49 @@ function Photo({ name }: { name: string }) {
   );
 }
 
-interface MealSummaryProps {
-  start: ReviewStart;
-  name: string;
-  /** Such as "Lunch · Today, 12:30". */
-  when: string;
-  /** Another day is picked out, since an older photo is easily taken for today's meal. */
-  isToday: boolean;
-  totals: Nutrition;
-  onScale: (factor: number) => void;
-}
+const Scales = memo(function Scales({ store }: { store: ItemsStore }) {
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {Object.entries(SCALES).map(([label, factor]) => (
+        <Button
+          key={label}
+          label={label}
+          spokenLabel={`${label} the meal`}
+          variant="tertiary"
+          className="min-h-11 grow"
+          onPress={() => changeItems(store, (items) => items.map((item) => scaled(item, factor)))}
+        />
+      ))}
+    </View>
+  );
+});
 
-export function MealSummary({ start, name, when, isToday, totals, onScale }: MealSummaryProps) {
-  const { photoUri } = start.identity;
+export function MealSummary({ identity, meal }: { identity: MealIdentity; meal: MealFormState }) {
+  const { photoUri, aiConfidence } = identity;
+  const [mealType, time] = useWatch({ control: meal.form.control, name: ['mealType', 'time'] });
+  const name = useMealName(meal);
+  const totals = useTotals(meal.store);
+  const today = useToday();
   return (
     <Card>
       <View className="flex-row flex-wrap items-center gap-x-4 gap-y-3">
         {photoUri && <Photo name={photoUri} />}
         <View className={useIsTextLarge() ? 'basis-full' : 'shrink grow basis-36'}>
           <Text variant="strong" className="font-semibold">
-            {name || 'New meal'}
+            {name.text.trim() || name.fallback || 'New meal'}
           </Text>
-          <Text variant="secondary" tone={isToday ? undefined : 'accent'}>
-            {when}
+          {/* Another day is picked out, since an older photo is easily taken for today's meal. */}
+          <Text variant="secondary" tone={time.date === today ? undefined : 'accent'}>
+            {`${MEAL_TYPE_NAMES[mealType]} · ${formatMealTime(time, today)}`}
           </Text>
           <Figure variant="statistic" figure={formatFigure(totals.kcal)} unit="kcal" />
         </View>
       </View>
-      <Confidence start={start} />
+      {aiConfidence !== null && (
+        <Confidence confidence={aiConfidence} range={meal.estimate.estimate?.kcalRange} />
+      )}
       <MacroBars nutrition={totals} />
-      <View className="flex-row flex-wrap gap-2">
-        {Object.entries(SCALES).map(([label, factor]) => (
-          <Button
-            key={label}
-            label={label}
-            spokenLabel={`${label} the meal`}
-            variant="tertiary"
-            className="min-h-11 grow"
-            onPress={() => onScale(factor)}
-          />
-        ))}
-      </View>
+      <Scales store={meal.store} />
     </Card>
   );
 }

@@ -1,106 +1,104 @@
+import type { Catalogue } from '@health-trends/core/foods';
 import {
+  followedName,
   mealFormSchema,
-  mealNameOf,
   mealOf,
-  namesMissingFood,
-  type ItemForm,
+  type MealEdit,
   type MealForm,
-  type MealFormValues,
 } from '@health-trends/core/meals';
+import type { FoodItem } from '@health-trends/core/model';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState } from 'react';
-import { useForm, useWatch, type Resolver } from 'react-hook-form';
-import { showToast } from '@/components/toast';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useForm, type Resolver } from 'react-hook-form';
+import { useStore } from 'zustand';
 import { useFormExit } from '@/components/useFormExit';
-import { formatDay } from '@/format/dates';
 import { useRootNavigation } from '@/routes';
 import { draftById } from '@/stores/capture.store';
 import { mealTimeNow, saveMeal } from '@/stores/meals.store';
-import { askToDiscard, deleteWithUndo, sayPhotoWaits } from '../mealActions';
+import { favouriteOf, withKeptFoods } from '@/stores/ownFoods.store';
+import { submitItems } from '../items/ItemsFooter';
+import { createItemsStore } from '../items/itemsStore';
+import { askToDiscard, deleteWithUndo, sayPhotoWaits, saySaved } from '../mealActions';
 import type { ReviewStart } from './reviewStart';
+import { useEstimate } from './useEstimate';
+import { useKeptEdit } from './useKeptEdit';
 
-const EDIT = { shouldDirty: true, shouldValidate: true };
-
-/** The food that was just removed, with what it takes to bring it back. */
-interface Removal {
-  food: string;
-  items: ItemForm[];
-  nameBefore: string;
-  nameAfter: string;
-}
-
-export function useMealForm(start: ReviewStart) {
+export function useMealForm(start: ReviewStart, catalogue: Catalogue | null) {
+  const { edit, saved, draft } = start;
+  const { identity } = edit;
   const navigation = useRootNavigation();
-  const resolver: Resolver<MealForm, unknown, MealFormValues> = (values, context, options) => {
+  const resolver: Resolver<MealForm> = (values, context, options) => {
     // A meal that is already ahead of a clock that was set back can still be edited.
-    const latest = Math.max(mealTimeNow().takenAt, start.values.time.takenAt);
-    return zodResolver(mealFormSchema(start.units, latest))(values, context, options);
+    const latest = Math.max(mealTimeNow().takenAt, saved?.takenAt ?? draft?.takenAt ?? 0);
+    return zodResolver(mealFormSchema(latest))(values, context, options);
   };
-  const form = useForm({ defaultValues: start.values, resolver, mode: 'onChange' });
-  const items = useWatch({ control: form.control, name: 'items' });
-  const [removal, setRemoval] = useState<Removal | null>(null);
-  const finish = useFormExit(
-    form.formState.isDirty,
-    start.draft && 'The photo stays in the Log, without them.',
-  );
+  const form = useForm({ defaultValues: edit.details, resolver, mode: 'onChange' });
+  const [store] = useState(() => createItemsStore(start.units, edit.items, edit.unplaced));
+  const estimate = useEstimate(start, store, catalogue);
+  const { estimated, isPlain } = estimate;
+  const named = useStore(store, (state) => state.favourite) ?? estimate.named;
+  const haveItemsChanged = useStore(store, (state) => state.items !== edit.items);
+  const isDirty = form.formState.isDirty || haveItemsChanged || start.isRestored;
+
+  const stopKeeping = useKeptEdit({
+    id: identity.id,
+    current(): MealEdit | null {
+      const { items, unplaced } = store.getState();
+      return isDirty
+        ? { identity, details: form.getValues(), items, named, estimated, isPlain, unplaced }
+        : null;
+    },
+    subscribe: useCallback(
+      (callback: () => void) => {
+        const stops = [store.subscribe(callback), form.subscribe({ formState: { values: true }, callback })];
+        return () => stops.forEach((stop) => stop());
+      },
+      [store, form],
+    ),
+  });
+  const finish = useFormExit(isDirty, draft && 'The photo stays in the Log, without them.', stopKeeping);
 
   // Closing an estimate is easily taken for saving it.
-  useEffect(() => () => void (draftById(start.draft?.id) && sayPhotoWaits()), [start]);
+  useEffect(() => () => void (draftById(draft?.id) && sayPhotoWaits()), [draft]);
 
-  /** A name that nobody typed follows the foods. */
-  function setItems(next: ItemForm[]) {
-    const { name, items: before } = form.getValues();
-    const isEstimated = name === start.estimate?.name;
-    if ((name && name === mealNameOf(before)) || (isEstimated && namesMissingFood(name, before, next))) {
-      form.setValue('name', mealNameOf(next), EDIT);
-    }
-    form.setValue('items', next, EDIT);
-    setRemoval(null);
-  }
+  const applyNote = useEffectEvent(() => estimate.choose({}));
+  useEffect(() => {
+    if (catalogue && estimate.isNoteWaiting) applyNote();
+  }, [catalogue, estimate.isNoteWaiting]);
 
-  function removeItem(index: number) {
-    const nameBefore = form.getValues('name');
-    setItems(items.filter((_, place) => place !== index));
-    setRemoval({ food: items[index]?.name ?? '', items, nameBefore, nameAfter: form.getValues('name') });
-  }
-
-  function undoRemoval() {
-    if (!removal) return;
-    if (form.getValues('name') === removal.nameAfter) form.setValue('name', removal.nameBefore, EDIT);
-    form.setValue('items', removal.items, EDIT);
-    setRemoval(null);
-  }
-
-  async function store(values: MealFormValues) {
-    const now = mealTimeNow();
-    const meal = mealOf(start.identity, values, now.takenAt);
+  async function storeMeal({ name, isTypeChosen, isFavourite, ...details }: MealForm, typed: FoodItem[]) {
+    const { items, kept } = withKeptFoods(typed, (index) => store.getState().items[index]?.isKept ?? false);
+    const foods = items.map((item) => item.name);
+    const meal = mealOf(
+      identity,
+      { ...details, items, name: name ?? followedName(named, foods) },
+      mealTimeNow().takenAt,
+    );
     try {
-      await saveMeal(meal);
+      await saveMeal(meal, {
+        ownFoods: isFavourite ? [...kept, favouriteOf(meal)] : kept,
+        estimate: estimate.estimate?.kept,
+      });
     } catch {
       return form.setError('root', {
         message: 'The meal could not be saved. Check that the phone has free space.',
       });
     }
     finish();
-    showToast(meal.date === now.date ? 'Meal saved' : `Meal saved under ${formatDay(meal.date, now.date)}`);
+    void saySaved(meal, !saved);
+  }
+
+  function save() {
+    const items = submitItems(store);
+    void form.handleSubmit((details) => items && storeMeal(details, items))();
   }
 
   async function discard() {
-    const { saved, draft } = start;
     if (saved ? await deleteWithUndo(saved) : draft && (await askToDiscard(draft))) finish();
     else if (!saved && !draft) navigation.goBack();
   }
 
-  return {
-    form,
-    items,
-    setItems,
-    removal,
-    removeItem,
-    undoRemoval,
-    save: () => void form.handleSubmit(store)(),
-    discard: () => void discard(),
-  };
+  return { form, store, named, estimate, save, discard: () => void discard() };
 }
 
 export type MealFormState = ReturnType<typeof useMealForm>;
