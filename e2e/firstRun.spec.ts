@@ -6,7 +6,7 @@ import { audit } from './support/audit';
 const EXPORT = 'health/real/many-sources-2017';
 const expected = JSON.parse(readFileSync(sharedData(`${EXPORT}.expected.json`), 'utf8')) as {
   zone: string;
-  days: { steps: number | null }[];
+  days: { steps: number | null; loadRatio: number | null }[];
 };
 
 test.use({ timezoneId: expected.zone, viewport: { width: 1280, height: 900 } });
@@ -37,8 +37,10 @@ test('a fresh install goes through onboarding and a real export to Metric Detail
   await expect(control(page, /^Recovery: Needs more data/)).toBeVisible();
 
   await page.getByLabel('Load an Apple Health export').setInputFiles(sharedData(`${EXPORT}.zip`));
-  // The export's last week has steps on two days only, too few for a ratio.
-  await expect(control(page, /^Training Load: Needs more data.* and has 2\.$/)).toBeVisible();
+  // The export's last day has next to no activity, so the card has the ratio of the day before.
+  await expect(
+    control(page, new RegExp(`^Training Load: ${expected.days.at(-2)?.loadRatio}, `)),
+  ).toBeVisible();
 
   await page.reload();
   await control(page, 'Trends').click();

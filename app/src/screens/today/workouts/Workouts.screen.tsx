@@ -3,10 +3,9 @@ import { isKnown, sum } from '@health-trends/core/numbers';
 import { LIMITS } from '@health-trends/core/plan';
 import { daysIn } from '@health-trends/core/scores';
 import type { LocalDate } from '@health-trends/core/time';
-import { FlashList } from '@shopify/flash-list';
 import Timer from 'lucide-react-native/icons/timer';
 import { useMemo } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Columns, Statistic } from '@/components/Columns';
 import { EmptyState } from '@/components/EmptyState';
@@ -19,6 +18,7 @@ import { useTier } from '@/stores/plan.store';
 import { LongerWindowRow } from '../components/LongerWindowRow';
 import { WorkoutRow } from './WorkoutRow';
 
+const ROWS_IN_SIGHT = 8;
 const PADDING = { padding: 16, paddingBottom: 48 };
 
 interface Row {
@@ -35,7 +35,8 @@ export function WorkoutsScreen() {
     return {
       rows: open
         .flatMap(({ date, metrics }) => metrics.workouts.map((workout): Row => ({ date, workout })))
-        .reverse(),
+        // Stable, so a copy stays below its original.
+        .sort((a, b) => b.workout.start - a.workout.start),
       minutes: sum(open.map(({ metrics }) => metrics.workoutMinutes)),
     };
   }, [days, first, today]);
@@ -43,8 +44,9 @@ export function WorkoutsScreen() {
   const period = `last ${longestWindow} days`;
 
   return (
-    <FlashList
+    <FlatList
       data={rows}
+      initialNumToRender={ROWS_IN_SIGHT}
       renderItem={({ item: { date, workout } }) => (
         <Card className="mt-3 py-3">
           <WorkoutRow date={date} workout={workout} when={formatDay(date, today)} />
