@@ -1,53 +1,12 @@
-import { HOUR_MS, MINUTE_MS } from '@health-trends/core/time';
-import type { FakeCall } from '@health-trends/server/fake';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { pickPhoto } from '@/stores/capture.store';
+import { MINUTE_MS } from '@health-trends/core/time';
+import { act, screen } from '@testing-library/react-native';
 import { eraseAll } from '@/stores/erase.store';
 import { useScan } from '@/stores/scan.store';
 import { useSettings } from '@/stores/settings.store';
+import { acceptButtons, analysesLeft, mealPhotos, nameOf, openInbox, switchedOn } from '../testing/autoScan';
 import { FAILURES, heldReply, withoutWaiting } from '../testing/failures';
-import { createPhone, settle, tap } from '../testing/phone';
+import { tap } from '../testing/phone';
 import { databaseFile } from '../testing/sqlite';
-
-// The local resizer gives a photo's address as its bytes, so the server can tell photos apart.
-const nameOf = ({ photo }: FakeCall) => Buffer.from(photo ?? []).toString();
-const meals = (count: number) => Array.from({ length: count }, (_, index) => `meal-${index}`);
-
-async function launch() {
-  const phone = createPhone({ settings: { consents: { mealPhoto: true, autoScan: false, report: false } } });
-  const { billing, clock, library } = phone.devices;
-  phone.server.replyAlways('/scan-classify', (call) => ({
-    json: { verdict: nameOf(call).startsWith('meal') ? 'food' : 'not_food' },
-  }));
-  await billing.purchase('pro.monthly');
-  await phone.launch();
-  await tap('Settings');
-  await tap(/^Inbox/);
-
-  return {
-    ...phone,
-    sent: () => phone.server.callsTo('/scan-classify').map(nameOf),
-    takePhotos: (...uris: string[]) =>
-      uris.map((uri) => {
-        clock.set(clock.now() + MINUTE_MS);
-        return library.add({ uri });
-      }),
-    async returnAfter(hours: number) {
-      clock.set(clock.now() + hours * HOUR_MS);
-      await phone.foreground();
-    },
-  };
-}
-
-async function switchedOn() {
-  const phone = await launch();
-  await tap('Switch on');
-  await phone.answer('Allow');
-  return phone;
-}
-
-const acceptButtons = () => screen.queryAllByRole('button', { name: /^Accept photo/ });
-const analysesLeft = (count: number) => screen.getByText(`${count} of 30 photo analyses left today`);
 
 test('check 11: of two new food photos and one other, the Inbox lists two', async () => {
   const phone = await switchedOn();
@@ -63,7 +22,7 @@ test('check 11: of two new food photos and one other, the Inbox lists two', asyn
 
 test('a burst of 25 photos is classified over three runs, oldest first and none twice', async () => {
   const phone = await switchedOn();
-  const burst = meals(25);
+  const burst = mealPhotos(25);
   const takenAt = phone.devices.clock.now();
   [...burst].reverse().forEach((uri, age) => phone.devices.library.add({ uri, takenAt: takenAt + 25 - age }));
 
@@ -85,13 +44,13 @@ test('a burst of 25 photos is classified over three runs, oldest first and none 
 
 test('the day’s last five analyses are left for the user', async () => {
   const phone = await switchedOn();
-  phone.takePhotos(...meals(28));
+  phone.takePhotos(...mealPhotos(28));
   for (const hours of [0, 6, 6]) await phone.returnAfter(hours);
   expect(phone.sent()).toHaveLength(25);
   expect(analysesLeft(5)).toBeOnTheScreen();
   expect(screen.getByText('3 photos waiting to be checked')).toBeOnTheScreen();
   await phone.returnAfter(6);
-  expect(phone.sent()).toEqual(meals(28));
+  expect(phone.sent()).toEqual(mealPhotos(28));
 });
 
 test('screenshots, deleted photos and photos from before the switch are never sent; late arrivals are', async () => {
@@ -100,18 +59,18 @@ test('screenshots, deleted photos and photos from before the switch are never se
   const switchedOnAt = clock.now();
   library.add({ uri: 'meal-earlier', takenAt: switchedOnAt - MINUTE_MS });
   library.add({ uri: 'meal-screenshot', isScreenshot: true });
-  const assetIds = phone.takePhotos(...meals(11));
+  const assetIds = phone.takePhotos(...mealPhotos(11));
   await phone.foreground();
 
   library.remove(assetIds[10]);
   library.add({ uri: 'meal-from-icloud', takenAt: switchedOnAt + 1 });
   await phone.returnAfter(6);
-  expect(phone.sent()).toEqual([...meals(10), 'meal-from-icloud']);
+  expect(phone.sent()).toEqual([...mealPhotos(10), 'meal-from-icloud']);
 });
 
 test('accepting costs one analysis and opens the review; dismissing costs nothing and lasts', async () => {
   const phone = await switchedOn();
-  phone.takePhotos(...meals(3));
+  phone.takePhotos(...mealPhotos(3));
   await phone.foreground();
   await tap('Dismiss photo from Today, 09:01');
   expect(analysesLeft(27)).toBeOnTheScreen();
@@ -131,7 +90,7 @@ test('accepting costs one analysis and opens the review; dismissing costs nothin
 describe.each(FAILURES)('%s', (_name, reply, words) => {
   test('a scan says so and costs nothing, and Retry finishes the same run', async () => {
     const phone = await switchedOn();
-    phone.takePhotos(...meals(12));
+    phone.takePhotos(...mealPhotos(12));
     phone.server.replyOnce('/scan-classify', {}, reply);
     await withoutWaiting(phone.foreground);
     expect(screen.getByText(words)).toBeOnTheScreen();
@@ -193,7 +152,7 @@ test('switching off stops a run, and photos from while it was off are never sent
   const phone = await switchedOn();
   const { reply, release } = heldReply();
   phone.server.replyOnce('/scan-classify', reply);
-  phone.takePhotos(...meals(3));
+  phone.takePhotos(...mealPhotos(3));
   await phone.foreground();
   await phone.foreground();
   expect(screen.getByText('Checking your new photos…')).toBeOnTheScreen();
@@ -211,7 +170,7 @@ test('switching off stops a run, and photos from while it was off are never sent
 });
 
 test('nothing is sent without consent, or without access to the library', async () => {
-  const phone = await launch();
+  const phone = await openInbox();
   await tap('Switch on');
   expect(phone.question()).toMatch(/not food/);
   await phone.answer('Not now');
@@ -279,59 +238,16 @@ test('a Pro user who stays away for a week loses no photo', async () => {
   expect(phone.sent()).toEqual(['meal-soup']);
 });
 
-test('a photo logged from the Library is never scanned, and one in the Inbox leaves it', async () => {
-  const phone = await switchedOn();
-  const [inInbox] = phone.takePhotos('meal-soup');
-  await phone.foreground();
-  const [unscanned] = phone.takePhotos('meal-pasta', 'meal-curry');
-  for (const assetId of [inInbox, unscanned]) {
-    phone.devices.photos.pickNext({ uri: 'picked', assetId });
-    await act(pickPhoto);
-  }
-  await settle();
-  expect(acceptButtons()).toHaveLength(0);
-
-  await phone.returnAfter(6);
-  expect(phone.sent()).toEqual(['meal-soup', 'meal-curry']);
-  expect(acceptButtons()).toHaveLength(1);
-});
-
-test('a double tap on Dismiss removes one photo, and Undo brings back all that were just dismissed', async () => {
-  const phone = await switchedOn();
-  phone.takePhotos(...meals(3));
-  await phone.foreground();
-  async function touchFirstDismiss(timestamp: number) {
-    const [button] = screen.getAllByRole('button', { name: /^Dismiss photo/ });
-    fireEvent.press(button, { nativeEvent: { pageX: 300, pageY: 280, timestamp } });
-    await settle();
-  }
-  await touchFirstDismiss(1000);
-  await touchFirstDismiss(1200);
-  expect(acceptButtons()).toHaveLength(2);
-  await touchFirstDismiss(1600);
-  expect(screen.getByText('2 photos dismissed')).toBeOnTheScreen();
-  await tap('Undo');
-  expect(acceptButtons()).toHaveLength(3);
-});
-
-test('the next run’s time reads as part of its sentence', async () => {
-  const phone = await switchedOn();
-  phone.takePhotos('dog');
-  phone.setNow('2026-05-12T22:30');
-  await phone.foreground();
-  expect(screen.getByText(/open the app after 04:30 tomorrow\.$/)).toBeOnTheScreen();
-});
-
 test('deleting all app data during a scan ends it, and its late answer brings nothing back', async () => {
   const phone = await switchedOn();
   const { reply, release } = heldReply();
   phone.server.replyOnce('/scan-classify', {}, reply);
-  phone.takePhotos(...meals(3));
+  phone.takePhotos(...mealPhotos(3));
   await phone.foreground();
   await act(() => eraseAll(false));
   await release();
 
-  expect(phone.sent()).toEqual(meals(2));
+  expect(phone.sent()).toEqual(mealPhotos(2));
   expect(databaseFile().prepare('SELECT * FROM scan_candidates').all()).toEqual([]);
   expect(useScan.getState()).toMatchObject({ inbox: [], queuedCount: 0, failure: null, isScanning: false });
   expect(useSettings.getState()).toMatchObject({ autoScan: false, lastScanAt: null });

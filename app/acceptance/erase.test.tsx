@@ -172,3 +172,13 @@ test('a database that cannot be emptied loses nothing, and the app carries on', 
   await act(async () => void (await addDraft(phone)));
   expect(await phone.devices.files.names()).toHaveLength(2);
 });
+
+test('after an erase, a lapsed subscriber is not told that their data is still there', async () => {
+  const phone = await livedIn();
+  await phone.devices.billing.expire();
+  await phone.foreground();
+  await erase(phone, APP_ONLY);
+  await act(async () => updateSettings({ disclaimerAccepted: true, onboarded: true }));
+  await tap('Settings');
+  expect(screen.getByText('Pro ended on 12 May 2026. You can get it again here.')).toBeOnTheScreen();
+});

@@ -29,11 +29,11 @@ export function formatTime(minute: number): string {
   return `${hour % 12 || 12}:${minutes}${NO_BREAK}${hour < 12 ? 'AM' : 'PM'}`;
 }
 
-/** "07:42" for today, else "Yesterday, 07:42". */
+/** Within a sentence: "07:42" for today, else "yesterday, 07:42". */
 export function formatMoment(instant: Instant, today: LocalDate, calendar: Calendar): string {
   const date = calendar.dateOf(instant);
   const time = formatTime(calendar.minuteOf(instant));
-  return date === today ? time : `${formatDay(date, today)}, ${time}`;
+  return date === today ? time : `${formatOnDay(date, today)}, ${time}`;
 }
 
 /** `formatDay` within a sentence: "yesterday", or "on Tue 5 Jan". */

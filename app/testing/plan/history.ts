@@ -15,7 +15,7 @@ interface Flight {
   id: number;
   kind: Kind;
   day: number;
-  app: Retirable;
+  runtime: Retirable;
   end(ending: Ending): void;
 }
 
@@ -35,7 +35,7 @@ export class History {
 
   constructor(
     private readonly world: World,
-    private app: Retirable,
+    private runtime: Retirable,
     private readonly see: (event: string) => void,
   ) {
     world.onAnswerStored = (paidUntil) => this.oracle.noteCheck(paidUntil, world.now);
@@ -65,7 +65,7 @@ export class History {
     const day = this.world.today();
     assert.equal(plan, this.planNow());
     const rivals = this.flights.filter(
-      (it) => it.app === this.app && it.day === day && (it.kind === 'report') === (kind === 'report'),
+      (it) => it.runtime === this.runtime && it.day === day && (it.kind === 'report') === (kind === 'report'),
     );
     assert.ok(!rivals.some((it) => it.kind === kind), 'two requests of a kind in flight');
     assert.ok(this.oracle.left(kind, plan, day) > 0, 'a network call when blocked');
@@ -94,20 +94,22 @@ export class History {
   }
 
   start(kind: Kind, days: WindowDays) {
-    const { app, begun } = this;
+    const { runtime, begun } = this;
     const id = this.nextId++;
     const isRepeat = begun.has(kind);
     begun.add(kind);
     const request = (plan: Plan) =>
       new Promise<Ending>((resolve, reject) => {
-        this.watch(() => assert.ok(!isRepeat && app === this.app, 'a double tap or erased work was sent'));
+        this.watch(() =>
+          assert.ok(!isRepeat && runtime === this.runtime, 'a double tap or erased work was sent'),
+        );
         this.watch(() => this.checkSent(kind, days, plan));
         const end = (ending: Ending) =>
           ending === 'failed' ? reject(new Error('No answer')) : resolve(ending);
-        this.flights.push({ id, kind, day: this.world.today(), app, end });
+        this.flights.push({ id, kind, day: this.world.today(), runtime, end });
       });
     void withAllowance(
-      app.context,
+      runtime.context,
       kind === 'report' ? { report: days } : kind,
       request,
       async (sql, ending) => {
@@ -139,18 +141,18 @@ export class History {
     flight.end(ending);
     await quiet();
     this.world.onCommit = () => {};
-    const shouldBeStored = ending === 'valid' && flight.app === this.app;
+    const shouldBeStored = ending === 'valid' && flight.runtime === this.runtime;
     if (this.world.statementsLeft >= 0) assert.equal(isStored(), shouldBeStored);
-    if (flight.app !== this.app) this.see('answer after erase');
+    if (flight.runtime !== this.runtime) this.see('answer after erase');
     else if (flight.day !== this.world.today()) this.see('answer on another date');
   }
 
-  buy = () => purchase(this.app.context, 'pro');
+  buy = () => purchase(this.runtime.context, 'pro');
 
-  foreground = () => verifyEntitlement(this.app.context);
+  foreground = () => verifyEntitlement(this.runtime.context);
 
   async erase() {
-    await beginErase(await this.app.retire(), false);
+    await beginErase(await this.runtime.retire(), false);
   }
 
   async launch(wasKilled: boolean) {
@@ -158,8 +160,8 @@ export class History {
     Object.assign(world, { statementsLeft: Infinity, unstoredAnswer: null });
     if (wasKilled) this.flights = [];
     this.begun = new Set();
-    this.app = await world.open();
-    await finishErase(this.app.context, async () => {
+    this.runtime = await world.open();
+    await finishErase(this.runtime.context, async () => {
       world.settings.installId += '.';
       this.see('erase');
     });
@@ -170,9 +172,9 @@ export class History {
   async checkState() {
     const { world, oracle } = this;
     if (this.faults.length > 0) throw this.faults[0];
-    const { entitlement, usage } = await readPlan(this.app.context);
+    const { entitlement, usage } = await readPlan(this.runtime.context);
     const [day, plan] = [world.today(), oracle.planAt(world.now)];
-    const today = this.app.context.devices.clock.calendar().dateOf(world.now);
+    const today = this.runtime.context.devices.clock.calendar().dateOf(world.now);
     oracle.noteDay(day);
     assert.equal(tierOf(entitlement, world.now), plan);
     if (oracle.belief.isPro && !world.isStoreUp) this.see(`unverified ${plan}`);

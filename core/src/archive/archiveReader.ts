@@ -1,16 +1,9 @@
 import { strFromU8 } from 'fflate';
 import * as z from 'zod';
 import { ArchiveError } from './archiveError';
-import {
-  ARCHIVE_FORMAT,
-  MANIFEST,
-  manifestSchema,
-  photoPath,
-  recordsPath,
-  type Manifest,
-  type Row,
-} from './layout';
+import { ARCHIVE_FORMAT, manifestSchema, type Manifest, type Row } from './layout';
 import { ARCHIVE_LIMITS } from './limits';
+import { MANIFEST, photoPath, recordsPath } from './paths';
 import { listZipEntries, orDamaged, readZipEntry, type ZipEntry, type ZipFile } from './zip/zipReader';
 import type { Bytes } from './zip/zipFormat';
 

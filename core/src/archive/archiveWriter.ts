@@ -1,15 +1,8 @@
 import { strToU8 } from 'fflate';
 import type { Instant } from '../time';
-import {
-  ARCHIVE_FORMAT,
-  MANIFEST,
-  manifestSchema,
-  photoPath,
-  recordsPath,
-  type Manifest,
-  type Row,
-} from './layout';
+import { ARCHIVE_FORMAT, manifestSchema, type Manifest, type Row } from './layout';
 import { ARCHIVE_LIMITS } from './limits';
+import { MANIFEST, photoPath, recordsPath } from './paths';
 import type { Bytes } from './zip/zipFormat';
 import { createZipWriter } from './zip/zipWriter';
 

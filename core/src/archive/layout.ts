@@ -4,10 +4,6 @@ import { savedSettingsSchema } from './savedSettings';
 /** Raise this where an earlier release could not restore all of what is saved. */
 export const ARCHIVE_FORMAT = 1;
 
-export const MANIFEST = 'health-trends.json';
-export const photoPath = (name: string): string => `photos/${name}`;
-export const recordsPath = (table: string, part: number): string => `records/${table}-${part + 1}.json`;
-
 /** Few enough that the screen can update between parts. */
 export const ROWS_PER_PART = 200;
 

@@ -77,3 +77,14 @@ describe('the entitlement', () => {
     expect(tierOf(verifiedEntitlement(subscription, HOUR_MS), HOUR_MS)).toBe('free');
   });
 });
+
+test.each([
+  ['free', '2026-05-06', null],
+  ['free', '2026-05-05', 'needsPro'],
+  ['free', '2026-02-11', 'outOfRange'],
+  ['pro', '2026-02-12', null],
+  ['pro', '2026-02-11', 'outOfRange'],
+  ['pro', '2026-05-13', 'outOfRange'],
+])('on %s, opening %s on 12 May is refused as %s', (tier, date, refusal) => {
+  expect(permissionFor({ date }, { tier, usage: NO_USAGE, today: '2026-05-12' }).refusal).toBe(refusal);
+});

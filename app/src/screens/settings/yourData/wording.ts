@@ -1,4 +1,4 @@
-import { countOf } from '@/format/numbers';
+import { NO_BREAK, countOf } from '@/format/numbers';
 import type { ArchiveContents, ArchiveJob, ArchiveOutcome } from '@/stores/archive.store';
 import type { Tone } from '@/theme/colors';
 
@@ -14,7 +14,9 @@ const NOUNS: Record<keyof ArchiveContents, string> = {
 /** "2 meals, 1 photo and 3 tags", or nothing. */
 function listContents(contents: ArchiveContents): string {
   const kinds = Object.keys(NOUNS) as (keyof ArchiveContents)[];
-  const counts = kinds.filter((kind) => contents[kind] > 0).map((kind) => countOf(contents[kind], NOUNS[kind]));
+  const counts = kinds
+    .filter((kind) => contents[kind] > 0)
+    .map((kind) => countOf(contents[kind], NOUNS[kind]).replace(' ', NO_BREAK));
   return counts.join(', ').replace(/, (?!.*, )/, ' and ');
 }
 
@@ -22,10 +24,16 @@ const sentences = (...all: (string | false)[]) => all.filter(Boolean).join(' ');
 
 const FAILURES: Record<ArchiveJob, { title: string; cause: string }> = {
   save: { title: 'No file was made', cause: 'Check that your phone has free space, then try again.' },
-  restore: { title: 'Nothing was changed', cause: 'The file could not be copied. Check that your phone has free space, then try again.' },
+  restore: {
+    title: 'Nothing was changed',
+    cause: 'The file could not be copied. Check that your phone has free space, then try again.',
+  },
 };
 
-export function describeOutcome(job: ArchiveJob, outcome: ArchiveOutcome): { tone: Tone; title: string; message: string } {
+export function describeOutcome(
+  job: ArchiveJob,
+  outcome: ArchiveOutcome,
+): { tone: Tone; title: string; message: string } {
   if (outcome.kind === 'failed')
     return { tone: 'danger', title: FAILURES[job].title, message: outcome.refusal ?? FAILURES[job].cause };
 
@@ -48,9 +56,12 @@ export function describeOutcome(job: ArchiveJob, outcome: ArchiveOutcome): { ton
     tone: missingPhotos > 0 ? 'warning' : 'success',
     title: added ? `Restored ${added}` : 'Nothing was missing',
     message: sentences(
-      added ? 'Your settings came with them.' : 'This phone has all of the file’s entries, and now its settings too.',
+      added
+        ? 'Your settings are back too.'
+        : 'This phone has all of the file’s entries, and now its settings too.',
       missingPhotos > 0 && `The file lacked ${countOf(missingPhotos, 'photo')}.`,
-      mealsNotInHealth > 0 && `Health lacks ${countOf(mealsNotInHealth, 'meal')} of these, which the Log offers to save there.`,
+      mealsNotInHealth > 0 &&
+        `Health lacks ${countOf(mealsNotInHealth, 'meal')} of these, which the Log offers to save there.`,
     ),
   };
 }
