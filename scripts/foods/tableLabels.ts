@@ -8,7 +8,7 @@ import {
   termsOf,
   type LabelWord,
 } from '../../core/src/foods/tables/labels';
-import { RAW, STATES, isState } from '../../core/src/foods/words/states';
+import { DRY, RAW, STATES, isState } from '../../core/src/foods/words/states';
 import { stemSet } from '../../core/src/foods/words/stem';
 import { ATTACHING, nounOf, stemsOf, wordsOf } from '../../core/src/foods/words/words';
 import type { Entry } from './sourceTables';
@@ -18,7 +18,7 @@ import { plainDescription, segmentsOf } from './tableNames';
 const UNSAID = {
   heading: 0.25,
   brand: 0.5,
-  modifier: 1.5,
+  modifier: 2,
   second: 0.75,
   later: 0.5,
   attached: 1.5,
@@ -31,7 +31,7 @@ const IMPLIES = { share: 0.6, headWeight: 0.5, nounWeight: 2.5 };
 
 /** First segments that file a food and do not name it. */
 const HEADINGS =
-  /^(beverages|alcoholic beverages?|snacks|candies|candy|cereals?|breakfast cereal|fast foods?|restaurant|fish|crustaceans|mollusks|nuts|seeds|spices|game meat|leavening agents|formulated bar|school lunch|frozen novelties|desserts|chinese|latino|italian|mexican|family style|carbonated|distilled)$/i;
+  /^(beverages|alcoholic beverages?|snacks|candies|candy|cereals?|breakfast cereal|fast foods?|pizza chain|restaurant|fish|crustaceans|mollusks|nuts|seeds|spices|game meat|leavening agents|formulated bar|school lunch|frozen novelties|desserts|chinese|latino|italian|mexican|family style|carbonated|distilled)$/i;
 /** Headings that people say as the food's noun: "perch fish", "pine nuts". */
 const KINDS = stemSet('cereal candy fish nut seed');
 const isBrand = (segment: string) => /^(Mc)?[A-Z][A-Z'.&\d -]+$/.test(segment);
@@ -80,6 +80,8 @@ function segmentWords(segment: string, place: number, food: Food): LabelWord[] {
   return [...own, ...aside.map(({ term }) => detail(term, UNUSUAL.has(term) ? UNSAID.second : UNSAID.aside))];
 }
 
+const DRY_STAPLE_CARBS = 40;
+
 function describedWords(food: Food, description: string): LabelWord[] {
   const segments = segmentsOf(plainDescription(description));
   const isFiling = (segment: string, at: number) =>
@@ -97,6 +99,12 @@ function describedWords(food: Food, description: string): LabelWord[] {
     })),
   );
   const words = segments.slice(first).flatMap((segment, place) => segmentWords(segment, place, food));
+  // Tables call rice and lentils raw, where people say dry.
+  const isDryStaple =
+    food.per100g.carbs > DRY_STAPLE_CARBS &&
+    words.some(({ term }) => term === RAW || term === DRY) &&
+    !['fruit', 'snack'].includes(food.group);
+  if (isDryStaple) words.push(detail(RAW, 0), detail(DRY, 0));
   return distinct([...words, ...filing, ...(food.state ? [detail(food.state, 0)] : [])]);
 }
 

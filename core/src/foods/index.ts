@@ -1,5 +1,5 @@
 export { parseAmount } from './amounts/parseAmount';
-export { formatAmount, unitsOf, usualAmount, type Amount, type Unit } from './amounts/units';
+export { formatAmount, unitNameFor, unitsOf, usualAmount, type Amount, type Unit } from './amounts/units';
 export { creditOf } from './credit';
 export { FOODS } from './first/catalogue';
 export { matchFood } from './first/matchFood';
@@ -10,4 +10,4 @@ export { applyNote, type NotedMeal } from './note/applyNote';
 export type { NotedItem } from './note/plate';
 export { openCatalogue } from './openCatalogue';
 export { MAX_LINE_LENGTH, parseLine, type LineItem, type ParsedLine } from './text/parseLine';
-export { stemsOf } from './first/words';
+export { stemsOf } from './words/words';

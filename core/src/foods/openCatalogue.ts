@@ -1,5 +1,6 @@
 import type { Catalogue, Food, UserFoods } from './food.types';
-import { rank, type Stock } from './search/rank';
+import { keyOf } from './search/query';
+import { rank, type Ranking, type Stock } from './search/rank';
 import { matchIn, searchIn } from './search/search';
 import { openTables, shelfOf, type Shelf } from './tables/shelf';
 
@@ -7,6 +8,8 @@ import { openTables, shelfOf, type Shelf } from './tables/shelf';
 const OWN_FAVOUR = 1.8;
 /** A food eaten once gains the first, and each doubling adds the second. */
 const HABIT = { once: 1.5, doubling: 0.75, most: 4.5 };
+
+const MAX_RECENT_RANKINGS = 500;
 
 const NOBODY: UserFoods = { ownFoods: [], timesEaten: new Map() };
 
@@ -27,6 +30,8 @@ function catalogueOf(tables: Shelf, user: UserFoods): Catalogue {
   const own = ownShelves.get(user.ownFoods) ?? shelfOf(user.ownFoods);
   ownShelves.set(user.ownFoods, own);
   const stocks: [Stock, Stock] = [stockOf(tables, 0, user), stockOf(own, OWN_FAVOUR, user)];
+  // A line is read anew on each keystroke, and all but its last words are as they were.
+  const recent = new Map<string, Ranking>();
   const foodOn = (shelf: Shelf, id: string) => {
     const row = shelf.rowOf(id);
     return row === null ? null : shelf.rowAt(row).food;
@@ -39,7 +44,13 @@ function catalogueOf(tables: Shelf, user: UserFoods): Catalogue {
     match: (name) => matchIn(catalogue, name),
     plainFoods: () => Array.from({ length: tables.plainRows }, (_, row) => tables.rowAt(row).food),
     withUser: (other) => catalogueOf(tables, other),
-    rank: (query, limit) => rank(query, stocks, limit),
+    rank(query, limit) {
+      const key = keyOf(query) + limit;
+      const ranking = recent.get(key) ?? rank(query, stocks, limit);
+      if (recent.size >= MAX_RECENT_RANKINGS) recent.clear();
+      recent.set(key, ranking);
+      return ranking;
+    },
   };
   return catalogue;
 }

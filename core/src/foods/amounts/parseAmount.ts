@@ -9,19 +9,32 @@ import { isAmountWord } from './vocabulary';
 
 const MAX_AMOUNT_LENGTH = 100;
 
+function numberIn(text: string): number | null {
+  const words = wordsOf(text);
+  const number = numberAt(words, 0);
+  return number?.end === words.length ? number.value : null;
+}
+
+/** What `formatAmount` writes reads back, whatever words the unit's name holds. */
+function amountInListed(text: string, unit: Unit): Amount | null {
+  const name = [1, 2]
+    .map((count) => ` ${unitNameFor(unit, count).toLowerCase()}`)
+    .find((ending) => text.endsWith(ending));
+  const count =
+    name && /^[\d.,/ ]+$/.test(text.slice(0, -name.length)) ? numberIn(text.slice(0, -name.length)) : null;
+  return count === null ? null : amountIn(unit, count);
+}
+
 /** An amount typed for a known food: "1,5 cups", "3 slices", "half". Null where any of it is not understood. */
 export function parseAmount(typed: string, food: Food | null, bareUnit: Unit = GRAM): Amount | null {
   if (typed.length > MAX_AMOUNT_LENGTH || /^\s*[-–−]/.test(typed)) return null;
   const text = normalised(typed).trim().toLowerCase();
+  const bare = numberIn(text);
+  const [listed] = [bareUnit, ...unitsOf(food)].flatMap((unit) => amountInListed(text, unit) ?? []);
+  if (listed) return listed;
+  if (bare !== null) return amountIn(bareUnit, bare);
+
   const words = wordsOf(text);
-  const number = numberAt(words, 0);
-  if (number?.end === words.length) return amountIn(bareUnit, number.value);
-
-  const units = [bareUnit, ...unitsOf(food), ...(food ? portionUnitsOf(food) : [])];
-  const rest = number && text.slice(words[number.end - 1]?.end).trim();
-  const named = units.find((unit) => [1, 2].some((count) => unitNameFor(unit, count).toLowerCase() === rest));
-  if (number && named) return amountIn({ name: named.name, grams: named.grams }, number.value);
-
   const parts = partsOf(words);
   const known = food ? [...stemsOf(food.name), ...portionUnitsOf(food).flatMap(({ terms }) => terms)] : [];
   const isUnderstood = parts.every((part) => {

@@ -112,7 +112,7 @@ export function countedPortion(asked: Asked): PortionUnit | undefined {
     (portion) =>
       Math.max(isOne(portion) ? FIT.noun : 0, isWhole(portion) ? FIT.whole : 0) +
       (portion === usual && !isUsualAPart ? FIT.usual : 0) +
-      (portion.name === counted && count > 1 ? FIT.counted : 0) +
+      (portion.name === counted && quantity.isStated ? FIT.counted : 0) +
       (portion.terms.includes('half') ? FIT.half : 0),
   );
 }

@@ -176,7 +176,7 @@ export function quantityOf(parts: readonly Part[], isName: (word: Word) => boole
     (word) => isUnit(word.term) && !WEIGHTS.has(word.term) && !VOLUMES.has(word.term),
   );
   const said = units
-    .filter((word) => !isName(word) || (isCounted(word) && !count?.isArticle))
+    .filter((word) => !isName(word) || (isCounted(word) && isPlural(word)))
     .map(({ term }) => term);
   // In "a one cup serving" and "a serving of rice in a cup", the cup is the measure.
   const unit = said.find((term) => term !== 'serving' && term !== 'portion') ?? said[0] ?? null;

@@ -92,12 +92,19 @@ export function isSameKind({ food, item }: Seen, said: Food): boolean {
   );
 }
 
+export const namedTermsOf = (food: Food): string[] => namesOf(food).flatMap(({ terms }) => terms);
+
 /** The items whose names together hold all the words: "chicken and rice", or "chicken" for a chicken curry. */
-export function describedBy(meal: readonly Seen[], terms: readonly string[]): Seen[] {
+export function describedBy(meal: readonly Seen[], terms: readonly string[], said: Food): Seen[] {
+  // Coffee is no part of coffee cake that the figures could tell, and cream none of ice cream.
+  const holds = ({ food }: Seen, term: string) =>
+    said.group !== 'drink' &&
+    stemsOf(food.name).includes(term) &&
+    (terms.length > 1 || namesOf(food)[0]?.noun !== term);
   const holders = terms.map(
     (term) =>
-      meal.find(({ food }) => isNamedBy(food, [term])) ??
-      meal.find(({ food }) => stemsOf(food.name).includes(term)),
+      meal.find(({ food }) => terms.length > 1 && isNamedBy(food, [term])) ??
+      meal.find((seen) => holds(seen, term)),
   );
   return holders.includes(undefined) ? [] : meal.filter((seen) => holders.includes(seen));
 }

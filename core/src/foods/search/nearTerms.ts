@@ -1,9 +1,8 @@
 import { COOKED, COOKING } from '../words/states';
 import { stem, stemSet } from '../words/stem';
 
-/** Words that may stand for one another at a cost: tables call dry rice raw, and a biscuit a cookie. */
+/** Words that may stand for one another at a cost: a British biscuit is an American cookie. */
 const NEAR_TERMS = [
-  'raw dry',
   'biscuit cookie',
   'crisp chip',
   'sweet candy',

@@ -20,3 +20,10 @@ export const bitsOf = <Sought extends QueryWord>(
 
 /** "Unsalted" and "skinless" are good to match, but "sugar-free" makes another food. */
 export const isMereAbsence = (term: string): boolean => term.startsWith('-') && term !== '-sugar';
+
+export const keyOf = (query: readonly QueryWord[]): string =>
+  query
+    .map(({ term, unfinished = '', isOptional, isNoun, followsJoin = false }) =>
+      [term, unfinished, Number(isOptional), Number(isNoun), Number(followsJoin), ''].join(' '),
+    )
+    .join('');

@@ -14,7 +14,7 @@ export interface Reading {
   /** Of the label's word, the share that this typed word stands for: half, for "corn" of "cornbread". */
   share: number;
   /** Only labels before this one are looked at. */
-  labelLimit: number;
+  labelLimit?: number | undefined;
   /** It adds to the word's other readings, and is not one of several guesses. */
   isPart?: boolean;
   /** Too little was typed to be sure of it: "deal" is a slip from "dal". */
@@ -26,6 +26,7 @@ const IMPORTANCE = { least: 3, naming: 3, unknown: 5, decisive: 6, optional: 0.6
 const DECISIVE = stemSet('raw dry diet meatless nonalcoholic powder -sugar');
 
 const MIN_PART_LENGTH = 3;
+const MAX_USES_OF_TYPO = 3;
 const MIN_SURE_LENGTH = 5;
 
 const COST = { slip: 1.6, completion: 0.4, completionOfWord: 4, rareWord: 1, nearTerm: 2, kind: 2.5 };
@@ -109,7 +110,7 @@ export function readingsOf(
     const add = (id: number | null, cost: number, more?: Partial<Reading>) => {
       const gain = (importances[at] ?? 0) - cost;
       if (id !== null && gain > 0 && (id === exact[at] || !exact.includes(id)))
-        readings.push({ id, gain, share: 1, labelLimit: Infinity, ...more });
+        readings.push({ id, gain, share: 1, ...more });
     };
     const { term, unfinished, isOptional } = word;
     const own = exact[at] ?? null;
@@ -123,26 +124,26 @@ export function readingsOf(
     compounds.forEach((id) => add(id, 0, { share: 0.5 }));
     nearTermsOf(term).forEach((near) => add(index.idOf(near), COST.nearTerm));
     const kind = after?.isNoun && !word.isNoun && !after.followsJoin && kindOf(term);
-    if (kind) add(index.idOf(kind), COST.kind);
+    if (kind) add(index.idOf(kind), COST.kind, { labelLimit: shelf.plainLabels });
 
     const completed = unfinished ? completions(unfinished, shelf) : [];
     const isWord = own !== null && term.length > 2 && isOrdinary(own, shelf);
     // A single letter begins a tenth of all words, so it is sought among the plain foods alone.
     const completion = {
-      labelLimit: term.length === 1 ? shelf.plainLabels : Infinity,
+      labelLimit: term.length === 1 ? shelf.plainLabels : undefined,
       isGuess: term.length < MIN_SURE_LENGTH,
     };
     completed.forEach((id) => {
-      if (index.firstLabelOf(id) < completion.labelLimit)
+      if (index.firstLabelOf(id) < (completion.labelLimit ?? Infinity))
         add(id, isWord ? COST.completionOfWord : COST.completion, completion);
     });
 
-    // The tables have typos of their own, so a word that only one rare food holds may still be one.
+    // The tables have typos of their own, so a word that only a few rare foods hold may still be one.
     const isSuspect =
       own !== null &&
       term.length > MIN_SURE_LENGTH &&
       !isOrdinary(own, shelf) &&
-      index.postingsOf(own).length === 1;
+      index.postingsOf(own).length <= MAX_USES_OF_TYPO;
     if ((isSuspect || !isKnown(term)) && compounds.length === 0 && !isOptional) {
       const mayGoOn = unfinished !== undefined && completed.length === 0;
       misspellings(term, mayGoOn, shelf).forEach(({ id, cost }) =>

@@ -4,7 +4,7 @@ import { bitsOf, type QueryWord } from './query';
 import type { Hit, Ranking } from './rank';
 
 /** Of the importance of what was typed, the share that a food must account for: with its noun, and without. */
-const MIN_COVERAGE = { withNoun: 0.3, withoutNoun: 0.55 };
+const MIN_COVERAGE = { withNoun: 0.3, withoutNoun: 0.55, withoutKnownNoun: 0.7 };
 /** A food that lacks a typed word must be plainly named by the rest. The more it holds, the more may go unsaid. */
 const MAX_UNSAID = { base: -0.75, perImportance: 0.25, moreInSentence: 1.5 };
 /** Without one of these, it is another food: cola is no kind of diet cola. */
@@ -22,10 +22,12 @@ export function fitting(
   const counted = isSentence ? ~unknown : ~0;
   const ownNouns = isSentence ? nouns : nouns & bitsOf(query, ({ isNoun }) => isNoun);
   const binding = bitsOf(query, ({ term }) => BINDING.has(term));
+  const leastWithoutNoun =
+    ownNouns & ~unknown && !isSentence ? MIN_COVERAGE.withoutKnownNoun : MIN_COVERAGE.withoutNoun;
   return hits.filter(({ found, noun, missed, unsaid }) => {
     if (missed === 0) return true;
     const held = weigh(found);
-    const least = found & ownNouns ? MIN_COVERAGE.withNoun : MIN_COVERAGE.withoutNoun;
+    const least = found & ownNouns ? MIN_COVERAGE.withNoun : leastWithoutNoun;
     const isPlainlyNamed =
       noun === 'said' &&
       unsaid <=
@@ -39,7 +41,7 @@ const NEAR = { kcal: 8, protein: 2, carbs: 2, fat: 2 };
 const NEAR_SHARE = { variety: 0.12, namesake: 0.3 };
 const MAX_UNSAID_OF_NAMESAKE = -0.7;
 
-function isDuplicateOf({ food: shown, kind, found }: Hit, hit: Hit): boolean {
+function isDuplicateOf({ food: shown, kind, found, unsaid }: Hit, hit: Hit): boolean {
   const { id, name, per100g } = hit.food;
   if (
     name === shown.name ||
@@ -48,7 +50,7 @@ function isDuplicateOf({ food: shown, kind, found }: Hit, hit: Hit): boolean {
     return true;
   const share = hit.unsaid <= MAX_UNSAID_OF_NAMESAKE ? NEAR_SHARE.namesake : NEAR_SHARE.variety;
   return (
-    kind === hit.kind &&
+    (kind === hit.kind || (unsaid <= MAX_UNSAID_OF_NAMESAKE && shown.group === hit.food.group)) &&
     (hit.found & ~found) === 0 &&
     NUTRIENTS.every(
       (key) => Math.abs(shown.per100g[key] - per100g[key]) <= Math.max(NEAR[key], share * shown.per100g[key]),

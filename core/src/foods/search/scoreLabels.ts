@@ -8,7 +8,7 @@ import { oppositesOf, type Reading } from './readings';
 const NOUN_GAIN = 1;
 const OPPOSITE_COST = 4;
 /** The share of a word's importance that a food gains where only its notes hold the word. */
-const EXTRA_SHARE = 0.65;
+const EXTRA_SHARE = { noun: 0.4, other: 0.65 };
 
 /** Set in a label's nouns, in place of the word's own bit, where the word was only guessed at. */
 export const GUESSED_NOUN = 1 << MAX_QUERY_WORDS;
@@ -32,18 +32,18 @@ export function scoreLabels(
   readingsByWord.forEach((readings, at) => {
     const bit = 1 << at;
     const nounGain = nounBits & bit ? NOUN_GAIN : 0;
+    const extraShare = nounBits & bit ? EXTRA_SHARE.noun : EXTRA_SHARE.other;
     readings.forEach(({ id, gain, share, labelLimit, isPart, isGuess }) => {
-      const postings = index.postingsOf(id);
+      const postings = index.postingsOf(id, labelLimit);
       const step = weightStep * share;
       for (let i = 0, count = postings.length; i < count; i++) {
         const posting = postings[i] ?? 0;
         const label = posting >> labelShift;
-        if (label >= labelLimit) break;
         const before = found[label] ?? 0;
         if (before & bit && !isPart) continue;
         found[label] = before | bit;
         const role = (posting >> roleShift) & roleMask;
-        let gained = role === extra ? gain * EXTRA_SHARE : gain + (posting & weightMask) * step;
+        let gained = role === extra ? gain * extraShare : gain + (posting & weightMask) * step;
         if (role >= naming) {
           const names = named[label] ?? 0;
           if (names === 0) candidates.push(label);

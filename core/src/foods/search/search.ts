@@ -3,8 +3,9 @@ import { isAmountWord } from '../amounts/vocabulary';
 import type { Catalogue, Food } from '../food.types';
 import { termsOf } from '../tables/labels';
 import { DESCRIBING, NARRATIVE } from '../text/vocabulary';
+import { CANNED } from '../words/states';
 import { isTelling, normalised, nounOf, wordsOf, type Word } from '../words/words';
-import { MAX_QUERY_WORDS, isMereAbsence, type QueryWord } from './query';
+import { MAX_QUERY_WORDS, bitsOf, isMereAbsence, type QueryWord } from './query';
 import type { Hit } from './rank';
 import { fitting, folded } from './results';
 
@@ -31,7 +32,7 @@ function queryOf(text: string, mayGoOn: boolean): QueryWord[] {
     .filter(({ term }, at) => terms.findIndex((other) => other.term === term) === at)
     .slice(0, MAX_QUERY_WORDS)
     .map(({ word, term }) => ({
-      term,
+      term: term === 'can' && word !== last ? CANNED : term,
       isOptional: term !== word.term || isMereAbsence(term) || (isAside(word) && !areAllAside),
       isNoun: word === noun || (word === telling[telling.length - 1] && isAside(word)),
       ...(word.start === last?.start && term === word.term && { unfinished: word.text }),
@@ -50,8 +51,11 @@ export function searchIn(
   const hits = fitting(catalogue.rank(query, Math.max(RANKED.least, limit * RANKED.perShown)), query);
   const rivals = hits.filter(({ cost }) => cost <= (hits[0]?.cost ?? 0) + RIVAL.costBeyondBest);
   const allowed = Math.min(...rivals.map(({ missed }) => missed)) + RIVAL.missedBeyond;
+  // Where "big" turns out to be part of a name, "big mac" is no size of macaroni.
+  const asides =
+    (hits[0]?.named ?? 0) & bitsOf(query, ({ isOptional, unfinished }) => isOptional && !unfinished);
   const shown = folded(
-    hits.filter(({ missed }) => missed <= allowed),
+    hits.filter(({ missed, found }) => missed <= allowed && (asides & ~found) === 0),
     isKept,
   ).map(({ food }) => food);
   return [...shown.filter(isOwn), ...shown.filter((food) => !isOwn(food))].slice(0, limit);

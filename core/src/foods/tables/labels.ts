@@ -20,7 +20,7 @@ export interface Label {
   words: LabelWord[];
 }
 
-export const WEIGHT = { noun: 3, naming: 2, without: 0.25 };
+export const WEIGHT = { noun: 3, paired: 3.75, naming: 2.5, without: 0.25 };
 
 /** The terms of some words, with those after "no" or "without" marked as absent. */
 export function termsOf(words: readonly Word[]): { word: Word; term: string }[] {
@@ -46,9 +46,11 @@ export function distinct(words: readonly LabelWord[]): LabelWord[] {
 export function spokenWords(name: string): LabelWord[] {
   const words = wordsOf(name);
   const noun = nounOf(words);
+  // "Red beans and rice" is far from "red rice".
+  const isPair = (word: Word) => words[words.indexOf(word) + 1]?.term === 'and';
   return termsOf(words).map(({ word, term }) =>
     word === noun
       ? { term, role: ROLE.noun, weight: WEIGHT.noun }
-      : { term, role: ROLE.naming, weight: WEIGHT.naming },
+      : { term, role: ROLE.naming, weight: isPair(word) ? WEIGHT.paired : WEIGHT.naming },
   );
 }

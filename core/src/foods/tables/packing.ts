@@ -20,9 +20,14 @@ export function numberAt(text: string, index: number, start = 0): number {
   );
 }
 
-export function unpackNumbers(text: string): Int32Array {
+/** Rising numbers, up to the first that is not below `limit`. */
+export function unpackNumbers(text: string, limit = Infinity): Int32Array {
   const numbers = new Int32Array(text.length / WIDTH);
-  for (let index = 0; index < numbers.length; index++) numbers[index] = numberAt(text, index);
+  for (let index = 0; index < numbers.length; index++) {
+    const number = numberAt(text, index);
+    if (number >= limit) return numbers.subarray(0, index);
+    numbers[index] = number;
+  }
   return numbers;
 }
 

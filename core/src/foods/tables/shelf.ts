@@ -7,6 +7,7 @@ import { openIndex, writeIndex, type WordIndex } from './wordIndex';
 /** Foods that can be searched: the built tables, or the user's own. The plain foods come first. */
 export interface Shelf {
   index: WordIndex;
+  rows: number;
   plainRows: number;
   plainLabels: number;
   rowAt(row: number): Row;
@@ -43,6 +44,7 @@ export function openTables(text: string): Shelf {
   const read = new Map<number, Row>();
   return {
     index: openIndex(text, parts.startOf(3)),
+    rows: lines.length,
     plainRows: numberAt(text, 0, parts.startOf(0)),
     plainLabels: numberAt(text, 1, parts.startOf(0)),
     rowAt(at) {
@@ -64,6 +66,7 @@ export function shelfOf(foods: readonly Food[]): Shelf {
   const rows = new Map(foods.map(({ id }, row) => [id, row]));
   return {
     index: openIndex(writeIndex(labels)),
+    rows: foods.length,
     plainRows: foods.length,
     plainLabels: labels.length,
     rowAt(row) {

@@ -61,7 +61,8 @@ export interface WordIndex {
   /** The terms that begin so, as a range of IDs. */
   startingWith(prefix: string): { from: number; to: number };
   spellingsUnder(letter: string): Spelling[];
-  postingsOf(id: number): Int32Array;
+  /** Those of the labels before `labelLimit`. */
+  postingsOf(id: number, labelLimit?: number): Int32Array;
   /** Labels are stored likeliest first, so this tells how ordinary a term is. */
   firstLabelOf(id: number): number;
   /** Of the labels that hold a term, the share in which it names the food. */
@@ -103,7 +104,8 @@ export function openIndex(text: string, start = 0): WordIndex {
       spellings.set(letter, found);
       return found;
     },
-    postingsOf(id) {
+    postingsOf(id, labelLimit) {
+      if (labelLimit !== undefined) return unpackNumbers(lists.at(id), labelLimit << POSTING.labelShift);
       const postings = decoded.get(id) ?? unpackNumbers(lists.at(id));
       decoded.set(id, postings);
       return postings;

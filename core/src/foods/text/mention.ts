@@ -5,8 +5,7 @@ import type { Catalogue, Food } from '../food.types';
 import { MAX_QUERY_WORDS, bitsOf, isMereAbsence, type QueryWord } from '../search/query';
 import type { Hit } from '../search/rank';
 import { fitting, folded } from '../search/results';
-import { isState } from '../words/states';
-import { stem } from '../words/stem';
+import { CANNED, isState } from '../words/states';
 import { negated, type Word } from '../words/words';
 import { contentOf, isAttached, isContent, type Clause } from './clauses';
 import { DESCRIBING, NARRATIVE } from './vocabulary';
@@ -27,6 +26,8 @@ export interface Mention {
   quantity: Quantity;
   /** The words plainly name it, so it may be taken for a food where no amount promises one. */
   isSure: boolean;
+  /** The words of its name, with any that could have been an amount or an aside. */
+  named: Word[];
   /** The words that the food does not account for. */
   missed: Word[];
   /** What it was said to be without, and its entry is not known to be. */
@@ -38,13 +39,12 @@ const MAX_ALTERNATIVES = 4;
 const MISSING_UNIT_COST = { measure: 0.8, packaging: 2.2, other: 1.2 };
 /** What a food may cost for the words of its name that were not said. */
 const MAX_UNSAID = { sure: 0.8, withoutNoun: 3 };
-const CANNED = stem('canned');
 
 interface Sought extends QueryWord {
   word: Word;
 }
 
-/** The last word before "with" or a comma says what the food is. A piece word after it may too: "fish sticks". */
+/** The last word before "with" or a comma says what the food is. A word after it may too: "fish sticks". */
 function nounsOf(pieces: readonly Piece[]): Word[] {
   const end = pieces.findIndex(
     ({ clause }, at) => at > 0 && clause.join !== 'none' && !/^(and|&|n|or)$/.test(clause.joiner),
@@ -54,10 +54,7 @@ function nounsOf(pieces: readonly Piece[]): Word[] {
     .flatMap(({ words }) => words);
   const noun = head.filter((word) => isContent(word) && !word.term.startsWith('-')).pop();
   const after = noun && head[head.indexOf(noun) + 1];
-  return [
-    ...(noun ? [noun] : []),
-    ...(after && (PIECES.has(after.term) || DESCRIBING.has(after.term)) ? [after] : []),
-  ];
+  return [noun, after].flatMap((word) => word ?? []);
 }
 
 function soughtIn(pieces: readonly Piece[]): Sought[] {
@@ -77,7 +74,7 @@ function soughtIn(pieces: readonly Piece[]): Sought[] {
       const mayName =
         DESCRIBING.has(term) ||
         (isAmountWord(term) && !isMeasure) ||
-        (NARRATIVE.has(term) && next && isContent(next));
+        (NARRATIVE.has(term) && (isNoun || (next && isContent(next))));
       return mayName ? [{ word, term, isNoun, isOptional: true }] : [];
     });
     const absent = without
@@ -125,13 +122,18 @@ export function readingOf(catalogue: Catalogue, pieces: readonly Piece[]): Readi
 
   const termsIn = (bits: number) => query.filter((_, at) => bits & (1 << at)).map(({ term }) => term);
   const [found, named] = [termsIn(hit.found), termsIn(hit.named)];
+  // "Strip steak" and "apple slices" are names, but "3 apple slices" counts slices.
+  const isCounted = parts.some((part) => part.kind === 'count' && !part.isArticle);
+  const isName = (word: Word) =>
+    named.includes(word.term) && !(isCounted && PIECES.has(word.term) && word === nounsOf(pieces)[1]);
   const mention = {
     food: hit.food,
     kind: hit.kind,
     alternatives: folded(hits)
       .slice(1, MAX_ALTERNATIVES + 1)
       .map(({ food }) => food),
-    quantity: quantityOf(parts, ({ term }) => named.includes(term) && !PIECES.has(term)),
+    quantity: quantityOf(parts, isName),
+    named: query.filter(({ word }) => isName(word)).map(({ word }) => word),
     isSure: hit.noun === 'said' && hit.unsaid <= MAX_UNSAID.sure * named.length,
     missed: contentOf({ parts }).filter(({ term }) => !found.includes(term)),
     ignored: pieces

@@ -3,10 +3,11 @@ import { quantityOf } from '../amounts/quantity';
 import { amountIn, measureOf, usualAmount, type Amount } from '../amounts/units';
 import type { Catalogue, Food, OfferedItem } from '../food.types';
 import { itemOf, maxGramsOf } from '../itemOf';
-import { normalised, type Word } from '../words/words';
+import { normalised, textOf, type Word } from '../words/words';
 import { contentOf, isPlainlyWithout, wordsIn } from './clauses';
 import type { Mention } from './mention';
-import { amountWordsOf, phrasesOf, straysOf, stretchesOf, tellingWordsOf, type Phrase } from './phrases';
+import { phrasesOf, type Phrase } from './phrases';
+import { amountWordsOf, straysOf, stretchesOf, tellingWordsOf } from './phraseWords';
 import { servedAmount } from './servedAmount';
 import { factorOf } from './shares';
 
@@ -65,10 +66,10 @@ function itemsOf(catalogue: Catalogue, { phrase, mention, amount: total }: Serve
 }
 
 /** "No sugar" says nothing new of black coffee, but a burger's figures still hold its cheese. */
-const ignoredWordsOf = ({ food, ignored }: Mention) =>
-  DISHES.includes(food.group)
-    ? ignored.flatMap((clause) => tellingWordsOf({ clause, parts: clause.parts }))
-    : [];
+const ignoredWordsOf = (catalogue: Catalogue, { food, ignored }: Mention) =>
+  ignored
+    .filter((clause) => DISHES.includes(food.group) || !catalogue.match(textOf(contentOf(clause))))
+    .flatMap((clause) => tellingWordsOf({ clause, parts: clause.parts }));
 
 /** The foods and amounts of a typed or dictated line. What lies past `MAX_LINE_LENGTH` is unplaced. */
 export function parseLine(catalogue: Catalogue, line: string): ParsedLine {
@@ -88,7 +89,7 @@ export function parseLine(catalogue: Catalogue, line: string): ParsedLine {
       unplaced.push(
         ...mention.missed.filter(({ text: word }) => !amount?.unit.name.split(' ').includes(word)),
         ...straysOf(phrase),
-        ...ignoredWordsOf(mention),
+        ...ignoredWordsOf(catalogue, mention),
         ...(amount ? [] : amountWordsOf(phrase)),
       );
       return;

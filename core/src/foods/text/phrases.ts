@@ -1,6 +1,6 @@
 import { DISHES } from '../amounts/amountOf';
 import { isPlural, quantityOf, type Part } from '../amounts/quantity';
-import { isAmountWord, isUnit } from '../amounts/vocabulary';
+import { isUnit } from '../amounts/vocabulary';
 import type { Catalogue } from '../food.types';
 import { stemSet } from '../words/stem';
 import type { Word } from '../words/words';
@@ -146,7 +146,8 @@ function runTogether({ clause, without }: Piece, read: (pieces: Piece[]) => Read
 /** A list after "made with" goes on naming ingredients. */
 function joinAt(pieces: readonly Piece[], at: number): Join {
   const join = pieces[at]?.clause.join ?? 'none';
-  const isListed = join === 'list' && at > 0 && joinAt(pieces, at - 1) === 'madeOf';
+  const isListed =
+    (join === 'list' || pieces[at]?.clause.joiner === '+') && at > 0 && joinAt(pieces, at - 1) === 'madeOf';
   return isListed ? 'madeOf' : join;
 }
 
@@ -156,13 +157,20 @@ function isPartOf(host: Mention | undefined, { food, kind }: Mention, { join, jo
   return (isBread && FILLED_BREAD.test(host?.food.name ?? '')) || (isInside(join) && kind === host?.kind);
 }
 
+/** Whether two neighbouring pieces must not be read as one food. */
+type AreApart = (first: Piece, second: Piece) => boolean;
+
 interface Path {
   cost: number;
   spans: { pieces: Piece[]; mention: Mention | null }[];
 }
 
 /** The cheapest way to group pieces into foods: "mac and cheese" is one, and "toast with butter" two. */
-function grouped(pieces: readonly Piece[], read: (pieces: Piece[]) => Reading): Path['spans'] {
+function grouped(
+  pieces: readonly Piece[],
+  read: (pieces: Piece[]) => Reading,
+  areApart: AreApart,
+): Path['spans'] {
   const paths: Path[] = [{ cost: 0, spans: [] }];
   pieces.forEach((first, from) => {
     const before = paths[from] ?? { cost: 0, spans: [] };
@@ -199,22 +207,22 @@ function grouped(pieces: readonly Piece[], read: (pieces: Piece[]) => Reading): 
           cost + newFoodCost + reading.cost + (isIdle(span[span.length - 1] ?? first) ? 0.01 : 0),
         );
       const next = pieces[to];
-      cost += next ? joinCost(span, next) : 0;
+      cost += next && !areApart(span[span.length - 1] ?? first, next) ? joinCost(span, next) : Infinity;
     }
   });
   return paths[pieces.length]?.spans ?? [];
 }
 
 /** Reads a normalised text, in its order. Lines and notes both start here. */
-export function phrasesOf(catalogue: Catalogue, text: string): Phrase[] {
+export function phrasesOf(catalogue: Catalogue, text: string, areApart: AreApart = () => false): Phrase[] {
   const pieces = piecesOf(clausesOf(text));
   const read = (span: Piece[]) => readingOf(catalogue, span);
-  const spans = grouped(pieces.filter(namesFood), read);
+  const spans = grouped(pieces.filter(namesFood), read, areApart);
   return pieces.flatMap((piece): Phrase[] => {
     if (!namesFood(piece)) return [{ clause: piece.clause, parts: piece.parts, mention: null }];
     const span = spans.find((each) => each.pieces[0] === piece);
     if (!span) return [];
-    const isWhole = span.pieces.length > 1 || span.mention?.missed.length === 0;
+    const isWhole = span.pieces.length > 1 || (span.mention?.missed.length === 0 && span.mention.isSure);
     const several = isWhole ? null : runTogether(piece, read);
     return (
       several ?? [
@@ -223,46 +231,3 @@ export function phrasesOf(catalogue: Catalogue, text: string): Phrase[] {
     );
   });
 }
-
-/** The stretches of a text that some of its words cover, as typed. */
-export function stretchesOf(text: string, words: readonly Word[]): string[] {
-  const stretches: { start: number; end: number }[] = [];
-  [...words]
-    .sort((a, b) => a.start - b.start)
-    .forEach(({ start, end }) => {
-      const last = stretches[stretches.length - 1];
-      if (last && /^[ /-]*((of|the|an?|and|with) )*$/i.test(text.slice(last.end, Math.max(start, last.end))))
-        last.end = Math.max(last.end, end);
-      else stretches.push({ start, end });
-    });
-  return stretches.map(({ start, end }) => text.slice(start, end));
-}
-
-/** A phrase's words but for those of the sentence around it. */
-export function tellingWordsOf({ clause, parts }: Pick<Phrase, 'clause' | 'parts'>): Word[] {
-  const content = contentOf({ parts });
-  const words = parts.flatMap((part) =>
-    (part.kind === 'count' ? !part.isArticle : part.kind !== 'word') ||
-    (part.kind === 'word' &&
-      (content.includes(part.word) || isAmountWord(part.word.term) || SHARES_EATEN.has(part.word.term)))
-      ? part.words
-      : [],
-  );
-  const isOwn = clause.rulingOut && clause.joiner !== 'or' && clause.joiner !== 'nor';
-  const first = isOwn && clause.rulingOut ? [clause.rulingOut] : [];
-  const all = first.concat(wordsIn({ parts }));
-  const told = first.concat(words);
-  return all.slice(
-    all.findIndex((word) => word === told[0]),
-    all.findIndex((word) => word === told[told.length - 1]) + 1,
-  );
-}
-
-/** Numbers in a phrase that are no amount. */
-export const straysOf = ({ parts }: Phrase): Word[] =>
-  wordsIn({ parts: parts.filter(({ kind }) => kind === 'stray') });
-
-export const amountWordsOf = ({ parts }: Phrase): Word[] =>
-  wordsIn({
-    parts: parts.filter((part) => (part.kind === 'word' ? isUnit(part.word.term) : part.kind !== 'stray')),
-  });

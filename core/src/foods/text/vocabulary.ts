@@ -33,12 +33,12 @@ export type Join = 'none' | 'list' | 'with' | 'inside' | 'madeOf' | 'plus' | 'st
 const joins = (list: string, join: Join) => Object.fromEntries(list.split(' ').map((word) => [word, join]));
 
 export const JOINS = stemMap<Join>({
-  ...joins(', and & n or nor but ( )', 'list'),
+  ...joins(', and & n or nor but', 'list'),
   ...joins('with w on', 'with'),
   ...joins('in from for that which while during as', 'inside'),
-  ...joins('containing using meantfor', 'madeOf'),
+  ...joins('containing using meantfor (', 'madeOf'),
   ...joins('plus +', 'plus'),
-  ...joins('; . ! ? \n', 'stop'),
+  ...joins(') ; . ! ? \n', 'stop'),
 });
 
 export const MORE = stemSet('more another extra additional second');

@@ -3,6 +3,7 @@ import { stem, stemSet } from './stem';
 export const RAW = stem('raw');
 export const DRY = stem('dry');
 export const COOKED = stem('cooked');
+export const CANNED = stem('canned');
 export const COOKING = stemSet(
   'baked boiled braised fried grilled poached roast sauteed simmered steamed stewed',
 );

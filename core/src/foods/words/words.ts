@@ -91,6 +91,8 @@ export function wordsOf(text: string): Word[] {
   return words;
 }
 
+export const textOf = (words: readonly Word[]): string => words.map(({ text }) => text).join(' ');
+
 export const NEGATIONS = stemSet('no not without w/o except insteadof');
 /** After these, the words of a name tell what comes with the food, and no longer what it is. */
 export const ATTACHING = stemSet('with containing plus in on from for au al con de');
