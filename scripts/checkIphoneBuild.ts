@@ -1,6 +1,7 @@
 // Checks what can be known of the iPhone build without a Mac: the Hermes bundle and the native project's settings.
 import { strict as assert } from 'node:assert';
 import { spawnSync } from 'node:child_process';
+import { createHash } from 'node:crypto';
 import { existsSync, mkdtempSync, readFileSync, readdirSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
@@ -30,9 +31,13 @@ function checkBundle(): void {
   expo(['export', '--platform', 'ios', '--source-maps', '--output-dir', folder]);
   const { size } = statSync(findIn(folder, '.hbc'));
   const { sources } = JSON.parse(readFileSync(findIn(folder, '.hbc.map'), 'utf8')) as { sources: string[] };
+  // Exported assets are named by their hash.
+  const tables = readFileSync('core/data/foods.txt');
+  const hasTables = existsSync(join(folder, 'assets', createHash('md5').update(tables).digest('hex')));
   rmSync(folder, { recursive: true });
 
   console.log(`The Hermes bundle has ${(size / 1e6).toFixed(2)} MB from ${sources.length} modules.`);
+  assert(hasTables, 'The food tables are not among the assets');
   assert(size < MAX_BUNDLE_BYTES, 'The bundle is too large');
   assert(
     sources.some((path) => path.endsWith('iphoneHealth.ts')),

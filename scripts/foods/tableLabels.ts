@@ -1,4 +1,4 @@
-import type { Food } from '../../core/src/foods/food.types';
+import { DISHES, type Food } from '../../core/src/foods/food.types';
 import {
   ROLE,
   WEIGHT,
@@ -8,7 +8,7 @@ import {
   termsOf,
   type LabelWord,
 } from '../../core/src/foods/tables/labels';
-import { DRY, RAW, STATES, isState } from '../../core/src/foods/words/states';
+import { COOKED, DRY, RAW, STATES, isState } from '../../core/src/foods/words/states';
 import { stemSet } from '../../core/src/foods/words/stem';
 import { ATTACHING, nounOf, stemsOf, wordsOf } from '../../core/src/foods/words/words';
 import type { Entry } from './sourceTables';
@@ -42,8 +42,10 @@ const ASSUMED = stemSet(
 );
 /** What it is only when someone says so. */
 const UNUSUAL = stemSet(
-  'dry powder mix concentrate condensed undiluted baby infant toddler formula imitation substitute meatless diet weighed native navajo commodity industrial school use',
+  'dry powder mix concentrate condensed undiluted baby babyfood infant toddler formula imitation substitute meatless diet weighed native navajo commodity industrial school use',
 );
+
+const OFFCUTS = /^(skin|fat|rind|peel)( only)?$/;
 
 const detail = (term: string, weight: number): LabelWord => ({ term, role: ROLE.detail, weight });
 
@@ -68,6 +70,7 @@ function segmentWords(segment: string, place: number, food: Food): LabelWord[] {
       };
     if (word === brand) return { term, role: ROLE.noun, weight: IMPLIES.nounWeight };
     if (term.startsWith('-')) return detail(term, WEIGHT.without);
+    if (place > 0 && OFFCUTS.test(segment)) return detail(term, UNSAID.unusual);
     if (ASSUMED.has(term)) return detail(term, UNSAID.aside);
     if (term === RAW)
       return detail(term, ['protein', 'side'].includes(food.group) ? UNSAID.rawMeat : UNSAID.aside);
@@ -77,7 +80,12 @@ function segmentWords(segment: string, place: number, food: Food): LabelWord[] {
     if (place > 1) return detail(term, UNSAID.later * share);
     return { term, role: ROLE.naming, weight: (place === 0 ? UNSAID.modifier : UNSAID.second) * share };
   });
-  return [...own, ...aside.map(({ term }) => detail(term, UNUSUAL.has(term) ? UNSAID.second : UNSAID.aside))];
+  return [
+    ...own,
+    ...aside.map(({ term }) =>
+      detail(term, UNUSUAL.has(term) || term.startsWith('-') ? WEIGHT.without : UNSAID.aside),
+    ),
+  ];
 }
 
 const DRY_STAPLE_CARBS = 40;
@@ -181,6 +189,7 @@ export function plainLabels(food: Food): LabelWord[][] {
       ...spokenWords(label),
       ...(state ? [detail(state, 0)] : []),
       ...known,
+      ...(DISHES.includes(food.group) && !isStated ? [extra(COOKED)] : []),
       ...(food.per100g.carbs < UNSWEETENED_CARBS ? [detail('-sugar', 0)] : []),
     ]),
   );

@@ -1,7 +1,13 @@
 import type { Food, Portion } from '../../core/src/foods/food.types';
 import type { Entry } from './sourceTables';
 
-export const HUNDRED_GRAMS: Portion = { label: '100 g', grams: 100 };
+const RICH_KCAL = 350;
+
+/** Where a table has no portion, the offer is a round weight: a smaller one of a rich food. */
+function roundWeight({ per100g }: Entry): Portion {
+  const grams = per100g.kcal > RICH_KCAL ? 50 : 100;
+  return { label: `${grams} g`, grams };
+}
 
 const SURVEY_DEFAULT = 'Quantity not specified';
 /** Weights, which need no portion, and the survey's aids for coders. */
@@ -57,7 +63,9 @@ function usualOf(entry: Entry, portions: Portion[]): Portion {
     grams <= ORDINARY.grams &&
     (grams * entry.per100g.kcal) / 100 <= (label.includes('cup') ? ORDINARY.kcalOfMeasure : ORDINARY.kcal);
   const ordinary = portions.filter(isOrdinary);
-  return LIKELY_USUAL.flatMap((kind) => ordinary.filter(({ label }) => kind.test(label)))[0] ?? HUNDRED_GRAMS;
+  return (
+    LIKELY_USUAL.flatMap((kind) => ordinary.filter(({ label }) => kind.test(label)))[0] ?? roundWeight(entry)
+  );
 }
 
 export function portionsOf(entry: Entry): Food['portions'] {

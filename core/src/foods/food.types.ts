@@ -22,6 +22,9 @@ export const FOOD_GROUPS = [
 ] as const;
 export type FoodGroup = (typeof FOOD_GROUPS)[number];
 
+/** The groups whose foods are made of others. */
+export const DISHES: readonly FoodGroup[] = ['main', 'soup', 'salad', 'starter', 'breakfast', 'dessert'];
+
 export interface Portion {
   label: string;
   grams: number;

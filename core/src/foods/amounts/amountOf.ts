@@ -1,4 +1,4 @@
-import type { Food, FoodGroup } from '../food.types';
+import { DISHES, type Food } from '../food.types';
 import { stemSet } from '../words/stem';
 import { stemsOf } from '../words/words';
 import { countedPortion, hasSize, portionIn, sizeOf, type Asked } from './portions';
@@ -21,7 +21,6 @@ const MAX_COUNTED_SERVINGS = 4;
 const MIN_BARE_GRAMS = 30;
 const GRAMS_IN_SLICE = 25;
 
-export const DISHES: readonly FoodGroup[] = ['main', 'soup', 'salad', 'starter', 'breakfast', 'dessert'];
 /** "3 cheese omelette" is one omelette. */
 const VARIETIES = stemSet('cheese meat bean topping season spice grain layer berry');
 
@@ -105,7 +104,7 @@ export function amountOf(quantity: Quantity, food: Food, terms: readonly string[
   if (unit) return inUnit(unit, asked);
   if (inches) return inInches(food, inches, count ?? 1) ?? counted(asked);
   if (count === null) return size ? counted(asked) : unnumbered(asked);
-  if (count > 1 && !isPlural && VARIETIES.has(quantity.counted ?? '') && DISHES.includes(food.group))
+  if (count > 2 && !isPlural && VARIETIES.has(quantity.counted ?? '') && DISHES.includes(food.group))
     return null;
   if (count >= MIN_BARE_GRAMS && quantity.counted === null) return amountIn(GRAM, count);
   const usual = usualAmount(food);

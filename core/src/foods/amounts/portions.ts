@@ -1,6 +1,6 @@
-import type { Food } from '../food.types';
+import { DISHES, type Food } from '../food.types';
 import { stem, stemSet } from '../words/stem';
-import { stemsOf } from '../words/words';
+import { nounOf, wordsOf } from '../words/words';
 import type { Quantity } from './quantity';
 import { portionUnitsOf, type PortionUnit } from './units';
 import { HELPINGS, MEASURES, PACKAGING, SIZES, VOLUMES, WEIGHTS, isUnit } from './vocabulary';
@@ -26,7 +26,7 @@ const FIT = {
   later: -0.02,
 };
 /** "A cake" is a piece of one, while "a pizza" is the whole. */
-const MAX_KCAL_OF_ONE = 2200;
+const MAX_OF_ONE = { kcal: 2200, servings: 3.2 };
 const WHOLE = stemSet('whole fruit item regular medium each');
 const PARTS = stemSet('slice piece wedge square');
 const BABY = stem('baby');
@@ -90,17 +90,26 @@ export function countedPortion(asked: Asked): PortionUnit | undefined {
   const portions = portionUnitsOf(food);
   const [usual] = portions;
   // "Medium fries" are not one fry.
-  const nouns = isPlural && count === 1 ? [] : [...terms.slice(-1), ...stemsOf(food.name)];
+  const nouns = isPlural && count === 1 ? [] : [...terms.slice(-1), nounOf(wordsOf(food.name))?.term];
   const isOne = ({ terms: own, measure }: PortionUnit) =>
     own.some((term) => nouns.includes(term) && (!measure || term === measure));
   const isWhole = ({ terms: own, measure }: PortionUnit) => !measure && own.some((term) => WHOLE.has(term));
   const mayBeHuge = count < 1 || terms.includes('whole') || size !== null || inches !== null;
+  const isPlainDish = food.id.startsWith('plain:') && DISHES.includes(food.group);
+  const isHuge = ({ grams }: PortionUnit) =>
+    (grams * food.per100g.kcal) / 100 > MAX_OF_ONE.kcal ||
+    (isPlainDish && grams > MAX_OF_ONE.servings * food.portions[0].grams);
   const isServedInBulk = usual !== undefined && isBulk(usual) && count <= 1;
 
   const countable = portions.filter((portion) => {
-    if (!mayBeHuge && (portion.grams * food.per100g.kcal) / 100 > MAX_KCAL_OF_ONE) return false;
+    if (!mayBeHuge && isHuge(portion)) return false;
+    if (count > 1 && portion !== usual && PACKAGING.has(portion.measure ?? '') && !isOne(portion))
+      return false;
     if (hasSize(portion, size)) return !MEASURES.has(portion.terms[0] ?? '');
-    return !isBulk(portion) && (!isServedInBulk || isOne(portion) || (isWhole(portion) && !isPlural));
+    return (
+      !isBulk(portion) &&
+      (!isServedInBulk || isOne(portion) || (isWhole(portion) && !isPlural && !isPlainDish))
+    );
   });
   // "Half a pizza" is not half a slice.
   const isUsualAPart =

@@ -38,7 +38,7 @@ const RANKED = 8;
 const MAX_ALTERNATIVES = 4;
 const MISSING_UNIT_COST = { measure: 0.8, packaging: 2.2, other: 1.2 };
 /** What a food may cost for the words of its name that were not said. */
-const MAX_UNSAID = { sure: 0.8, withoutNoun: 3 };
+const MAX_UNSAID = { sure: 0.8, withoutNoun: 3, moreIfWeighed: 2 };
 
 interface Sought extends QueryWord {
   word: Word;
@@ -112,7 +112,11 @@ export function readingOf(catalogue: Catalogue, pieces: readonly Piece[]): Readi
   const isHeaded = ({ nounWords }: Hit) =>
     !(head & naming & ~ranking.unknown) || !nounWords || (nounWords & head) !== 0;
   const hits = fitting(ranking, query, true)
-    .filter(({ named, noun, unsaid }) => named & naming && (noun || unsaid <= MAX_UNSAID.withoutNoun))
+    .filter(
+      ({ named, noun, unsaid }) =>
+        named & naming &&
+        (noun || unsaid <= MAX_UNSAID.withoutNoun + (measured ? MAX_UNSAID.moreIfWeighed : 0)),
+    )
     .filter(isHeaded)
     .map((hit) => ({ hit, cost: hit.cost + unitCost(hit) }))
     .sort((a, b) => a.cost - b.cost)

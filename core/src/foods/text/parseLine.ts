@@ -1,7 +1,7 @@
-import { DISHES, amountOf } from '../amounts/amountOf';
+import { amountOf } from '../amounts/amountOf';
 import { quantityOf } from '../amounts/quantity';
 import { amountIn, measureOf, usualAmount, type Amount } from '../amounts/units';
-import type { Catalogue, Food, OfferedItem } from '../food.types';
+import { DISHES, type Catalogue, type Food, type OfferedItem } from '../food.types';
 import { itemOf, maxGramsOf } from '../itemOf';
 import { normalised, textOf, type Word } from '../words/words';
 import { contentOf, isPlainlyWithout, wordsIn } from './clauses';

@@ -1,7 +1,6 @@
-import { DISHES } from '../amounts/amountOf';
 import { isPlural, quantityOf, type Part } from '../amounts/quantity';
 import { isUnit } from '../amounts/vocabulary';
-import type { Catalogue } from '../food.types';
+import { DISHES, type Catalogue } from '../food.types';
 import { stemSet } from '../words/stem';
 import type { Word } from '../words/words';
 import {

@@ -23,7 +23,7 @@ export const DESCRIBING = stemSet(
   [
     'breakfast dinner snack dessert side homemade leftovers organic fresh freshly ripe plain natural classic original ordinary normal',
     'chopped diced sliced grated shredded cubed crumbled crushed melted cut hot cold chilled iced prepared whole added spread level',
-    'boneless extravirgin flavor style takeaway restaurant store shop brand own nfs food beverage',
+    'baby boneless extravirgin style takeaway restaurant store shop brand own nfs food beverage',
   ].join(' '),
 );
 

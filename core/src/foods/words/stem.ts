@@ -11,7 +11,9 @@ export const fold = (word: string): string =>
 export function stem(word: string): string {
   const singular = word.length > 3 && word.endsWith('s') && !word.endsWith('ss') ? word.slice(0, -1) : word;
   if (singular.endsWith('y')) return `${singular.slice(0, -1)}i`;
-  return singular.endsWith('e') && /..(?:i|o|ch|sh|ss|x)e$/.test(singular) ? singular.slice(0, -1) : singular;
+  return singular.endsWith('e') && (/..(?:i|o|ch|sh)e$/.test(singular) || /(?:ss|x)es$/.test(word))
+    ? singular.slice(0, -1)
+    : singular;
 }
 
 /** A set of the words of a list, in the form in which words are compared. */
