@@ -189,6 +189,8 @@ export function plainLabels(food: Food): LabelWord[][] {
       ...spokenWords(label),
       ...(state ? [detail(state, 0)] : []),
       ...known,
+      ...(food.group === 'drink' ? [extra('drink')] : []),
+      ...(food.portions.some(({ label: portion }) => / bar$/.test(portion)) ? [extra('bar')] : []),
       ...(DISHES.includes(food.group) && !isStated ? [extra(COOKED)] : []),
       ...(food.per100g.carbs < UNSWEETENED_CARBS ? [detail('-sugar', 0)] : []),
     ]),

@@ -1,6 +1,6 @@
 import { DISHES, type Food } from '../food.types';
 import { stem, stemSet } from '../words/stem';
-import { nounOf, wordsOf } from '../words/words';
+import { nounOf, stemsOf, wordsOf } from '../words/words';
 import type { Quantity } from './quantity';
 import { portionUnitsOf, type PortionUnit } from './units';
 import { HELPINGS, MEASURES, PACKAGING, SIZES, VOLUMES, WEIGHTS, isUnit } from './vocabulary';
@@ -89,13 +89,17 @@ export function countedPortion(asked: Asked): PortionUnit | undefined {
   const count = quantity.count ?? 1;
   const portions = portionUnitsOf(food);
   const [usual] = portions;
+  const isPlain = food.id.startsWith('plain:');
   // "Medium fries" are not one fry.
-  const nouns = isPlural && count === 1 ? [] : [...terms.slice(-1), nounOf(wordsOf(food.name))?.term];
+  const nouns =
+    isPlural && count === 1
+      ? []
+      : [...terms.slice(-1), ...(isPlain ? [nounOf(wordsOf(food.name))?.term] : stemsOf(food.name))];
   const isOne = ({ terms: own, measure }: PortionUnit) =>
     own.some((term) => nouns.includes(term) && (!measure || term === measure));
   const isWhole = ({ terms: own, measure }: PortionUnit) => !measure && own.some((term) => WHOLE.has(term));
   const mayBeHuge = count < 1 || terms.includes('whole') || size !== null || inches !== null;
-  const isPlainDish = food.id.startsWith('plain:') && DISHES.includes(food.group);
+  const isPlainDish = isPlain && DISHES.includes(food.group);
   const isHuge = ({ grams }: PortionUnit) =>
     (grams * food.per100g.kcal) / 100 > MAX_OF_ONE.kcal ||
     (isPlainDish && grams > MAX_OF_ONE.servings * food.portions[0].grams);

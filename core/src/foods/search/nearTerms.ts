@@ -12,6 +12,7 @@ const NEAR_TERMS = [
   'bap sandwich',
   'jam jelly',
   'meatless vegetable',
+  'meatless quorn',
   'diet -sugar',
   'light lowfat reducedfat',
   'semiskimmed reducedfat',

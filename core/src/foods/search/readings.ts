@@ -68,6 +68,8 @@ function misspellings(typed: string, mayGoOn: boolean, shelf: Shelf): { id: numb
   shelf.index.spellingsUnder(typed.charAt(0)).forEach((known) => {
     const longer = known.term.length - typed.length;
     if (longer < -most || (!mayGoOn && longer > most) || lacksOver(letters, known.letters, most)) return;
+    // "Wrapped" is a word of the sentence, and no misspelt "wrapper".
+    if (typed.endsWith('ed') && !known.term.includes('d', known.term.length - 2)) return;
     const isCommon = isOrdinary(known.id, shelf);
     const max = allowedSlips(typed.length, isCommon);
     const slips = max > 0 && countSlips(typed, known.term, max);

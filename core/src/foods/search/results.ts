@@ -8,7 +8,7 @@ const MIN_COVERAGE = { withNoun: 0.3, withoutNoun: 0.55, withoutKnownNoun: 0.7 }
 /** A food that lacks a typed word must be plainly named by the rest. The more it holds, the more may go unsaid. */
 const MAX_UNSAID = { base: -0.75, perImportance: 0.25, moreInSentence: 1.5 };
 /** Without one of these, it is another food: cola is no kind of diet cola. */
-const BINDING = stemSet('diet meatless nonalcoholic');
+const BINDING = stemSet('diet meatless quorn nonalcoholic');
 
 /**
  * The hits that are the food sought, or a near kind of it. An unrelated food is worse than none.

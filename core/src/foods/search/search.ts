@@ -4,6 +4,7 @@ import type { Catalogue, Food } from '../food.types';
 import { termsOf } from '../tables/labels';
 import { DESCRIBING, NARRATIVE } from '../text/vocabulary';
 import { CANNED } from '../words/states';
+import { stemSet } from '../words/stem';
 import { isTelling, normalised, nounOf, wordsOf, type Word } from '../words/words';
 import { MAX_QUERY_WORDS, bitsOf, isMereAbsence, type QueryWord } from './query';
 import type { Hit } from './rank';
@@ -18,6 +19,9 @@ const RIVAL = { costBeyondBest: 3, missedBeyond: 1 };
 
 const isAside = ({ term }: Word) => isAmountWord(term) || DESCRIBING.has(term) || NARRATIVE.has(term);
 
+/** After a food's name, these make another food of it: "strawberry drink". */
+const FORMS = stemSet('drink bar');
+
 function queryOf(text: string, mayGoOn: boolean): QueryWord[] {
   const typed = normalised(text.slice(0, 2 * MAX_NAME_LENGTH));
   const words = wordsOf(typed);
@@ -27,13 +31,15 @@ function queryOf(text: string, mayGoOn: boolean): QueryWord[] {
   const areAllAside = telling.every(isAside);
   const isOnlyStart = telling.length === 0 && last && /^[a-z]/.test(last.text);
   const terms = isOnlyStart ? [{ word: last, term: last.term }] : termsOf(words);
+  const isForm = (word: Word) => FORMS.has(word.term) && words[words.indexOf(word) - 1] === noun;
   const noun = nounOf(words.filter((word) => areAllAside || !isAside(word))) ?? last;
   return terms
     .filter(({ term }, at) => terms.findIndex((other) => other.term === term) === at)
     .slice(0, MAX_QUERY_WORDS)
     .map(({ word, term }) => ({
       term: term === 'can' && word !== last ? CANNED : term,
-      isOptional: term !== word.term || isMereAbsence(term) || (isAside(word) && !areAllAside),
+      isOptional:
+        term !== word.term || isMereAbsence(term) || (isAside(word) && !areAllAside && !isForm(word)),
       isNoun: word === noun || (word === telling[telling.length - 1] && isAside(word)),
       ...(word.start === last?.start && term === word.term && { unfinished: word.text }),
     }));
