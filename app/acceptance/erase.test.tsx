@@ -62,7 +62,11 @@ function secretsInFile() {
 }
 
 async function expectErased(phone: Phone) {
-  expect(tablesInUse()).toEqual(['plan_uses', 'plan_values']);
+  expect(tablesInUse()).toEqual(['plan_uses', 'plan_values', 'zone_stays']);
+  // As at any first launch.
+  expect(databaseFile().prepare('SELECT * FROM zone_stays').all()).toEqual([
+    { since: 0, zone: 'Europe/Prague' },
+  ]);
   expect(secretsInFile()).toEqual([]);
   expect(await phone.devices.files.names()).toEqual([]);
   expect(useSettings.getState()).toMatchObject({

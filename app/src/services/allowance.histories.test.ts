@@ -7,6 +7,12 @@ import { History } from '../../testing/plan/history';
 import { HOUR } from '../../testing/plan/oracle';
 import { createWorld, type World } from '../../testing/plan/world';
 
+// A killed process would take its failing statements for a damaged cache, and live on while it deletes the file.
+jest.mock('expo-sqlite', () => ({
+  ...jest.requireActual('../../testing/sqlite'),
+  deleteDatabaseAsync: async () => undefined,
+}));
+
 const HISTORIES = Number(process.env.PLAN_HISTORIES ?? 10_000);
 const STEPS = 20;
 

@@ -57,12 +57,12 @@ test.each([
   expect(mockNative.library).toHaveBeenLastCalledWith(false);
 });
 
-test('picks one still image with its tags, or nothing when the user cancels', async () => {
+test('picks one still image with its tags and the library’s ID, or nothing when the user cancels', async () => {
   const asset = { uri: original.uri, exif: { DateTimeOriginal: '2026:05:12 08:10:00' } };
   mockNative.pick
-    .mockResolvedValueOnce({ canceled: false, assets: [asset] })
+    .mockResolvedValueOnce({ canceled: false, assets: [{ ...asset, assetId: 'A1/L0/001' }] })
     .mockResolvedValueOnce({ canceled: true, assets: null });
-  expect([await photos.pick(), await photos.pick()]).toEqual([asset, null]);
+  expect([await photos.pick(), await photos.pick()]).toEqual([{ ...asset, assetId: 'ph://A1/L0/001' }, null]);
   expect(mockNative.pick).toHaveBeenLastCalledWith({ mediaTypes: ['images'], exif: true });
 });
 

@@ -11,10 +11,10 @@ const SECTIONS = {
     ...Object.values(UPLOADS).map(({ name, sent }) => `${name}: ${sent}`),
   ],
   'What the server keeps': [
-    `Uploads go to this app’s server, where AI models work out the answer. It keeps no photo, note, figure or report. To limit abuse, it counts requests by a random install ID and by internet address for ${SERVER_CEILINGS.windowHours} hours.`,
+    `Uploads go to this app’s server, where AI models work out the answer. It keeps no photo, figure or report. To limit abuse, it counts requests by a random install ID and by internet address for ${SERVER_CEILINGS.windowHours} hours.`,
   ],
   'What a phone backup holds': [
-    'An iCloud or computer backup of your iPhone holds your meals and their photos, own foods, tags, notes, reports, settings and the time zones you have been in. Reports and their charts quote figures from Health.',
+    'An iCloud or computer backup of your iPhone holds your meals, their photos and what the app has learned from them, own foods, tags, notes, reports, settings and the time zones you have been in. Reports and their charts quote figures from Health.',
     'It does not hold the app’s copy of your Health days, which is read again on a new phone.',
   ],
   'Your choices': [
