@@ -21,9 +21,9 @@ const ICONS: Partial<Record<string, LucideIcon>> = {
   'Suggestions for reflection': Lightbulb,
 } satisfies Partial<Record<SectionTitle, LucideIcon>>;
 
-/** An amount with its unit, an average or a ratio. Dates and counts of days stay plain. */
+/** An amount with its unit, a score or a ratio. Dates and counts of days stay plain. */
 const FIGURE =
-  /(\d[\d,.]*(?:%| (?:hours?(?: \d+ minutes?)?|minutes?|steps?|kcal|bpm|ms|g|ml\/kg\/min|points)\b)|(?<=averaged )\d+|\d\.\d\d)/;
+  /(\d[\d,.]*(?:%| (?:hours?(?: \d+ minutes?)?|minutes?|steps?|kcal|bpm|ms|g|ml\/kg\/min|points)\b)|(?<=averaged |Recovery was |against |lowest, at )\d+|\d\.\d\d)/;
 
 function Paragraph({ text }: { text: string }) {
   return (
