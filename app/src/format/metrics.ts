@@ -3,8 +3,6 @@ import type { MetricId } from '@health-trends/core/scores';
 import { METRIC_DESCRIPTORS } from './metricDescriptors';
 import { NO_BREAK, UNKNOWN } from './numbers';
 
-export { METRIC_DESCRIPTORS as METRIC_WORDING };
-
 export const shortNameOf = (id: MetricId): string =>
   METRIC_DESCRIPTORS[id].shortName ?? METRIC_DESCRIPTORS[id].name;
 

@@ -85,15 +85,7 @@ export function MetricChart(props: MetricChartProps) {
             style={{ height, width: slot, left: slot * selectedIndex }}
           />
         )}
-        <Plot
-          metric={metric}
-          points={points}
-          tags={tags}
-          width={width}
-          height={height}
-          band={band}
-          line={line}
-        />
+        <Plot {...{ metric, points, tags, width, height, band, line }} />
         {dateAxis}
       </View>
     </GestureDetector>
