@@ -55,13 +55,19 @@ export async function upgradeCache(sql: Sql): Promise<void> {
   }
 }
 
+/** The library's errors carry no code, and not always the cause, so each file is tried by itself. */
+const isCacheToBlame = (sql: Sql) =>
+  sql.execAsync('PRAGMA main.user_version').then(
+    async () => !(await isCacheWhole(sql)),
+    () => false,
+  );
+
 /** SQLite finds a damaged page only on reaching it. Work that fails so runs once more, on an empty cache. */
 export async function despiteDamagedCache<Result>(sql: Sql, work: () => Promise<Result>): Promise<Result> {
   try {
     return await work();
   } catch (error) {
-    // The library's errors carry no code, and not always the cause, so the cache itself is asked.
-    if (await isCacheWhole(sql)) throw error;
+    if (!(await isCacheToBlame(sql))) throw error;
     await replaceCache(sql);
     return work();
   }

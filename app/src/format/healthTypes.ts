@@ -35,6 +35,6 @@ export const HEALTH_TYPE_WORDING: Record<HealthType, HealthTypeWording> = {
     name: 'mindful sessions',
     switchName: 'Mindful Minutes',
     reason:
-      'Slow breathing raises HRV. With the times of your breathing exercises, the app keeps those readings apart from the others, so they cannot inflate Recovery.',
+      'Slow breathing raises HRV. With the times of your breathing exercises, the app compares those readings only with each other, so that they don’t inflate Recovery.',
   },
 };

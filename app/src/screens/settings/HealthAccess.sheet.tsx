@@ -54,7 +54,7 @@ function Steps({ last }: { last: string }) {
 
 function Reasons({ types }: { types: readonly HealthType[] }) {
   return (
-    <ListSection footnote="Health asks you next, and you can say no.">
+    <ListSection heading="The app would like to read" footnote="Health asks you next, and you can say no.">
       {types.map((type) => (
         <ListRow
           key={type}
