@@ -39,6 +39,3 @@ export function declineNewTypes(): void {
 }
 
 export const openHealthApp = (): Promise<void> => context().devices.openHealthApp();
-
-/** Going: navigate to `HealthAccess`. */
-export const allowHealthAccess = openHealthApp;

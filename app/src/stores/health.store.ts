@@ -18,9 +18,6 @@ import { context } from './runtime';
 import { useSettings } from './settings.store';
 import { useTags } from './tags.store';
 
-export { allowHealthAccess, requestHealthAccess } from './access.store';
-export { refreshHealth, rereadHealth, stopRefresh } from './refresh.store';
-
 /** A heart-rate sample this recent means that there is a watch, even after a holiday without it. */
 const WATCH_SEEN_WITHIN = 14 * DAY_MS;
 
