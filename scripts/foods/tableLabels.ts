@@ -95,7 +95,7 @@ function describedWords(food: Food, description: string): LabelWord[] {
   const isFiling = (segment: string, at: number) =>
     at < segments.length - 1 &&
     !stemsOf(segments[at + 1] ?? '').every(
-      (term) => isState(term) || ASSUMED.has(term) || UNUSUAL.has(term),
+      (term) => term.endsWith('ed') || isState(term) || ASSUMED.has(term) || UNUSUAL.has(term),
     ) &&
     (HEADINGS.test(segment) || (isBrand(segment) && (at === 0 || /^[A-Z]/.test(segments[at + 1] ?? ''))));
   const first = segments.findIndex((segment, at) => !isFiling(segment, at));

@@ -36,6 +36,7 @@ const JARGON: Rewrite[] = [
   [/^Cereals ready-to-eat/, 'Cereal'],
   [/, for use (on a sandwich|with vegetables)/, ', as a topping'],
   [/\bon (white|wheat)(?=,|$)/, 'on $1 bread'],
+  [/^Pork, cured, (ham|bacon)\b/, '$1, cured'],
   [/^Babyfood/, 'Baby food'],
   [/\bcooked, (boiled|braised|roasted|grilled|broiled|baked|fried|pan-fried|simmered|stewed|steamed)/g, '$1'],
   [/\b(in unsalted water|flesh only)\b/g, ''],

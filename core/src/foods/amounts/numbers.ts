@@ -1,5 +1,5 @@
 import type { Word } from '../words/words';
-import { ARTICLES, FRACTIONS, LOOSE_COUNTS, SPELLED_NUMBERS, VOLUMES, WEIGHTS } from './vocabulary';
+import { ARTICLES, FRACTIONS, LOOSE_COUNTS, SPELLED_NUMBERS, VOLUMES, WEIGHTS, isUnit } from './vocabulary';
 
 /** "80/20" is a kind of mince, and "12/25" a date. */
 const MAX_DENOMINATOR = 16;
@@ -51,7 +51,12 @@ function fractionAt(words: readonly Word[], at: number): ReadNumber | null {
       : null;
   }
   const alone = FRACTIONS.get(term);
-  if (alone) return { value: alone, end: at + 1 };
+  // "Third" by itself is more often a place in a row.
+  if (
+    alone &&
+    (alone >= 1 / 2 || term === 'quarter' || isUnit(termAt(words, at + 1)) || termAt(words, at + 1) === 'of')
+  )
+    return { value: alone, end: at + 1 };
   const part = FRACTIONS.get(termAt(words, at + 1));
   const parts = ARTICLES.has(term) ? 1 : (SPELLED_NUMBERS.get(term) ?? digitsAt(words, at)?.value);
   return part && parts ? { value: parts * part, end: at + 2 } : null;

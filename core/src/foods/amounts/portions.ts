@@ -27,7 +27,7 @@ const FIT = {
 };
 /** "A cake" is a piece of one, while "a pizza" is the whole. */
 const MAX_OF_ONE = { kcal: 2200, servings: 3.2 };
-const WHOLE = stemSet('whole fruit item regular medium each');
+const WHOLE = stemSet('whole fruit item regular medium each bean pea nut berry');
 const PARTS = stemSet('slice piece wedge square');
 const BABY = stem('baby');
 const HEAPS = stemSet('handful bunch splash');
@@ -75,7 +75,11 @@ export function portionIn(unit: string, asked: Asked): PortionUnit | undefined {
       (at === 0 && unit === 'package' && PACKAGING.has(measure))
     );
   });
-  return best(named, asked, (portion) => Number(portion === usual));
+  return best(
+    named,
+    asked,
+    (portion) => Number(portion === usual) + (MEASURES.has(unit) && portion.terms[0] === unit ? FIT.noun : 0),
+  );
 }
 
 /** A cup or a serving is no one thing, but a "medium cup" of coffee is. */
@@ -95,8 +99,11 @@ export function countedPortion(asked: Asked): PortionUnit | undefined {
     isPlural && count === 1
       ? []
       : [...terms.slice(-1), ...(isPlain ? [nounOf(wordsOf(food.name))?.term] : stemsOf(food.name))];
-  const isOne = ({ terms: own, measure }: PortionUnit) =>
-    own.some((term) => nouns.includes(term) && (!measure || term === measure));
+  const isSaid = ({ terms: own }: PortionUnit) =>
+    own.length === 1 && terms.includes(own[0] ?? '') && (!isPlural || count !== 1);
+  const isOne = (portion: PortionUnit) =>
+    isSaid(portion) ||
+    portion.terms.some((term) => nouns.includes(term) && (!portion.measure || term === portion.measure));
   const isWhole = ({ terms: own, measure }: PortionUnit) => !measure && own.some((term) => WHOLE.has(term));
   const mayBeHuge = count < 1 || terms.includes('whole') || size !== null || inches !== null;
   const isPlainDish = isPlain && DISHES.includes(food.group);
@@ -125,7 +132,7 @@ export function countedPortion(asked: Asked): PortionUnit | undefined {
     (portion) =>
       Math.max(isOne(portion) ? FIT.noun : 0, isWhole(portion) ? FIT.whole : 0) +
       (portion === usual && !isUsualAPart ? FIT.usual : 0) +
-      (portion.name === counted && quantity.isStated ? FIT.counted : 0) +
+      (portion.terms.length === 1 && portion.terms[0] === counted && quantity.isStated ? FIT.counted : 0) +
       (portion.terms.includes('half') ? FIT.half : 0),
   );
 }

@@ -82,7 +82,7 @@ function partAt(words: readonly Word[], at: number, word: Word): Part {
   const end = isOfOne ? article + 1 : number.end;
   const next = termAt(end);
   const isPerHundred = number.value === 100 && (termAt(at - 1) === 'per' || ENERGY_UNITS.has(termAt(at - 1)));
-  if (ENERGY_UNITS.has(next) || /^([ap]m|oclock|past|minute|min|hour)$/.test(next) || isPerHundred)
+  if (ENERGY_UNITS.has(next) || /^([ap]m|oclock|proof|past|minute|min|hour)$/.test(next) || isPerHundred)
     return { kind: 'stray', words: through(end + 1) };
   if (stated && /^(at|stage|number)$/.test(termAt(at - 1)) && !isUnit(next) && !isOfOne)
     return { kind: 'stray', words: through(end) };
@@ -131,7 +131,7 @@ export interface Quantity {
   measured: Measured | null;
   /** The word after the count: "egg" in "3 egg omelette". */
   counted: string | null;
-  /** Some word after the count is in the plural. */
+  /** The food is named in the plural. */
   isPlural: boolean;
   /** Zero, or more than anyone eats. */
   isAbsurd: boolean;
@@ -156,6 +156,8 @@ function measuredOf(parts: readonly Part[], terms: readonly string[], unit: stri
         part.kind === 'word' &&
         (TIMES.has(part.word.term) || SIZES.has(part.word.term) || part.word.term === 'of'),
     );
+  // In "50 ml of 80 proof gin", the later number is no count of the earlier.
+  if (countAt > at && !terms.some((term) => TIMES.has(term))) return { ...first.measured, value };
   const isVessel = VESSELS.has(unit ?? '') || PACKAGING.has(unit ?? '');
   const isEach =
     isBeside ||

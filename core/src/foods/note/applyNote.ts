@@ -1,10 +1,11 @@
 import { MAX_NOTE_LENGTH } from '../../model';
 import type { Catalogue } from '../food.types';
 import { contentOf, says } from '../text/clauses';
-import type { Piece } from '../text/mention';
 import { phrasesOf, type Phrase } from '../text/phrases';
+import type { Piece } from '../text/pieces';
 import { straysOf, stretchesOf } from '../text/phraseWords';
 import { factorOf } from '../text/shares';
+import { MORE } from '../text/vocabulary';
 import { isState } from '../words/states';
 import { stemSet } from '../words/stem';
 import { normalised, textOf } from '../words/words';
@@ -80,7 +81,9 @@ function areApart(work: Work, catalogue: Catalogue, first: Piece, second: Piece)
     !contentOf(piece).every(({ term }) => isState(term)) &&
     catalogue.match(textOf(contentOf(piece))) !== null;
   const isListed = second.clause.join === 'list' || second.clause.join === 'with';
-  return isListed && isSeen(first) !== isSeen(second) && [first, second].every(isFood);
+  return (
+    says(second, MORE) || (isListed && isSeen(first) !== isSeen(second) && [first, second].every(isFood))
+  );
 }
 
 /**

@@ -5,7 +5,6 @@ import { stem, stemSet } from '../words/stem';
 const NEAR_TERMS = [
   'biscuit cookie',
   'crisp chip',
-  'sweet candy',
   'porridge oatmeal',
   'bun roll bap',
   'burger sandwich',

@@ -57,7 +57,7 @@ function allowedSlips(length: number, isOrdinaryTerm: boolean): number {
 
 function misspellings(typed: string, mayGoOn: boolean, shelf: Shelf): { id: number; cost: number }[] {
   const most = allowedSlips(typed.length, true);
-  if (most === 0) return [];
+  if (most === 0 || /\d/.test(typed)) return [];
   const letters = lettersOf(typed);
   const found: { id: number; cost: number }[] = [];
   // People seldom get the first letter wrong, so only a stray or swapped one is tried.

@@ -6,7 +6,7 @@ import type { Hit, Ranking } from './rank';
 /** Of the importance of what was typed, the share that a food must account for: with its noun, and without. */
 const MIN_COVERAGE = { withNoun: 0.3, withoutNoun: 0.55, withoutKnownNoun: 0.7 };
 /** A food that lacks a typed word must be plainly named by the rest. The more it holds, the more may go unsaid. */
-const MAX_UNSAID = { base: -0.75, perImportance: 0.25, moreInSentence: 1.5 };
+const MAX_UNSAID = { base: -1.75, perImportance: 0.25, moreInSentence: 2.5 };
 /** Without one of these, it is another food: cola is no kind of diet cola. */
 const BINDING = stemSet('diet meatless quorn nonalcoholic');
 

@@ -1,6 +1,6 @@
 import { hasUnit } from '../amounts/portions';
-import { quantityOf, type Part, type Quantity } from '../amounts/quantity';
-import { HELPINGS, MEASURES, PACKAGING, PIECES, isAmountWord } from '../amounts/vocabulary';
+import { isPlural, quantityOf, type Quantity } from '../amounts/quantity';
+import { HELPINGS, MEASURES, MULTIPLES, PACKAGING, PIECES, isAmountWord } from '../amounts/vocabulary';
 import type { Catalogue, Food } from '../food.types';
 import { MAX_QUERY_WORDS, bitsOf, isMereAbsence, type QueryWord } from '../search/query';
 import type { Hit } from '../search/rank';
@@ -8,14 +8,8 @@ import { fitting, folded } from '../search/results';
 import { CANNED, isState } from '../words/states';
 import { negated, type Word } from '../words/words';
 import { contentOf, isAttached, isContent, type Clause } from './clauses';
-import { DESCRIBING, NARRATIVE } from './vocabulary';
-
-/** A clause that may name a food, with what follows it and names none: "salmon, 200 g, no skin". */
-export interface Piece {
-  clause: Clause;
-  parts: Part[];
-  without: Clause[];
-}
+import type { Piece } from './pieces';
+import { DESCRIBING, MORE, NARRATIVE } from './vocabulary';
 
 /** One food, as one or more pieces name it. */
 export interface Mention {
@@ -38,7 +32,10 @@ const RANKED = 8;
 const MAX_ALTERNATIVES = 4;
 const MISSING_UNIT_COST = { measure: 0.8, packaging: 2.2, other: 1.2 };
 /** What a food may cost for the words of its name that were not said. */
-const MAX_UNSAID = { sure: 0.8, withoutNoun: 3, moreIfWeighed: 2 };
+const MAX_UNSAID = { sure: 0.8, withoutNoun: 3, moreIfMeasured: 2 };
+
+/** In "sweet, ripe mango", the first word is no sweet potato. */
+const NOUNLESS_COST = 4;
 
 interface Sought extends QueryWord {
   word: Word;
@@ -54,7 +51,14 @@ function nounsOf(pieces: readonly Piece[]): Word[] {
     .flatMap(({ words }) => words);
   const noun = head.filter((word) => isContent(word) && !word.term.startsWith('-')).pop();
   const after = noun && head[head.indexOf(noun) + 1];
-  return [noun, after].flatMap((word) => word ?? []);
+  // A comma may part adjectives: "sweet, ripe mango".
+  const afterComma = pieces[end]?.clause.joiner === ',' ? pieces[end] : undefined;
+  const later =
+    afterComma &&
+    contentOf(afterComma)
+      .filter(({ term }) => !isState(term))
+      .pop();
+  return [noun, after, later].flatMap((word) => word ?? []);
 }
 
 function soughtIn(pieces: readonly Piece[]): Sought[] {
@@ -68,6 +72,8 @@ function soughtIn(pieces: readonly Piece[]): Sought[] {
       const isNoun = nouns.includes(word);
       if (isContent(word))
         return [{ word, term, isNoun, isOptional: isMereAbsence(term), followsJoin: at === 0 }];
+      // "Pizza with extra cheese" is one food only where a table has it so.
+      if (MORE.has(term) && pieces.length > 1) return [{ word, term, isNoun, isOptional: false }];
       if (term === 'can') return [{ word, term: CANNED, isNoun, isOptional: true }];
       // "2 cups noodles" and "a bar of chocolate" are amounts, where "cup noodles" may be a name.
       const isMeasure = next?.term === 'of' || (MEASURES.has(term) && before?.kind === 'count');
@@ -115,7 +121,7 @@ export function readingOf(catalogue: Catalogue, pieces: readonly Piece[]): Readi
     .filter(
       ({ named, noun, unsaid }) =>
         named & naming &&
-        (noun || unsaid <= MAX_UNSAID.withoutNoun + (measured ? MAX_UNSAID.moreIfWeighed : 0)),
+        (noun || unsaid <= MAX_UNSAID.withoutNoun + (measured || unit ? MAX_UNSAID.moreIfMeasured : 0)),
     )
     .filter(isHeaded)
     .map((hit) => ({ hit, cost: hit.cost + unitCost(hit) }))
@@ -129,14 +135,15 @@ export function readingOf(catalogue: Catalogue, pieces: readonly Piece[]): Readi
   // "Strip steak" and "apple slices" are names, but "3 apple slices" counts slices.
   const isCounted = parts.some((part) => part.kind === 'count' && !part.isArticle);
   const isName = (word: Word) =>
-    named.includes(word.term) && !(isCounted && PIECES.has(word.term) && word === nounsOf(pieces)[1]);
+    (MULTIPLES.has(word.term) ? found : named).includes(word.term) &&
+    !(isCounted && PIECES.has(word.term) && nounsOf(pieces).includes(word));
   const mention = {
     food: hit.food,
     kind: hit.kind,
     alternatives: folded(hits)
       .slice(1, MAX_ALTERNATIVES + 1)
       .map(({ food }) => food),
-    quantity: quantityOf(parts, isName),
+    quantity: { ...quantityOf(parts, isName), isPlural: nounsOf(pieces).some(isPlural) },
     named: query.filter(({ word }) => isName(word)).map(({ word }) => word),
     isSure: hit.noun === 'said' && hit.unsaid <= MAX_UNSAID.sure * named.length,
     missed: contentOf({ parts }).filter(({ term }) => !found.includes(term)),
@@ -144,5 +151,5 @@ export function readingOf(catalogue: Catalogue, pieces: readonly Piece[]): Readi
       .flatMap(({ without }) => without)
       .filter((clause) => !contentOf(clause).some(({ term }) => found.includes(negated(term)))),
   };
-  return { mention, cost: hit.cost, costOfNone };
+  return { mention, cost: hit.cost + (hit.noun ? 0 : NOUNLESS_COST), costOfNone };
 }

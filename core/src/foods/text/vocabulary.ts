@@ -14,7 +14,7 @@ export const NARRATIVE = stemSet(
     'some any all each per total totaling totalling size sized amount worth weigh weighs weighed weighing measure measuring measured across diameter length top yielding equal',
     'instead the of at as by to up out off over into onto some lot bit full filled variety kind type assorted various',
     'friend family mum mom dad wife husband partner colleague home work office cafe canteen deal',
-    'meal dish lunch brunch supper delicious tasty yummy nice lovely good great hearty refreshing healthy simple quick warm favorite favourite',
+    'meal dish lunch brunch supper delicious tasty yummy nice lovely good great hearty refreshing healthy simple quick warm what commercially included favorite favourite',
   ].join(' '),
 );
 
@@ -23,6 +23,7 @@ export const DESCRIBING = stemSet(
   [
     'breakfast dinner snack dessert side homemade leftovers organic fresh freshly ripe plain natural classic original ordinary normal',
     'chopped diced sliced grated shredded cubed crumbled crushed melted cut hot cold chilled iced prepared whole added spread level',
+    'juicy creamy crusty fluffy tangy zesty flavorful succulent fragrant',
     'baby boneless extravirgin style takeaway restaurant store shop brand own nfs food beverage',
   ].join(' '),
 );
@@ -41,7 +42,7 @@ export const JOINS = stemMap<Join>({
   ...joins(') ; . ! ? \n', 'stop'),
 });
 
-export const MORE = stemSet('more another extra additional second');
+export const MORE = stemSet('more another extra additional');
 /** After these, an amount is what was not eaten. */
 export const LEAVING = stemSet('left minus didnt less fewer');
 export const RULING_OUT = stemSet(

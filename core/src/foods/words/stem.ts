@@ -9,6 +9,8 @@ export const fold = (word: string): string =>
 
 /** What a word's singular and plural share: "berry" and "berries" are both "berri". */
 export function stem(word: string): string {
+  // A sweet mango is no sweet.
+  if (word === 'sweets') return word;
   const singular = word.length > 3 && word.endsWith('s') && !word.endsWith('ss') ? word.slice(0, -1) : word;
   if (singular.endsWith('y')) return `${singular.slice(0, -1)}i`;
   return singular.endsWith('e') && (/..(?:i|o|ch|sh)e$/.test(singular) || /(?:ss|x)es$/.test(word))
