@@ -50,11 +50,11 @@ test('closing an edited meal asks first, and keeps what was typed', async ({ pag
   await openOnboarded(page);
   await logFood(page, 'Banana');
   await control(page, /^Banana, /).click();
-  await page.getByLabel('Grams of Banana').fill('200');
+  await page.getByLabel('Amount of Banana').fill('2');
   await control(page, 'Close').click();
   await expect(page.getByText('Discard your changes?')).toBeVisible();
   await audit(page, 'Discard prompt');
 
   await control(page, 'Keep editing').click();
-  await expect(page.getByLabel('Grams of Banana')).toHaveValue('200');
+  await expect(page.getByLabel('Amount of Banana')).toHaveValue('2');
 });

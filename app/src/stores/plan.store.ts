@@ -11,7 +11,7 @@ import {
 } from '@health-trends/core/plan';
 import { useMemo } from 'react';
 import { onPlan, readPlan, verifyEntitlement, type Plan } from '@/services/plan.service';
-import { useClock, useToday } from './clock.store';
+import { useClock } from './clock.store';
 import { createStore } from './createStore';
 import { context } from './runtime';
 
@@ -24,18 +24,22 @@ export const usePlan = createStore<Plan & { tier: Tier; didCheckFail: boolean }>
 
 export const useTier = (): Tier => usePlan((state) => state.tier);
 
+/** Uses count by the phone's date, as services charge them. After a flight back over midnight, Today's is ahead. */
+const dateFor = (action: Action, { today, phoneDate }: ReturnType<typeof useClock.getState>) =>
+  typeof action === 'object' ? today : phoneDate;
+
 /** Follows every use, purchase and expiry, and turns over at midnight. */
 export function usePermission(action: Action): Permission {
   const tier = useTier();
   const usage = usePlan((state) => state.usage);
-  const today = useToday();
+  const today = useClock((clock) => dateFor(action, clock));
   return useMemo(() => permissionFor(action, { tier, usage, today }), [action, tier, usage, today]);
 }
 
 /** `usePermission` for code outside a component. */
 export function permissionNow(action: Action): Permission {
   const { tier, usage } = usePlan.getState();
-  return permissionFor(action, { tier, usage, today: useClock.getState().today });
+  return permissionFor(action, { tier, usage, today: dateFor(action, useClock.getState()) });
 }
 
 export async function loadPlan(): Promise<void> {
@@ -55,12 +59,12 @@ onPlan((plan) =>
   })),
 );
 
-useClock.subscribe(({ now, today }, before) => {
+useClock.subscribe(({ now, phoneDate }, before) => {
   // The clock stands at zero before the launch, when nothing is loaded.
   if (now === 0 || before.now === 0) return;
   const { entitlement, usage } = usePlan.getState();
   // What fails here is tried again in a minute, and services read the plan for themselves.
   if (isCheckDue(entitlement, now)) verifyPlan().catch(() => undefined);
-  else if (today !== before.today || lastReportAsOf(usage, today) !== usage.lastReportOn)
+  else if (phoneDate !== before.phoneDate || lastReportAsOf(usage, phoneDate) !== usage.lastReportOn)
     loadPlan().catch(() => undefined);
 });

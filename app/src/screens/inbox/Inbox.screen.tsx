@@ -5,7 +5,7 @@ import { AllowanceNote } from '@/components/AllowanceNote';
 import { EmptyState } from '@/components/EmptyState';
 import { OfflineNotice } from '@/components/OfflineNotice';
 import { Text } from '@/components/Text';
-import { useToday } from '@/stores/clock.store';
+import { usePhoneDate } from '@/stores/clock.store';
 import { useIsReachable } from '@/stores/connection.store';
 import { usePermission } from '@/stores/plan.store';
 import { useScan } from '@/stores/scan.store';
@@ -16,7 +16,7 @@ export function InboxScreen() {
   const inbox = useScan((state) => state.inbox);
   const isReachable = useIsReachable();
   const permission = usePermission('photo');
-  const today = useToday();
+  const today = usePhoneDate();
   const { bottom } = useSafeAreaInsets();
 
   const header = (

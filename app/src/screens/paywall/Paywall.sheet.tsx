@@ -7,7 +7,7 @@ import { Text } from '@/components/Text';
 import { showToast } from '@/components/toast';
 import { Sheet } from '@/layouts/Sheet.layout';
 import type { ScreenProps } from '@/routes';
-import { useToday } from '@/stores/clock.store';
+import { usePhoneDate } from '@/stores/clock.store';
 import { settleWish, type Product } from '@/stores/paywall.store';
 import { usePlan } from '@/stores/plan.store';
 import { Comparison } from './components/Comparison';
@@ -18,7 +18,7 @@ import { describeReason, priceOf } from './wording';
 export function PaywallSheet({ navigation, route }: ScreenProps<'Paywall'>) {
   const reason = route.params?.reason;
   const { tier, usage } = usePlan();
-  const { title, detail } = describeReason(reason, { tier: 'free', usage, today: useToday() });
+  const { title, detail } = describeReason(reason, { tier: 'free', usage, today: usePhoneDate() });
   const { products, loadProducts, running, problem, buy, restore } = useCheckout();
   const [chosen, setChosen] = useState<Product>();
   const offered = Array.isArray(products) ? products : [];

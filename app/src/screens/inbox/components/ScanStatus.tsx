@@ -27,13 +27,13 @@ async function switchOn(): Promise<void> {
 }
 
 function Schedule({ permission }: { permission: Permission }) {
-  const { now, today, calendar } = useClock();
+  const { now, today, phoneDate, calendar } = useClock();
   const queuedCount = useScan((state) => state.queuedCount);
   const lastScanAt = useSettings((settings) => settings.lastScanAt);
   const next = nextScanAt(lastScanAt, now);
 
   function when(): string {
-    if (!permission.isAllowed) return describeAllowance(permission, today).detail;
+    if (!permission.isAllowed) return describeAllowance(permission, phoneDate).detail;
     const upTo = `Up to ${SCAN.photosPerRun} new photos are checked when you next open the app`;
     if (next === null) return `${upTo}.`;
     return `${upTo} after ${formatTime(calendar.minuteOf(next))} ${formatOnDay(calendar.dateOf(next), today)}.`;

@@ -8,7 +8,7 @@ import { showToast } from '@/components/toast';
 import { describeInbox } from '@/format/meals';
 import { describeAllowance } from '@/format/plan';
 import { useRootNavigation } from '@/routes';
-import { useToday } from '@/stores/clock.store';
+import { usePhoneDate } from '@/stores/clock.store';
 import { ensureConsent } from '@/stores/consent.store';
 import { whenAllowed } from '@/stores/paywall.store';
 import { usePermission } from '@/stores/plan.store';
@@ -27,7 +27,7 @@ export function AutoScanSection() {
   const isOn = useSettings((settings) => settings.autoScan);
   const isDenied = useScan((scan) => scan.access === 'denied');
   const waiting = useInboxCount();
-  const { title, detail } = describeAllowance(permission, useToday());
+  const { title, detail } = describeAllowance(permission, usePhoneDate());
 
   function toggle(shouldBeOn: boolean) {
     if (shouldBeOn && isLocked) whenAllowed(navigation, 'autoScan', () => void switchTo(true));

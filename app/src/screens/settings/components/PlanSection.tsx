@@ -8,11 +8,11 @@ import { ListRow, ListSection } from '@/components/List';
 import { formatDate, formatTime } from '@/format/dates';
 import { describeAllowance } from '@/format/plan';
 import { useRootNavigation } from '@/routes';
-import { useClock, useToday } from '@/stores/clock.store';
+import { useClock, usePhoneDate } from '@/stores/clock.store';
 import { usePermission, usePlan } from '@/stores/plan.store';
 
 function AllowanceRow({ action, icon }: { action: MeteredAction; icon: LucideIcon }) {
-  const { title, detail } = describeAllowance(usePermission(action), useToday());
+  const { title, detail } = describeAllowance(usePermission(action), usePhoneDate());
   return <ListRow icon={icon} title={title} description={detail} />;
 }
 
