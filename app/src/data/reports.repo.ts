@@ -20,22 +20,6 @@ export async function newestReports(sql: Sql, count: number): Promise<ReportPage
   return { reports, unreadableCount: page.length - reports.length, hasOlder: rows.length > count };
 }
 
-export async function finishedReports(sql: Sql): Promise<StoredReport[]> {
-  const rows = await sql.getAllAsync<ReportRow>(`SELECT * FROM reports WHERE status = 'done' ORDER BY rowid`);
-  return rows.flatMap((row) => reportFromRow(row) ?? []);
-}
-
-/** Resolves to whether it was new. A finished report never changes, so one with its ID is the same. */
-export async function addFinishedReport(sql: Sql, report: StoredReport): Promise<boolean> {
-  const { id, createdAt, lastDate, windowDays, tier, inputsDigest, sections } = report;
-  const { changes } = await sql.runAsync(
-    `INSERT OR IGNORE INTO reports (id, createdAt, lastDate, windowDays, tier, inputsDigest, sections, status)
-     VALUES (?, ?, ?, ?, ?, ?, ?, 'done')`,
-    [id, createdAt, lastDate, windowDays, tier, inputsDigest, JSON.stringify(sections)],
-  );
-  return changes > 0;
-}
-
 /** A new attempt takes the place of a failed one, so only the newest report can be unfinished. */
 export async function startReport(
   sql: Sql,

@@ -11,7 +11,7 @@ export const UPLOADS: Record<UploadKind, UploadWording> = {
   mealPhoto: {
     name: 'Meal photos',
     question: 'Send meal photos for analysis?',
-    sent: 'A smaller copy of the photo you choose, without its location or camera details, and your note.',
+    sent: 'A smaller copy of the photo you choose, without its location or camera details. Your note stays on this iPhone.',
   },
   autoScan: {
     name: 'Auto-scan photos',
