@@ -13,7 +13,7 @@ import { useClock, useToday } from './clock.store';
 import { useHealth } from './health.store';
 import { updateSettings, useSettings } from './settings.store';
 
-export function useTargetHistory(): TargetHistory {
+function useTargetHistory(): TargetHistory {
   const targets = useSettings(
     useShallow(({ kcalTarget, proteinTarget, pastTargets }) => ({ kcalTarget, proteinTarget, pastTargets })),
   );
