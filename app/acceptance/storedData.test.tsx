@@ -180,6 +180,8 @@ async function saveAsRelease(release: string) {
 test('travel, choices, tags and the window outlive a restart', async () => {
   const phone = await releasedPhone({}, '1.1.0');
   const { clock } = phone.devices;
+  // Every release's files were last synced at this time.
+  phone.setNow('2026-05-12T13:00');
   addThreeWeeks(phone);
   clock.travelTo('Europe/London');
   await phone.launch();

@@ -40,7 +40,7 @@ export function iphoneVersion(clock: Clock): TestHealth & { store: FakeStore } {
   const store = new FakeStore();
   return {
     store,
-    device: createHealthKitDevice(createFakeHealthKit(store, clock.calendar), clock),
+    device: createHealthKitDevice(createFakeHealthKit(store, clock.calendar), clock.calendar),
     seed(samples) {
       store.records = [...store.records.filter(isOwn), ...samples.map(seededRecord)];
     },

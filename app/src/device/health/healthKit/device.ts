@@ -5,8 +5,8 @@ import {
   type HealthType,
   type Nutrient,
 } from '@health-trends/core/model';
+import type { Calendar } from '@health-trends/core/time';
 import { AuthorizationStatus, type FilterForSamples } from '@kingstinct/react-native-healthkit/types';
-import type { Clock } from '../../clock/clock.types';
 import type { HealthDevice } from '../health.types';
 import { assertEntryId, assertNoneLeft, assertSavable, assertWritable } from '../writeRules';
 import { accessTo, askedTypes, isAsked } from './access';
@@ -16,7 +16,7 @@ import { NO_LIMIT, quantitySamples } from './queries';
 import { readHealthKit } from './reading';
 import { createSourceKinds } from './sources';
 
-export function createHealthKitDevice(kit: HealthKit, clock: Clock): HealthDevice {
+export function createHealthKitDevice(kit: HealthKit, phoneCalendar: () => Calendar): HealthDevice {
   const sourceKinds = createSourceKinds(kit);
   const ownSource = () => ({ sources: [kit.currentAppSource()] });
 
@@ -56,7 +56,7 @@ export function createHealthKitDevice(kit: HealthKit, clock: Clock): HealthDevic
     },
     read: (range, calendar) =>
       whileUnlocked(kit, () =>
-        readHealthKit(kit, sourceKinds, { range, calendar, phoneCalendar: clock.calendar() }),
+        readHealthKit(kit, sourceKinds, { range, calendar, phoneCalendar: phoneCalendar() }),
       ),
     lastHeartRateAt: async () => (await newest('heartRate', 'heartRate'))?.end ?? null,
     async lastVo2maxBefore(instant) {
