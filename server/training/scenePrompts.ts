@@ -1,4 +1,4 @@
-import { list } from '../src/models/meals/embedded/list';
+import { list } from './list';
 
 /** What a camera roll holds besides meals. Many are near misses: empty crockery, live animals, packaging. */
 export const NOT_FOOD_SUBJECTS = list(`
@@ -52,17 +52,29 @@ export const MEAL_SUBJECTS = list(`
   a person eating a meal, a snack, a dessert, a drink, vegetables on a plate, fruit on a plate, meat on a plate,
   a salad, soup and bread`);
 
-export const LIGHT_MEALS = list(`
-  a small portion of food, a light low calorie meal, a snack, a tiny serving, a side dish, a diet meal`);
-
-export const FULL_MEALS = list(`
-  a large portion of food, a heavy high calorie meal, a full meal, a huge serving, a plate piled high with food,
-  a big greasy meal`);
-
-/** Slices as a pizza shop cuts them, and a whole pizza for one. */
-export const PIZZA_GRAMS = {
-  'one slice of pizza': 150,
-  'two slices of pizza': 300,
-  'three slices of pizza': 450,
-  'a whole pizza': 450,
-};
+/** Ways in which one meal holds more energy than another: size, richness, dishes and pieces. */
+export const CONTRASTS = [
+  {
+    more: list(`a large portion of food, a huge serving, a plate piled high with food, a big meal,
+      a generous helping of food, a plate full of food`),
+    less: list(`a small portion of food, a tiny serving, a few bites of food, a small meal,
+      a small helping of food, a nearly empty plate of food`),
+  },
+  {
+    more: list(`a heavy high calorie meal, a big greasy meal, rich fattening food, fried food,
+      creamy cheesy food, unhealthy food`),
+    less: list(`a light low calorie meal, a diet meal, lean healthy food, steamed food, plain watery food,
+      healthy food`),
+  },
+  {
+    more: list(`a meal with several side dishes, a combo meal, many different foods, a full meal,
+      a dinner with several dishes, two servings of food`),
+    less: list(
+      `a single food item, a snack, one kind of food, a side dish, a single dish, one serving of food`,
+    ),
+  },
+  {
+    more: list(`two pieces of food, three pieces of food, several slices, two slices`),
+    less: list(`one piece of food, a single piece of food, one slice, a single slice`),
+  },
+];

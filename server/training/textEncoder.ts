@@ -15,7 +15,16 @@ import { cachedVector } from './vectorCache';
 const TOKENS = 64;
 const END_TOKEN = 1;
 
-export type EmbedText = (text: string) => Promise<Float32Array>;
+export type EmbedTexts = (texts: readonly string[]) => Promise<Float32Array[]>;
+
+/** SigLIP was trained on lower-case text without punctuation, and its tokenizer here drops accented letters. */
+const plain = (text: string) =>
+  text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\p{M}'’]/gu, '')
+    .replace(/[^a-z0-9]+/g, ' ')
+    .trim();
 
 function describeTextTower(graph: OnnxGraph): void {
   const { prefix } = TOWERS.text;
@@ -33,15 +42,20 @@ function describeTextTower(graph: OnnxGraph): void {
 }
 
 /** SigLIP's text side, which only training needs. Its embeddings have length 1. */
-export async function loadTextEncoder(hub: Hub): Promise<EmbedText> {
+export async function loadTextEncoder(hub: Hub): Promise<EmbedTexts> {
   const run = await startSession(await findWeights(TOWERS.text, { hub }), describeTextTower);
   const vocabulary: unknown = await (await fetch(hubUrl(hub, 'tokenizer.json'))).json();
   const tokenizer = new SiglipTokenizer(vocabulary, {});
 
-  return (text) =>
+  const embed = (text: string) =>
     cachedVector(hub, `text ${text}`, async () => {
       const data = new Int32Array(TOKENS).fill(END_TOKEN);
       data.set(tokenizer.encode(text));
       return run(data, [TOKENS]);
     });
+  return async (texts) => {
+    const vectors = [];
+    for (const text of texts) vectors.push(await embed(plain(text)));
+    return vectors;
+  };
 }

@@ -1,64 +1,44 @@
-import { FOODS } from '@health-trends/core/foods';
-import { sum } from '@health-trends/core/numbers';
+import type { Food } from '@health-trends/core/foods';
 import type { TextVectors } from '../src/models/meals/embedded/lexicon';
-import { dot, pack } from '../src/models/meals/embedded/vectors';
-import { FULL_MEALS, LIGHT_MEALS, MEAL_SUBJECTS, NOT_FOOD_SUBJECTS, PIZZA_GRAMS } from './scenePrompts';
-import type { EmbedText } from './textEncoder';
+import { average, difference, pack } from '../src/models/meals/embedded/vectors';
+import { unit } from './algebra';
+import { CONTRASTS, MEAL_SUBJECTS, NOT_FOOD_SUBJECTS } from './scenePrompts';
+import type { EmbedTexts } from './textEncoder';
 
 /** SigLIP's own learnt scale from cosine to log odds. */
 const LOGIT_SCALE = 117.33;
 
-/** SigLIP was trained on lower-case text without punctuation, and its tokenizer here drops accented letters. */
-const plain = (text: string) =>
-  text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\p{M}'’]/gu, '')
-    .replace(/[^a-z0-9]+/g, ' ')
-    .trim();
-
-const photoOf = (subject: string) => `a photo of ${plain(subject)}`;
-
-function average(vectors: readonly Float32Array[]): Float32Array {
-  const [first = new Float32Array()] = vectors;
-  return first.map((_, at) => sum(vectors.map((vector) => vector[at] ?? 0)) / vectors.length);
-}
+const photoOf = (subject: string) => `a photo of ${subject}`;
 
 const packDifference = (to: Float32Array, from: Float32Array) =>
-  pack(to.map((value, at) => LOGIT_SCALE * (value - (from[at] ?? 0))));
+  pack(difference(to, from).map((value) => LOGIT_SCALE * value));
 
-export async function buildTextVectors(embed: EmbedText): Promise<TextVectors> {
-  const embedAll = async (texts: readonly string[]) => {
-    const vectors = [];
-    for (const text of texts) vectors.push(await embed(text));
-    return vectors;
-  };
-  const subjects = (list: readonly string[]) => embedAll(list.map(photoOf));
-
-  const foods = new Map<string, Float32Array>();
-  for (const { name } of FOODS) {
-    const blend = average(await embedAll([photoOf(name), plain(name), `${photoOf(name)} a type of food`]));
-    const length = Math.sqrt(dot(blend, blend));
-    foods.set(
-      name,
-      blend.map((value) => value / length),
-    );
+export async function buildTextVectors(foods: readonly Food[], embed: EmbedTexts): Promise<TextVectors> {
+  const subjects = (list: readonly string[]) => embed(list.map(photoOf));
+  const vectors = new Map<string, Float32Array>();
+  for (const { id, name } of foods) {
+    vectors.set(id, unit(average(await embed([photoOf(name), name, `${photoOf(name)} a type of food`]))));
   }
 
   // Scores are only ever compared, so what all the vectors share can go. The rest packs more finely.
-  const centre = average([...foods.values()]);
+  const centre = average([...vectors.values()]);
   const packCentred = (vector: Float32Array) => packDifference(vector, centre);
   const notFood = await subjects(NOT_FOOD_SUBJECTS);
-  const pizzaAmounts = [];
-  for (const [subject, grams] of Object.entries(PIZZA_GRAMS)) {
-    pizzaAmounts.push({ grams, vector: packCentred(await embed(photoOf(subject))) });
-  }
   return {
-    foods: Object.fromEntries([...foods].map(([name, vector]) => [name, packCentred(vector)])),
+    foods: Object.fromEntries([...vectors].map(([id, vector]) => [id, packCentred(vector)])),
     meals: (await subjects(MEAL_SUBJECTS)).map(packCentred),
     notFood: notFood.map(packCentred),
-    foodness: packDifference(average(await subjects(FOODS.map(({ name }) => name))), average(notFood)),
-    fullness: packDifference(average(await subjects(FULL_MEALS)), average(await subjects(LIGHT_MEALS))),
-    pizzaAmounts,
+    foodness: packDifference(average(await subjects(foods.map(({ name }) => name))), average(notFood)),
   };
+}
+
+/** The direction from words for a light meal to words for a heavy one. */
+export async function heavinessOf(embed: EmbedTexts): Promise<Float32Array> {
+  const directions = [];
+  for (const { more, less } of CONTRASTS) {
+    directions.push(
+      difference(average(await embed(more.map(photoOf))), average(await embed(less.map(photoOf)))),
+    );
+  }
+  return average(directions);
 }

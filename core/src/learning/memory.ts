@@ -12,7 +12,7 @@ export const keptEstimateSchema = z.object({
   offered: keptItemsSchema,
 });
 export type KeptEstimate = z.infer<typeof keptEstimateSchema>;
-export type KeptItem = KeptEstimate['plain'][number];
+type KeptItem = KeptEstimate['plain'][number];
 
 /** A meal as it now stands in the log, with what was made of its photo. */
 export interface RememberedMeal extends Pick<MealEntry, 'id' | 'name' | 'note' | 'items'> {
@@ -34,3 +34,8 @@ const isSameItem = (a: KeptItem, b?: KeptItem) =>
 
 export const isCorrected = ({ items, estimate: { offered } }: RememberedMeal): boolean =>
   items.length !== offered.length || items.some((item, at) => !isSameItem(item, offered[at]));
+
+export const namesake = <Item extends KeptItem>(
+  { name }: KeptItem,
+  items: readonly Item[],
+): Item | undefined => items.find((item) => item.name === name);

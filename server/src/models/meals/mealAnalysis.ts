@@ -1,14 +1,13 @@
 import type { EstimatedItem, MealAnalysis } from '@health-trends/core/contract';
-import { itemOf } from '@health-trends/core/foods';
+import { applyNote, itemOf, withoutState } from '@health-trends/core/foods';
+import { diskCatalogue } from '@health-trends/core/foods/disk';
+import { rangeAfter } from '@health-trends/core/learning';
 import { MAX_NAME_LENGTH } from '@health-trends/core/model';
 import { clamp, roundTo, sum } from '@health-trends/core/numbers';
-import { kcalOf, type Serving } from './serving';
+import type { Serving } from './serving';
 
 const MAX_ALTERNATIVES = 4;
 const MAX_ITEMS_IN_NAME = 3;
-const RANGE_STEP_KCAL = 10;
-/** Of the doubt about a food's energy, what is left once its weight is known: the recipe. */
-const DOUBT_WHEN_WEIGHED = 0.6;
 
 export const NOT_FOOD: MealAnalysis = { isFood: false, confidence: 0, name: '', items: [], kcalRange: null };
 
@@ -17,8 +16,7 @@ interface Estimate {
   confidence: number;
   /** The likely range runs from the total divided by `1 + kcalSpread` to the total multiplied by it. */
   kcalSpread: number;
-  /** Made from the first items when left out. */
-  name?: string | undefined;
+  note: string;
 }
 
 function mergeRepeats(servings: readonly Serving[]): Serving[] {
@@ -31,10 +29,11 @@ function mergeRepeats(servings: readonly Serving[]): Serving[] {
 }
 
 function toItem({ food, grams, alternatives = [] }: Serving, meal: readonly Serving[]): EstimatedItem {
-  const item = itemOf(food, Math.max(1, grams));
+  const { foodId, ...item } = itemOf(food, Math.max(1, grams));
   const others = alternatives.filter(({ name }) => !meal.some((serving) => serving.food.name === name));
   return {
     ...item,
+    ...(food.source.kind !== 'own' && { foodId }),
     alternatives: others.slice(0, MAX_ALTERNATIVES).map((other) => itemOf(other, item.grams)),
   };
 }
@@ -52,23 +51,27 @@ function nameOf(names: readonly string[]): string {
   return name.length <= MAX_NAME_LENGTH ? name : nameOf(names.slice(0, -1));
 }
 
-/** Turns either model's estimate into an answer that keeps the contract's limits. */
-export function toMealAnalysis({ servings, confidence, kcalSpread, name }: Estimate): MealAnalysis {
+function namesOf(items: readonly EstimatedItem[], meal: readonly Serving[]): string[] {
+  const names = items.flatMap(({ name, foodId }) => {
+    const serving = meal.find(({ food }) => food.id === foodId);
+    return serving?.isPresumed && items.length > 1 ? [] : (serving?.title ?? withoutState(name));
+  });
+  return [...new Set(names)].slice(0, MAX_ITEMS_IN_NAME);
+}
+
+/** Turns either model's estimate, as the user's note amends it, into an answer that keeps the contract's limits. */
+export function toMealAnalysis({ servings, confidence, kcalSpread, note }: Estimate): MealAnalysis {
   const meal = mergeRepeats(servings);
   if (meal.length === 0) return NOT_FOOD;
-  const items = meal.map((serving) => toItem(serving, meal));
-  const steps = sum(items.map((item) => item.kcal)) / RANGE_STEP_KCAL;
-  const weighedShare = kcalOf(servings.filter(({ isWeighed }) => isWeighed)) / kcalOf(servings) || 0;
-  const ratio = (1 + kcalSpread) ** (1 - weighedShare * (1 - DOUBT_WHEN_WEIGHED));
+  const seen = meal.map((serving) => toItem(serving, meal));
+  const kcal = sum(seen.map((item) => item.kcal));
+  const kcalRange = { low: kcal / (1 + kcalSpread), high: kcal * (1 + kcalSpread) };
+  const { items } = applyNote(diskCatalogue(), seen, note);
   return {
     isFood: true,
     confidence: roundTo(clamp(confidence, 0, 1), 2),
-    name:
-      name?.trim().slice(0, MAX_NAME_LENGTH) || nameOf(items.slice(0, MAX_ITEMS_IN_NAME).map((i) => i.name)),
+    name: nameOf(namesOf(items, meal)),
     items,
-    kcalRange: {
-      low: Math.floor(steps / ratio) * RANGE_STEP_KCAL,
-      high: Math.ceil(steps * ratio) * RANGE_STEP_KCAL,
-    },
+    kcalRange: rangeAfter({ items: seen, kcalRange }, items),
   };
 }

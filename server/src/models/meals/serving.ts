@@ -7,14 +7,13 @@ export interface Serving {
   grams: number;
   /** What else it could be, likeliest first. */
   alternatives?: Food[];
-  /** The user gave the weight. */
-  isWeighed?: boolean;
+  /** What the meal's name calls it, where that is less exact than the food's own name. */
+  title?: string | undefined;
+  /** It was not seen, but usually comes with what was. */
+  isPresumed?: boolean;
 }
 
 export const kcalOf = (servings: readonly Serving[]): number =>
   sum(servings.map(({ food, grams }) => (food.per100g.kcal * grams) / 100));
 
 export const gramsOf = (servings: readonly Serving[]): number => sum(servings.map(({ grams }) => grams));
-
-export const scaleServings = (servings: readonly Serving[], factor: number): Serving[] =>
-  servings.map((serving) => ({ ...serving, grams: serving.grams * factor }));

@@ -1,42 +1,47 @@
-import { FOODS } from '@health-trends/core/foods';
-import { parseNote } from '../note';
+import { mealAnalysisSchema } from '@health-trends/core/contract';
+import { sum } from '@health-trends/core/numbers';
 import { kcalOf } from '../serving';
+import { assess } from './calibration';
 import { estimateMeal } from './estimateMeal';
+import { FAMILY_NAMES } from './families';
 import { fitServings } from './fitServings';
-import { NAME_PRIORS } from './foodPriors';
-import { toLexicon } from './lexicon';
-import portions from './trained/portionModel.json';
-import textVectors from './trained/textVectors.json';
-import { cosine, dot, pack, unpack } from './vectors';
+import { loadKnowledge } from './knowledge';
+import { regression } from './trained/portionModel.json';
+import { cosine, dot, pack, unpack, weightedSum } from './vectors';
 
-const lexicon = toLexicon(textVectors);
-const names = FOODS.map(({ name }) => name);
-const food = (name) => FOODS.find((known) => known.name === name);
+const knowledge = loadKnowledge();
+const { lexicon, calibration } = knowledge;
+const known = (name) => lexicon.foods.find(({ food }) => food.name === name);
 
 /** Stands in for a photo's embedding: it scores 15 for one text, as a clear photo does. */
 const looksLike = (vector) => vector.map((value) => (15 * value) / dot(vector, vector));
-const looksLikeFood = (name) => looksLike(unpack(textVectors.foods[name]));
+const looksLikeFood = (name) => looksLike(known(name).vector);
+const blend = (shares) =>
+  weightedSum(Object.keys(shares).map(looksLikeFood), (at) => Object.values(shares)[at]);
 
 function estimate(whole, { corner = whole, note = '' } = {}) {
   const regions = Array.from({ length: 16 }, (_, at) => (at < 5 ? corner : whole));
-  const features = new Float32Array(portions.amounts.kcal.weights.length);
-  return estimateMeal({ whole, regions, features }, parseNote(note), { lexicon, portions });
+  // Far from every weighed plate, as most photos are.
+  const features = Float32Array.from(
+    regression.centres,
+    (centre, at) => centre + Math.sin(at * at) / 30 / regression.scales[at],
+  );
+  return estimateMeal({ whole, regions, features }, note, knowledge);
 }
 const namesOf = ({ items }) => items.map(({ name }) => name);
+const totalOf = ({ items }) => sum(items.map(({ kcal }) => kcal));
 
-describe('the trained files are in step with the catalogue (else run `npm run train:meals`)', () => {
-  test('every food has a text embedding', () => {
-    expect(Object.keys(textVectors.foods).sort()).toEqual([...names].sort());
-  });
-
-  test('every prior and learnt ingredient names a food', () => {
-    const used = [...NAME_PRIORS.keys(), ...Object.keys(portions.ingredients)];
-    expect(used.filter((name) => !names.includes(name))).toEqual([]);
-  });
+test('the trained files name only foods that a photo can be taken for (else run `npm run train:meals`)', () => {
+  const ids = new Set(lexicon.foods.map(({ food }) => food.id));
+  const companions = lexicon.foods.flatMap(({ habit }) =>
+    habit.companions.flatMap(({ foods }) => Object.keys(foods)),
+  );
+  const used = [...FAMILY_NAMES.keys(), ...Object.keys(regression.ingredients), ...companions];
+  expect(used.filter((id) => !ids.has(id))).toEqual([]);
 });
 
 test('lists one dish once, with other guesses as alternatives', () => {
-  const meal = estimate(looksLikeFood('Lasagna'));
+  const meal = mealAnalysisSchema.parse(estimate(looksLikeFood('Lasagna')));
   expect(namesOf(meal)).toEqual(['Lasagna']);
   expect(meal.items[0].alternatives).toHaveLength(4);
 });
@@ -47,17 +52,43 @@ test('finds a side in a corner, but not a second reading of the same thing', () 
   expect(namesOf(estimate(soup, { corner: looksLikeFood('Lentil soup') }))).toEqual(['Tomato soup']);
 });
 
-test('adds the rice under a curry, unless the note rules it out', () => {
-  const curry = looksLikeFood('Thai green curry');
-  const withRice = curry.map((value, at) => value + 0.5 * looksLikeFood('White rice')[at]);
-  expect(namesOf(estimate(withRice))).toEqual(['Thai green curry', 'White rice']);
-  expect(namesOf(estimate(withRice, { note: 'no rice' }))).toEqual(['Thai green curry']);
+test('adds the rice that is glimpsed under a curry, unless the note rules it out', () => {
+  const curry = blend({ 'Chicken curry': 1, 'White rice': 0.5 });
+  expect(namesOf(estimate(curry))).toEqual(['Chicken curry', 'White rice (cooked)']);
+  expect(namesOf(estimate(curry, { note: 'no rice' }))).toEqual(['Chicken curry']);
 });
 
-test('is less confident of a photo that could be either of two dishes', () => {
-  const [lasagna, ziti] = ['Lasagna', 'Baked ziti'].map(looksLikeFood);
-  const between = lasagna.map((value, at) => 0.4 * value + 0.6 * ziti[at]);
-  expect(estimate(between).confidence).toBeLessThan(estimate(lasagna).confidence);
+test('presumes what cannot be seen only where most of a kind have it', () => {
+  expect(estimate(looksLikeFood('Pasta')).items).toHaveLength(2);
+  expect(namesOf(estimate(looksLikeFood('Banana')))).toEqual(['Banana']);
+});
+
+test('a drink keeps its usual size, and does not swell the food beside it', () => {
+  expect(estimate(looksLikeFood('Latte')).items).toMatchObject([
+    { name: 'Latte', grams: known('Latte').habit.grams },
+  ]);
+  expect(
+    totalOf(estimate(looksLikeFood('Coffee'), { corner: looksLikeFood('Dark chocolate') })),
+  ).toBeLessThan(300);
+});
+
+test('names a meal after its family while the variant is in doubt', () => {
+  const meal = estimate(blend({ 'Salmon roll': 0.5, 'California roll': 0.5 }));
+  expect(meal.name).toBe('Sushi');
+  expect(meal.items[0].name).toMatch(/roll/);
+});
+
+test('a fingerprint follows the photo and not the note', () => {
+  const { fingerprint } = estimate(looksLikeFood('Lasagna'));
+  expect(fingerprint.code).toHaveLength(128);
+  expect(estimate(looksLikeFood('Lasagna'), { note: 'half' }).fingerprint).toEqual(fingerprint);
+  expect(estimate(looksLikeFood('Sushi')).fingerprint.code).not.toBe(fingerprint.code);
+});
+
+test('an unfamiliar photo gets a wider range and less confidence', () => {
+  const [unfamiliar, familiar] = [0, 1].map((familiarity) => assess(500, familiarity, calibration));
+  expect(unfamiliar.kcalSpread).toBeGreaterThan(familiar.kcalSpread);
+  expect(unfamiliar.confidence).toBeLessThan(familiar.confidence);
 });
 
 test('a note cannot turn something else into food', () => {
@@ -68,7 +99,7 @@ test('a note cannot turn something else into food', () => {
 });
 
 describe('fitting servings', () => {
-  const usual = ['Grilled chicken', 'White rice'].map((name) => ({ food: food(name), grams: 100 }));
+  const usual = ['Grilled chicken', 'White rice'].map((name) => ({ food: known(name).food, grams: 100 }));
   const lean = { kcal: 400, grams: 240, protein: 60, carbs: 10, fat: 11 };
 
   test('meets the energy, and shifts weight only towards a trusted target', () => {
@@ -78,8 +109,8 @@ describe('fitting servings', () => {
     expect(doubting[0].grams).toBe(doubting[1].grams);
   });
 
-  test.each(['Coffee', 'Water'])('does not pour litres of %s to meet it', (name) => {
-    expect(fitServings([{ food: food(name), grams: 300 }], lean, 1)[0].grams).toBeLessThan(500);
+  test.each(['Lettuce', 'Water'])('does not heap kilos of %s to meet it', (name) => {
+    expect(fitServings([{ food: known(name).food, grams: 300 }], lean, 1)[0].grams).toBeLessThan(500);
   });
 });
 

@@ -1,4 +1,4 @@
-import { stemsOf, type Food, type FoodGroup } from '@health-trends/core/foods';
+import type { FoodGroup } from '@health-trends/core/foods';
 import { sum } from '@health-trends/core/numbers';
 import type { KnownFood } from './lexicon';
 import { cosine, maxBy, softmax } from './vectors';
@@ -15,45 +15,41 @@ const LOOKALIKE_COSINE = 0.55;
 const ONE_A_MEAL: readonly FoodGroup[] = ['soup', 'bread', 'salad', 'drink', 'dessert'];
 const KEPT_GUESSES = 20;
 
-export interface Guess {
-  food: Food;
+interface Guess {
+  known: KnownFood;
   probability: number;
 }
 
 export interface Finding {
-  food: Food;
+  known: KnownFood;
   /** Its share of the food in the photo. */
   share: number;
   /** What that part of the photo could be, likeliest first. */
   guesses: Guess[];
 }
 
-type Candidate = KnownFood & { at: number };
-
 /** Two readings of one thing, such as two curries, or rice beside "Chicken and rice". */
 function overlaps(a: KnownFood, b: KnownFood): boolean {
-  const endsIn = (one: Food, other: Food) => stemsOf(other.name).includes(stemsOf(one.name).at(-1) ?? '');
+  const endsIn = (one: KnownFood, other: KnownFood) => other.stems.includes(one.stems.at(-1) ?? '');
   return (
     (a.food.group === b.food.group && ONE_A_MEAL.includes(a.food.group)) ||
-    endsIn(a.food, b.food) ||
-    endsIn(b.food, a.food) ||
+    endsIn(a, b) ||
+    endsIn(b, a) ||
     cosine(a.vector, b.vector) > LOOKALIKE_COSINE
   );
 }
 
-const fitOf = (view: View, { at }: Candidate) => Math.max(0, REACH + (view.scores[at] ?? -REACH));
+const fitOf = (view: View, { at }: KnownFood) => Math.max(0, REACH + (view.scores[at] ?? -REACH));
 
 /** Greedily takes the food that best explains the views which the foods so far do not. */
-function cover(views: readonly View[], foods: readonly KnownFood[]): Candidate[] {
-  const chosen: Candidate[] = [];
-  let open = foods
-    .map((known, at) => ({ ...known, at }))
-    .filter((food) => views.some((view) => fitOf(view, food)));
+function cover(views: readonly View[], foods: readonly KnownFood[]): KnownFood[] {
+  const chosen: KnownFood[] = [];
+  let open = foods.filter((food) => views.some((view) => fitOf(view, food)));
   while (chosen.length < MAX_FOODS) {
     const explained = views.map((view) => Math.max(0, ...chosen.map((food) => fitOf(view, food))));
-    const gainOf = (food: Candidate) =>
+    const gainOf = (food: KnownFood) =>
       sum(views.map((view, at) => view.weight * Math.max(0, fitOf(view, food) - (explained[at] ?? 0))));
-    const barOf = ({ food }: Candidate) => (food.group === 'main' ? MIN_GAIN_OF_MAIN : MIN_GAIN);
+    const barOf = ({ food }: KnownFood) => (food.group === 'main' ? MIN_GAIN_OF_MAIN : MIN_GAIN);
     const best = maxBy(
       chosen.length === 0 ? open : open.filter((food) => gainOf(food) >= barOf(food)),
       gainOf,
@@ -67,21 +63,18 @@ function cover(views: readonly View[], foods: readonly KnownFood[]): Candidate[]
 
 const weightOf = (views: readonly View[]) => sum(views.map((view) => view.weight));
 
-export function guessesFor(views: readonly View[], foods: readonly KnownFood[]): Guess[] {
+function guessesFor(views: readonly View[], foods: readonly KnownFood[]): Guess[] {
   const weight = weightOf(views);
   const ranked = foods
-    .map(({ food }, at) => ({
-      food,
-      score: sum(views.map((view) => view.weight * (view.scores[at] ?? 0))) / weight,
+    .map((known) => ({
+      known,
+      score: sum(views.map((view) => view.weight * (view.scores[known.at] ?? 0))) / weight,
     }))
     .sort((a, b) => b.score - a.score)
     .slice(0, KEPT_GUESSES);
   const probabilities = softmax(ranked.map(({ score }) => score));
-  return ranked.map(({ food }, at) => ({ food, probability: probabilities[at] ?? 0 }));
+  return ranked.map(({ known }, at) => ({ known, probability: probabilities[at] ?? 0 }));
 }
-
-export const expected = (guesses: readonly Guess[], valueOf: (food: Food) => number): number =>
-  sum(guesses.map(({ food, probability }) => probability * valueOf(food)));
 
 /** The few foods that account for a photo, the main one first. */
 export function findFoods(views: readonly View[], foods: readonly KnownFood[]): Finding[] {
@@ -91,7 +84,7 @@ export function findFoods(views: readonly View[], foods: readonly KnownFood[]): 
     const own = explained.filter((view) => maxBy(chosen, (food) => fitOf(view, food)) === candidate);
     if (own.length === 0) return [];
     return {
-      food: candidate.food,
+      known: candidate,
       share: weightOf(own) / weightOf(explained),
       guesses: guessesFor(own, foods),
     };

@@ -1,5 +1,5 @@
 import { clamp, sum } from '@health-trends/core/numbers';
-import { gramsOf, kcalOf, scaleServings, type Serving } from '../serving';
+import { gramsOf, kcalOf, type Serving } from '../serving';
 import { eachAmount, type Amounts } from './portionModel';
 
 const ROUNDS = 20;
@@ -8,17 +8,27 @@ const STEPS = [1.1, 1 / 1.1];
 const TYPICAL_ERROR: Amounts = { kcal: 3, grams: 2.5, protein: 1, carbs: 1, fat: 1 };
 /** The meal's weight may stray from the expected one by this factor to meet the energy, and no further. */
 const MAX_STRETCH = 1.7;
+/** The share of a meal that its drinks leave to the food, however large they are. */
+const LEAST_FOR_FOOD = 0.2;
 
 const amountsOf = (servings: readonly Serving[]): Amounts =>
   eachAmount((key) =>
     sum(servings.map(({ food, grams }) => grams * (key === 'grams' ? 1 : food.per100g[key] / 100))),
   );
 
+/** A glass or a can says more of a drink's size than the rest of the photo does. */
+export const isDrink = ({ food }: Serving) => food.group === 'drink';
+
 function scaleToEnergy(servings: readonly Serving[], target: Amounts): Serving[] {
-  const byWeight = target.grams / gramsOf(servings);
-  const kcal = kcalOf(servings);
-  const byEnergy = kcal > 0 ? target.kcal / kcal : byWeight;
-  return scaleServings(servings, clamp(byEnergy, byWeight / MAX_STRETCH, byWeight * MAX_STRETCH));
+  const [drinks, foods] = [servings.filter(isDrink), servings.filter((serving) => !isDrink(serving))];
+  const factorFor = (wanted: number, amountOf: typeof kcalOf) =>
+    Math.max(wanted - amountOf(drinks), wanted * LEAST_FOR_FOOD) / amountOf(foods);
+  const byWeight = factorFor(target.grams, gramsOf);
+  const byEnergy = kcalOf(foods) > 0 ? factorFor(target.kcal, kcalOf) : byWeight;
+  const factor = clamp(byEnergy, byWeight / MAX_STRETCH, byWeight * MAX_STRETCH);
+  return servings.map((serving) =>
+    isDrink(serving) ? serving : { ...serving, grams: serving.grams * factor },
+  );
 }
 
 /**

@@ -1,14 +1,11 @@
 import type { EmbeddedMealModelOptions, MealModel, Photo } from '../mealModel.types';
-import { parseNote } from '../note';
 import { estimateMeal, showsFood } from './estimateMeal';
-import { toLexicon } from './lexicon';
+import { loadKnowledge } from './knowledge';
 import { loadVisionEncoder, toSight } from './siglip/visionEncoder';
-import portions from './trained/portionModel.json';
-import textVectors from './trained/textVectors.json';
 
 export async function loadEmbeddedMealModel(options: EmbeddedMealModelOptions): Promise<MealModel> {
+  const knowledge = loadKnowledge();
   const encode = await loadVisionEncoder(options);
-  const knowledge = { lexicon: toLexicon(textVectors), portions };
 
   async function see(photo: Photo, signal: AbortSignal) {
     signal.throwIfAborted();
@@ -18,8 +15,7 @@ export async function loadEmbeddedMealModel(options: EmbeddedMealModelOptions): 
   }
 
   return {
-    analyse: async (photo, note, signal) =>
-      estimateMeal(await see(photo, signal), parseNote(note), knowledge),
+    analyse: async (photo, note, signal) => estimateMeal(await see(photo, signal), note, knowledge),
     isFood: async (photo, signal) => showsFood(await see(photo, signal), knowledge),
   };
 }

@@ -1,44 +1,43 @@
 import type { Nutrition } from '@health-trends/core/model';
 import { clamp } from '@health-trends/core/numbers';
 import type { Sight } from './siglip/visionEncoder';
-import { dot, unpack } from './vectors';
-
-export interface Linear {
-  bias: number;
-  weights: number[];
-}
+import { average, coordinatesOf, dot, unpack } from './vectors';
 
 export type Amounts = Nutrition & { grams: number };
 
-/** What `npm run train:meals` learns from weighed plates. */
-export interface PortionModel {
-  /** Each predicts the square root of its amount from a photo's features. */
-  amounts: Record<keyof Amounts, Linear>;
-  /** Near 1 on photos like the training photos, and lower on others. */
-  likeness: Linear;
-  /** By food name: each predicts the chance that the plate holds that food. The weights are packed. */
-  ingredients: Record<string, { bias: number; weights: string }>;
-  calibration: Calibration & ErrorModel;
+/** Its weights are packed. */
+export interface Linear {
+  bias: number;
+  weights: string;
 }
 
-export interface Calibration {
-  /** The likeness at which familiarity leaves 0, and at which it reaches 1. */
-  unfamiliarBelow: number;
-  familiarAbove: number;
-  minFoodMargin: number;
-  /** The rise in a meal's log size for each point of fullness. */
-  fullnessSlope: number;
+/** Kernel regression on weighed plates. Its vectors are packed. */
+export interface Regression {
+  /** The mean and the inverse spread of each of a photo's features. */
+  centres: number[];
+  scales: number[];
+  /** The directions in which the plates' features vary most, and each plate's place along them. */
+  axes: string[];
+  plates: string[];
+  /** Each predicts the square root of its amount, by a line and by nearness to each plate. */
+  amounts: Record<keyof Amounts, Linear & { byPlate: number[] }>;
+  /** By food ID: each predicts the chance that the plate holds that food. */
+  ingredients: Record<string, Linear>;
+  /** Predicts the square root of the energy from `gistOf`. It is coarse, but holds on any kind of photo. */
+  bulk: Linear;
 }
 
-export interface ErrorModel {
-  /** Predicts the error in the square root of the energy, from `doubtsOf`. */
-  error: Linear;
-  /** The likely range's half-width, in predicted errors. */
-  rangeWidth: number;
+/** The regression's reading of a photo. */
+export interface Weighing {
+  amounts: Amounts;
+  bulkKcal: number;
+  /** How much of the photo's features lies off the plates' axes. */
+  novelty: number;
+  ingredients: Map<string, number>;
 }
 
-export const predict = ({ bias, weights }: Linear, features: Float32Array): number =>
-  bias + dot(Float32Array.from(weights), features);
+/** The squared distance over which one plate's say falls to 1/e. */
+const KERNEL_REACH = 3;
 
 export const eachAmount = <T>(valueOf: (key: keyof Amounts) => T): Record<keyof Amounts, T> => ({
   kcal: valueOf('kcal'),
@@ -48,24 +47,40 @@ export const eachAmount = <T>(valueOf: (key: keyof Amounts) => T): Record<keyof 
   fat: valueOf('fat'),
 });
 
-/** The trained regression's reading of a photo. */
-export interface Weighing {
-  amounts: Amounts;
-  likeness: number;
-  ingredients: Map<string, number>;
+export const gistOf = ({ whole, regions }: Sight): Float32Array => average([whole, average(regions)]);
+
+export const standardise = (
+  { features }: Sight,
+  { centres, scales }: Pick<Regression, 'centres' | 'scales'>,
+) => features.map((value, at) => (value - (centres[at] ?? 0)) * (scales[at] ?? 0));
+
+export const nearness = (a: Float32Array, b: Float32Array): number =>
+  Math.exp((2 * dot(a, b) - dot(a, a) - dot(b, b)) / KERNEL_REACH);
+
+function toLine({ bias, weights }: Linear) {
+  const unpacked = unpack(weights);
+  return (features: Float32Array) => bias + dot(unpacked, features);
 }
 
-export const weigh = (sight: Sight, model: Omit<PortionModel, 'calibration'>): Weighing => ({
-  amounts: eachAmount((key) => Math.max(1, predict(model.amounts[key], sight.features)) ** 2),
-  likeness: predict(model.likeness, sight.whole),
-  ingredients: new Map(
-    Object.entries(model.ingredients).map(([name, { bias, weights }]) => [
-      name,
-      clamp(bias + dot(unpack(weights), sight.whole), 0, 1),
-    ]),
-  ),
-});
+const squared = (root: number) => Math.max(1, root) ** 2;
 
-/** From 0 to 1: how far the regression can be taken at its word. */
-export const familiarityOf = (likeness: number, { unfamiliarBelow, familiarAbove }: Calibration): number =>
-  clamp((likeness - unfamiliarBelow) / (familiarAbove - unfamiliarBelow), 0, 1);
+export function toWeigher(regression: Regression): (sight: Sight) => Weighing {
+  const axes = regression.axes.map(unpack);
+  const plates = regression.plates.map(unpack);
+  const lines = eachAmount((key) => toLine(regression.amounts[key]));
+  const byPlate = eachAmount((key) => Float32Array.from(regression.amounts[key].byPlate));
+  const ingredients = Object.entries(regression.ingredients).map(([id, line]) => [id, toLine(line)] as const);
+  const bulk = toLine(regression.bulk);
+
+  return (sight) => {
+    const features = standardise(sight, regression);
+    const place = coordinatesOf(features, axes);
+    const nearnesses = Float32Array.from(plates, (plate) => nearness(plate, place));
+    return {
+      amounts: eachAmount((key) => squared(lines[key](features) + dot(byPlate[key], nearnesses))),
+      bulkKcal: squared(bulk(gistOf(sight))),
+      novelty: dot(features, features) - dot(place, place),
+      ingredients: new Map(ingredients.map(([id, line]) => [id, clamp(line(sight.whole), 0, 1)])),
+    };
+  };
+}

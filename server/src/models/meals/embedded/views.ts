@@ -1,16 +1,11 @@
-import type { Food } from '@health-trends/core/foods';
 import { sum } from '@health-trends/core/numbers';
-import { priorOf } from './foodPriors';
-import type { Lexicon } from './lexicon';
+import type { KnownFood, Lexicon } from './lexicon';
 import type { Sight } from './siglip/visionEncoder';
-import { dot } from './vectors';
+import { dot, softmax } from './vectors';
 
 const WHOLE_WEIGHT = 0.3;
 /** How far a region leans on the whole photo. A few patches alone are easily misread. */
 const CONTEXT = 0.3;
-
-/** What else speaks for a food, in log odds. */
-export type Hints = (food: Food) => number;
 
 /** The whole photo, or one region of it. */
 export interface View {
@@ -34,9 +29,9 @@ export function foodMargin({ whole }: Sight, lexicon: Lexicon): number {
   return bestOf(foods, whole) - bestOf(lexicon.notFood, whole) + dot(lexicon.foodness, whole);
 }
 
-/** Scores every food in every view. The whole photo comes first. */
-export function viewsOf(sight: Sight, lexicon: Lexicon, hintOf: Hints): View[] {
-  const priors = lexicon.foods.map(({ food }) => priorOf(food) + hintOf(food));
+/** Scores every food in every view. The whole photo comes first. A hint is in log odds. */
+export function viewsOf(sight: Sight, lexicon: Lexicon, hintOf: (known: KnownFood) => number): View[] {
+  const priors = lexicon.foods.map((known) => known.habit.prior + hintOf(known));
   const scoresOf = (embedding: Float32Array) =>
     lexicon.foods.map(({ vector }, at) => dot(vector, embedding) + (priors[at] ?? 0));
 
@@ -56,4 +51,12 @@ export function viewsOf(sight: Sight, lexicon: Lexicon, hintOf: Hints): View[] {
       scores,
     })),
   ];
+}
+
+/** For each food of the lexicon, the share of the photo's food that it is expected to be. */
+export function sharesOf(views: readonly View[]): number[] {
+  const chances = views.map(({ scores }) => softmax(scores));
+  return (chances[0] ?? []).map((_, food) =>
+    views.reduce((total, { weight }, at) => total + weight * (chances[at]?.[food] ?? 0), 0),
+  );
 }

@@ -1,8 +1,8 @@
 import type { MealAnalysis } from '@health-trends/core/contract';
-import { matchFood, searchFoods, type Food } from '@health-trends/core/foods';
+import type { Food } from '@health-trends/core/foods';
+import { diskCatalogue } from '@health-trends/core/foods/disk';
 import { ApiError } from '../../../apiError';
 import { NOT_FOOD, toMealAnalysis } from '../mealAnalysis';
-import { applyNote, parseNote } from '../note';
 import { gramsOf, type Serving } from '../serving';
 import type { SeenItem, Sighting } from './sighting.schema';
 
@@ -41,8 +41,8 @@ function unlistedFood(name: string, item: SeenItem): Food {
 function servingsOf(item: SeenItem): Serving[] {
   const name = item.name.replace(/\s+/g, ' ').trim();
   if (!/\p{L}/u.test(name)) return [];
-  const food = matchFood(name) ?? unlistedFood(name, item);
-  return [{ food, grams: item.grams, alternatives: searchFoods(name, ALTERNATIVES_SOUGHT) }];
+  const food = diskCatalogue().match(name) ?? unlistedFood(name, item);
+  return [{ food, grams: item.grams, alternatives: diskCatalogue().search(name, ALTERNATIVES_SOUGHT) }];
 }
 
 export function analyseSighting({ isFood, items, certainty }: Sighting, note: string): MealAnalysis {
@@ -54,7 +54,8 @@ export function analyseSighting({ isFood, items, certainty }: Sighting, note: st
   const { confidence, kcalSpread } = BY_CERTAINTY[certainty];
   const unmatchedShare = gramsOf(seen.filter(({ food }) => food.id === UNLISTED_ID)) / gramsOf(seen);
   return toMealAnalysis({
-    servings: applyNote(seen, parseNote(note)),
+    servings: seen,
+    note,
     confidence: confidence * (1 - UNMATCHED_DOUBT * unmatchedShare),
     kcalSpread,
   });

@@ -18,7 +18,7 @@ const GRID = SIDE_PX / PATCH_PX;
 export const INPUT_SIZES = [1, SIDE_PX, SIDE_PX, 3];
 const REGION_SIDE = 4;
 const REGION_STARTS = [1, 4, 6, 9];
-const TEXTURE_LAYERS = [8, 10];
+const TEXTURE_LAYERS = [6, 8, 10, 12];
 const MASKED = -1e4;
 export const REGIONS = REGION_STARTS.length ** 2;
 

@@ -1,2 +1,0 @@
-export { applyNote } from './applyNote';
-export { parseNote, type Note } from './parseNote';
