@@ -22,6 +22,8 @@ const TOKEN = new RegExp(
     `[${LETTER}]+(?:['’][a-z]+)*`,
     '(?<=\\d ?)[-–](?= ?\\d)',
     '(?<=\\d)["”]',
+    // An emoji is a word that no food holds.
+    '[\\ud83c-\\ud83e][\\udc00-\\udfff]',
     '[&+,;.!?()\\n]',
   ].join('|'),
   'gi',
@@ -43,13 +45,16 @@ SYNONYMS_AND_WORDING.forEach((table) =>
   }),
 );
 
-/** One form for full-width digits, "½" and "×". A word's `start` and `end` count in this text. */
+/** One form for full-width digits, "½", "×" and lists. A word's `start` and `end` count in this text. */
 export const normalised = (text: string): string =>
   text
     .replace(/[¼-¾⅐-⅞]/g, ' $&')
     .normalize('NFKC')
     .replace(/⁄/g, '/')
-    .replace(/×/g, 'x');
+    .replace(/×/g, 'x')
+    // A list's numbers count nothing, and its dashes part foods.
+    .replace(/^ *\d+[.)] /gm, '')
+    .replace(/([a-z]) [-–/|] /gi, '$1, ');
 
 function tokensOf(text: string): Word[] {
   const tokens: Word[] = [];
