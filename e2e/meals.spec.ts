@@ -53,7 +53,7 @@ test('a real photo becomes a saved meal in three taps, moves the Nutrition score
   await control(page, 'Analyse').click();
   await control(page, 'Allow').click();
   await expect(page.getByLabel('Meal name')).toHaveValue(/pizza/i);
-  await expect(page.getByText(/From the photo, likely \d/)).toBeVisible();
+  await expect(page.getByText(/^Likely \d/)).toBeVisible();
   await control(page, /^Save/).click();
   await expect(nutrition).toHaveAccessibleName(/1 with data\. Average [1-9]/);
   expect(await taps()).toBe(3);
@@ -74,6 +74,18 @@ test('a real photo becomes a saved meal in three taps, moves the Nutrition score
   await control(page, 'Log').click();
   await expect(mealRows(page)).toHaveCount(2);
   await expect(mealRows(page).first().locator('img')).toHaveJSProperty('naturalHeight', UPLOAD_LONG_EDGE_PX);
+
+  await test.step('the same photo comes back as it was corrected', async () => {
+    await mealRows(page).last().click();
+    await control(page, 'Double the meal').click();
+    const corrected = await control(page, /^Save/).innerText();
+    await control(page, /^Save/).click();
+    await chooseFromLibrary(page, original);
+    await control(page, 'Analyse').click();
+    await expect(page.getByText(/^Like your \w+ today/)).toBeVisible();
+    await expect(control(page, /^Save/)).toHaveText(corrected);
+    await audit(page, 'Review, like an earlier meal');
+  });
 });
 
 test('a camera photo waits through a reload, is logged by hand, and is swiped away', async ({ page }) => {
@@ -90,7 +102,11 @@ test('a camera photo waits through a reload, is logged by hand, and is swiped aw
   await control(page, /Not analysed yet/).click();
   await control(page, 'Log by hand').click();
   await page.getByLabel('Search foods').fill('bananna');
-  await control(page, /^Banana, /).click();
+  await control(page, /^Banana, /)
+    .first()
+    .click();
+  await control(page, /^Unit of Banana/).click();
+  await control(page, 'Measure Banana in g').click();
   await page.getByLabel('Grams of Banana').fill('13,37');
   await control(page, /^Save/).click();
   await mealRows(page).click();
@@ -114,6 +130,8 @@ test('a wrong estimate is corrected, and a bad number is refused beside its fiel
   await chooseFromLibrary(page, mealPhoto('restaurant/img101.jpg'));
   await control(page, 'Analyse').click();
   await expect(control(page, /^Save/)).toBeVisible();
+  await page.getByLabel('Note').fill('with a coke, zzyzx');
+  await expect(page.getByText(/^Added Cola/)).toBeVisible();
   await audit(page, 'Review, photo');
 
   await control(page, 'Add food').click();
@@ -124,9 +142,11 @@ test('a wrong estimate is corrected, and a bad number is refused beside its fiel
     .first()
     .click();
   await page.getByLabel('Search foods').fill('banan');
-  await expect(control(page, /^Banana, /)).toBeVisible();
+  await expect(control(page, /^Banana, /).first()).toBeVisible();
   await audit(page, 'Food search');
-  await control(page, /^Banana, /).click();
+  await control(page, /^Banana, /)
+    .first()
+    .click();
   while ((await control(page, /^Remove /).count()) > 1)
     await control(page, /^Remove /)
       .last()

@@ -17,7 +17,7 @@ export async function logFood(page: Page, name: string): Promise<void> {
   await control(page, 'Add a meal').click();
   await page.getByLabel('Search foods').fill(name);
   await control(page, new RegExp(`^${name}, .*kcal$`))
-    .last()
+    .first()
     .click();
   await control(page, /^Save/).click();
   await expect(page.getByText('Review meal')).toBeHidden();
