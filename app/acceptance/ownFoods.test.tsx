@@ -31,8 +31,8 @@ test('a food from its label comes first in search, and changing or deleting it l
   await tap(/^New food from its label/);
   await type('Food name', 'Banana skyr');
   await type('One serving (optional)', '150');
+  await type('Calories', '335');
   await tap('Type energy in kJ');
-  await type('Energy', '335');
   await type('Protein', '9,5');
   await tap('Save food');
   expect(screen.getAllByRole('button', { name: /\skcal$/ })[0]).toHaveAccessibleName(

@@ -1,5 +1,5 @@
 import { MAX_DECIMALS } from '@health-trends/core/fields';
-import { formatAmount, withoutState } from '@health-trends/core/foods';
+import { unitNameFor, withoutState } from '@health-trends/core/foods';
 import {
   WEIGHT_UNITS,
   fromGrams,
@@ -55,8 +55,7 @@ export function formatRoughWeight(grams: number, units: Units): string {
 }
 
 /** A unit's name as it stands after this count: "slice" or "slices". */
-export const formatUnit = (count: number, name: string): string =>
-  formatAmount({ count, unit: { name, grams: 0 } }).replace(/^\S+\s/, '');
+export const formatUnit = (count: number, name: string): string => unitNameFor({ name, grams: 0 }, count);
 
 /** Such as "2 slices" and "56 g", of which either may be unknown, or "3 foods". */
 export function describeAmounts(items: readonly FoodItem[], units: Units): string[] {

@@ -71,11 +71,15 @@ export function withFigure(item: ItemForm, nutrient: Nutrient, text: string): It
   return { ...typed, density: shown && { ...(item.density ?? shown), [nutrient]: shown[nutrient] } };
 }
 
-export const withEnergyUnit = (item: ItemForm, energyUnit: EnergyUnit): ItemForm => ({
-  ...item,
-  energyUnit,
-  kcal: energyIn(item, energyUnit),
-});
+/** `text` is the energy in that unit. Where it is the same energy, the density stays as exact as it was. */
+export function withEnergyUnit(
+  item: ItemForm,
+  energyUnit: EnergyUnit,
+  text = energyIn(item, energyUnit),
+): ItemForm {
+  const changed = { ...item, energyUnit, kcal: text };
+  return text === energyIn(item, energyUnit) ? changed : withFigure(changed, 'kcal', text);
+}
 
 function scaledFood<Form extends FoodForm>(food: Form, factor: number): Form {
   const size = roundTo(food.size * factor, MAX_DECIMALS);

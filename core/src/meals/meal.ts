@@ -76,6 +76,3 @@ export function recentMeals(log: readonly Meal[], minute: number): Meal[] {
   const meals = [...latest.values()];
   return [...meals.filter(isTimely), ...meals.filter((meal) => !isTimely(meal))];
 }
-
-export const confidenceLevel = (confidence: number) =>
-  confidence >= 0.75 ? 'high' : confidence >= 0.45 ? 'medium' : 'low';

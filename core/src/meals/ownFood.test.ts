@@ -20,7 +20,7 @@ test.each([
   [BAR, 0, 400],
   [DAL, 300, 300],
   [{ ...DAL, servings: null }, 100, 100],
-  [{ ...DAL, cookedGrams: null }, 80, 300],
+  [{ ...DAL, cookedGrams: null }, 0, 300],
 ])('the usual amount of %j', (own, grams, kcal) => {
   expect(ownItemsOf(own)).toMatchObject([{ foodId: own.id, grams, kcal }]);
 });
@@ -69,7 +69,7 @@ describe('the forms', () => {
   });
 
   test('refuse kJ taken for kcal, a taken name, and a recipe of no size', () => {
-    expect(problems(labelFormSchema('metric', []), { ...label, energyUnit: 'kcal' })).toEqual(['per']);
+    expect(problems(labelFormSchema('metric', []), { ...label, energyUnit: 'kcal' })).toEqual(['kcal']);
     expect(problems(labelFormSchema('metric', ['oats ']), label)).toEqual(['name']);
     expect(
       problems(recipeFormSchema('metric', [], true), { name: 'Dal', servings: '', cookedWeight: '' }),

@@ -45,14 +45,16 @@ const weightOf = (items: readonly FoodItem[]) =>
 
 /** The usual amount: one serving, or 100 g where there are no servings. Its weight may be unknown. */
 export function usualOf(own: OwnFood): { figures: Nutrition; grams: number | null; isServing: boolean } {
-  if (own.kind === 'meal') return { figures: totalsOf(own.items), grams: weightOf(own.items), isServing: true };
+  if (own.kind === 'meal')
+    return { figures: totalsOf(own.items), grams: weightOf(own.items), isServing: true };
   if (own.kind === 'food') {
     const { per, figures, servingGrams } = own;
     if (per === 'serving') return { figures, grams: servingGrams, isServing: true };
     const grams = servingGrams ?? 100;
     return { figures: times(figures, grams / 100), grams, isServing: servingGrams !== null };
   }
-  const whole = own.cookedGrams ?? weightOf(own.items);
+  // Cooking adds or drives off water, so the ingredients' weight would not do.
+  const whole = own.cookedGrams;
   const parts = own.servings ?? (whole ?? 100) / 100;
   return {
     figures: times(totalsOf(own.items), 1 / parts),

@@ -53,8 +53,10 @@ export const labelFormSchema = (units: Units, takenNames: readonly string[]) =>
         context.addIssue({ code: 'custom', path: [nutrient], message: errors[nutrient] });
       const grams = form.per === '100g' ? 100 : form.servingWeight;
       const message = wrong.length === 0 && grams && whyImpossible(figuresOf(form), grams);
-      if (message)
-        context.addIssue({ code: 'custom', path: [form.per === '100g' ? 'per' : 'servingWeight'], message });
+      if (!message) return;
+      const isEnergy = !whyImpossible({ ...figuresOf(form), kcal: 0 }, grams);
+      const field = form.per === 'serving' ? 'servingWeight' : isEnergy ? 'kcal' : 'per';
+      context.addIssue({ code: 'custom', path: [field], message });
     })
     .transform((form): Omit<LabelFood, 'id' | 'updatedAt'> => ({
       kind: 'food',

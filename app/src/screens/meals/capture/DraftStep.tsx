@@ -17,7 +17,7 @@ import { Sheet } from '@/layouts/Sheet.layout';
 import { useRootNavigation } from '@/routes';
 import { cancelAnalysis, failureOf, setNote, useCapture } from '@/stores/capture.store';
 import { useCatalogue } from '@/stores/catalogue.store';
-import { useToday } from '@/stores/clock.store';
+import { usePhoneDate } from '@/stores/clock.store';
 import { useIsReachable } from '@/stores/connection.store';
 import { useHistory } from '@/stores/mealMemories.store';
 import { usePermission } from '@/stores/plan.store';
@@ -28,7 +28,7 @@ import { useAnalysis } from './useAnalysis';
 
 export function DraftStep({ draft, shouldAnalyse }: { draft: MealDraft; shouldAnalyse: boolean }) {
   const navigation = useRootNavigation();
-  const today = useToday();
+  const today = usePhoneDate();
   const permission = usePermission('photo');
   const isReachable = useIsReachable(permission.isAllowed);
   const runningId = useCapture((state) => state.running?.draftId);

@@ -7,7 +7,7 @@ import { Notice } from '@/components/Notice';
 import { Sheet } from '@/layouts/Sheet.layout';
 import { useRootNavigation } from '@/routes';
 import { checkPhotoAccess, pickPhoto, requestCamera, useCapture } from '@/stores/capture.store';
-import { useToday } from '@/stores/clock.store';
+import { usePhoneDate } from '@/stores/clock.store';
 import { useLoadedMeals } from '@/stores/meals.store';
 import { whenAllowed } from '@/stores/paywall.store';
 import { usePermission } from '@/stores/plan.store';
@@ -69,7 +69,7 @@ export function SourceStep({ onDraft, onCamera }: SourceStepProps) {
       )}
       <AllowanceNote
         permission={usePermission('photo')}
-        today={useToday()}
+        today={usePhoneDate()}
         onUpgrade={() => whenAllowed(navigation, 'photo', () => undefined)}
       />
       {hasMeals ? <RecentMeals /> : <PhotoTips />}

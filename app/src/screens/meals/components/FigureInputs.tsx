@@ -1,5 +1,6 @@
-import { figureRule, type EnergyUnit, type FigureFields } from '@health-trends/core/meals';
+import { energyIn, figureRule, type EnergyUnit, type FigureFields } from '@health-trends/core/meals';
 import { NUTRIENTS, type Nutrient } from '@health-trends/core/model';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Field, NUMBER_PAD } from '@/components/Field';
 import { useIsTextLarge } from '@/components/useIsTextLarge';
@@ -9,7 +10,8 @@ interface FigureInputsProps {
   fields: FigureFields;
   errors: Partial<Record<Nutrient, string>>;
   onChange: (nutrient: Nutrient, text: string) => void;
-  onEnergyUnit: (unit: EnergyUnit) => void;
+  /** With the energy field's text in that unit. */
+  onEnergyUnit: (unit: EnergyUnit, text: string) => void;
 }
 
 /** Energy, in kcal or kJ, and the three macros. */
@@ -17,7 +19,13 @@ export function FigureInputs({ fields, errors, onChange, onEnergyUnit }: FigureI
   const isTextLarge = useIsTextLarge();
   const { energyUnit } = fields;
   const otherUnit = energyUnit === 'kcal' ? 'kJ' : 'kcal';
-  const unitSwitch = { label: `Type energy in ${otherUnit}`, onPress: () => onEnergyUnit(otherUnit) };
+  // Someone who types 1820 and then picks kJ meant 1820 kJ. Any other figure is converted.
+  const [typedEnergy, setTypedEnergy] = useState<string>();
+  const unitSwitch = {
+    label: `Type energy in ${otherUnit}`,
+    onPress: () =>
+      onEnergyUnit(otherUnit, fields.kcal === typedEnergy ? fields.kcal : energyIn(fields, otherUnit)),
+  };
   return (
     <View className="flex-row flex-wrap gap-3">
       {NUTRIENTS.map((nutrient) => (
@@ -28,7 +36,10 @@ export function FigureInputs({ fields, errors, onChange, onEnergyUnit }: FigureI
           unit={figureRule(nutrient, energyUnit).unit}
           unitSwitch={nutrient === 'kcal' ? unitSwitch : undefined}
           value={fields[nutrient]}
-          onChangeText={(text) => onChange(nutrient, text)}
+          onChangeText={(text) => {
+            if (nutrient === 'kcal') setTypedEnergy(text);
+            onChange(nutrient, text);
+          }}
           error={errors[nutrient]}
           className={isTextLarge ? 'basis-full' : 'grow basis-2/5'}
         />

@@ -20,7 +20,7 @@ const MOST_SHOWN = 10;
 /** For a sheet: "Log again" saves at once and closes it, and the row opens a copy to change first. */
 export function RecentMeals() {
   const navigation = useRootNavigation();
-  const { now, today, calendar } = useClock();
+  const { now, phoneDate: today, calendar } = useClock();
   const meals = recentMeals(useLoadedMeals(), calendar.minuteOf(now)).slice(0, MOST_SHOWN);
   const isTextLarge = useIsTextLarge();
   const isTaken = useRef(false);

@@ -1,16 +1,16 @@
 import { MAX_DECIMALS } from '@health-trends/core/fields';
-import { parseAmount, unitsOf, type Food } from '@health-trends/core/foods';
+import { parseAmount, type Food } from '@health-trends/core/foods';
 import {
   countOf,
   figuresOf,
   hasWeight,
-  isWeightUnit,
   stepped,
   withAmount,
   withDensity,
   withUnit,
   type ItemForm,
 } from '@health-trends/core/meals';
+import type { Units } from '@health-trends/core/model';
 import { roundTo } from '@health-trends/core/numbers';
 import { cn } from 'heroui-native/utils';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
@@ -26,7 +26,8 @@ import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { useIsTextLarge } from '@/components/useIsTextLarge';
 import { formatFigure, formatUnit } from '@/format/meals';
-import { Chip, ChipRow } from '../components/Chip';
+import { useColor } from '@/theme/colors';
+import { UnitChips } from './UnitChips';
 
 const FIELD_NAMES: Record<string, string | undefined> = { g: 'Grams', oz: 'Ounces' };
 const PLAIN_NUMBER = /^[-\d\s.,]*$/;
@@ -35,15 +36,17 @@ interface AmountRowProps {
   item: ItemForm;
   name: string;
   food: Food | null;
+  units: Units;
   error?: string;
   onChange: (item: ItemForm) => void;
 }
 
-export function AmountRow({ item, name, food, error, onChange }: AmountRowProps) {
+export function AmountRow({ item, name, food, units, error, onChange }: AmountRowProps) {
   const [isChoosingUnit, setChoosingUnit] = useState(false);
   /** Text such as "1 1/2 cups", dictated or pasted. It is shown for as long as the item is what it made it. */
   const [said, setSaid] = useState<{ text: string; item: ItemForm } | null>(null);
   const isTextLarge = useIsTextLarge();
+  const placeholderColor = useColor('muted');
   const unitName = formatUnit(countOf(item), item.unit.name);
   const canChangeUnit = hasWeight(item.unit);
 
@@ -66,7 +69,7 @@ export function AmountRow({ item, name, food, error, onChange }: AmountRowProps)
         <View
           className={cn(
             'flex-row items-center gap-1.5',
-            isTextLarge ? 'basis-full' : 'max-w-60 grow basis-52',
+            isTextLarge ? 'basis-full' : 'max-w-56 grow basis-52',
           )}
         >
           <IconButton
@@ -84,6 +87,8 @@ export function AmountRow({ item, name, food, error, onChange }: AmountRowProps)
             <TextInput
               {...NUMBER_PAD}
               maxLength={24}
+              placeholder={item.density ? undefined : 'Weight'}
+              placeholderTextColor={placeholderColor}
               aria-label={`${FIELD_NAMES[item.unit.name] ?? 'Amount'} of ${name}`}
               value={said?.item === item ? said.text : item.amount}
               onChangeText={type}
@@ -122,20 +127,16 @@ export function AmountRow({ item, name, food, error, onChange }: AmountRowProps)
         <Figure figure={formatFigure(figuresOf(item).kcal)} unit="kcal" />
       </View>
       {isChoosingUnit && (
-        <ChipRow>
-          {unitsOf(food).map((unit) => (
-            <Chip
-              key={unit.name}
-              isAccented={unit.name === item.unit.name}
-              label={unit.name}
-              spokenLabel={`Measure ${name} in ${isWeightUnit(unit) ? unit.name : formatUnit(2, unit.name)}`}
-              onPress={() => {
-                setChoosingUnit(false);
-                onChange(withUnit(item, unit));
-              }}
-            />
-          ))}
-        </ChipRow>
+        <UnitChips
+          food={food}
+          name={name}
+          units={units}
+          selected={item.unit}
+          onSelect={(unit) => {
+            setChoosingUnit(false);
+            onChange(withUnit(item, unit));
+          }}
+        />
       )}
       {error && (
         <Text variant="secondary" tone="danger" role="alert">

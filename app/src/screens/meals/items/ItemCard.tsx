@@ -81,7 +81,7 @@ export function ItemCard({ item, store, catalogue, canKeep }: ItemListProps & { 
         />
         <IconButton icon={X} label={`Remove ${name}`} onPress={() => removeItem(store, item)} isPlain />
       </View>
-      <AmountRow item={item} name={name} food={food} error={errors.amount} onChange={change} />
+      <AmountRow item={item} name={name} food={food} units={units} error={errors.amount} onChange={change} />
       {item.foodId && food && <Ingredients food={food} grams={grams} units={units} />}
       {showsFields && (
         <ItemFields

@@ -40,7 +40,7 @@ export function ItemFields({ item, food, errors, canKeep, onChange }: ItemFields
         fields={item}
         errors={errors}
         onChange={(nutrient, text) => onChange(withFigure(item, nutrient, text))}
-        onEnergyUnit={(unit) => onChange(withEnergyUnit(item, unit))}
+        onEnergyUnit={(unit, text) => onChange(withEnergyUnit(item, unit, text))}
       />
       {!item.density && (
         <Text variant="caption">

@@ -3,14 +3,14 @@ import { View } from 'react-native';
 import { Text } from '@/components/Text';
 import { formatDay } from '@/format/dates';
 import { formatFigure, formatKcal } from '@/format/meals';
-import { useToday } from '@/stores/clock.store';
+import { usePhoneDate } from '@/stores/clock.store';
 import { useTargets } from '@/stores/days.store';
 
 export function DayHeading({ day: { date, totals } }: { day: LogDay }) {
   const { kcalTarget, proteinTarget } = useTargets(date);
   return (
     <View accessible role="heading" className="px-2 pt-4">
-      <Text variant="cardTitle">{formatDay(date, useToday())}</Text>
+      <Text variant="cardTitle">{formatDay(date, usePhoneDate())}</Text>
       <Text variant="secondary">
         {formatFigure(totals.kcal)} of {formatKcal(kcalTarget)} · {formatFigure(totals.protein)} of{' '}
         {proteinTarget}

@@ -10,7 +10,7 @@ import { Text } from '@/components/Text';
 import { formatMealTime } from '@/format/meals';
 import { useRootNavigation } from '@/routes';
 import { failureOf, useCapture } from '@/stores/capture.store';
-import { useToday } from '@/stores/clock.store';
+import { usePhoneDate } from '@/stores/clock.store';
 import { useMealEdits } from '@/stores/mealEdits.store';
 import { MealPhoto } from '../components/MealPhoto';
 
@@ -33,7 +33,7 @@ function DraftRow({ draft }: { draft: MealDraft }) {
       <MealPhoto name={draft.photoUri} />
       <View className="flex-1">
         <Text variant="strong">{hasEdit ? 'Changed, not saved yet' : (answer ?? progress)}</Text>
-        <Text variant="secondary">{formatMealTime(draft, useToday())}</Text>
+        <Text variant="secondary">{formatMealTime(draft, usePhoneDate())}</Text>
       </View>
       <Icon icon={ChevronRight} color="muted" />
     </Tappable>

@@ -6,7 +6,7 @@ import { Text } from '@/components/Text';
 import { useIsTextLarge } from '@/components/useIsTextLarge';
 import { formatKcal } from '@/format/meals';
 import { formatNumber } from '@/format/numbers';
-import { useToday } from '@/stores/clock.store';
+import { usePhoneDate } from '@/stores/clock.store';
 import { useTargets } from '@/stores/days.store';
 import { useMeals } from '@/stores/meals.store';
 import { MacroBars } from '../components/MacroBars';
@@ -14,9 +14,9 @@ import { MacroBars } from '../components/MacroBars';
 const NOTHING = totalsOf([]);
 
 export function TodayCard() {
-  const today = useToday();
+  const today = usePhoneDate();
   const totals = useMeals((state) => state.days.find(({ date }) => date === today)?.totals ?? NOTHING);
-  const { kcalTarget, proteinTarget } = useTargets();
+  const { kcalTarget, proteinTarget } = useTargets(today);
   const eaten = Math.round(totals.kcal);
   const rest = `${formatNumber(Math.abs(kcalTarget - eaten))} ${eaten > kcalTarget ? 'over' : 'left'}`;
   return (

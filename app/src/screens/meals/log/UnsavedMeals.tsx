@@ -4,13 +4,13 @@ import { ListRow, ListSection } from '@/components/List';
 import { formatMealTime } from '@/format/meals';
 import { useRootNavigation } from '@/routes';
 import { useCapture } from '@/stores/capture.store';
-import { useToday } from '@/stores/clock.store';
+import { usePhoneDate } from '@/stores/clock.store';
 import { useMealEdits } from '@/stores/mealEdits.store';
 
 /** What Review held when the app ended. A photo's changes wait with the photo. */
 export function UnsavedMeals() {
   const navigation = useRootNavigation();
-  const today = useToday();
+  const today = usePhoneDate();
   const drafts = useCapture((state) => state.drafts);
   const edits = useMealEdits((state) => state.edits).filter(
     ({ identity }) => !drafts.some(({ id }) => id === identity.id),

@@ -1,6 +1,5 @@
 import {
   WEIGHT_UNITS,
-  energyIn,
   labelFormSchema,
   perNutrient,
   weightText,
@@ -44,7 +43,7 @@ export function LabelEditor({ own, name, units, takenNames }: EditorProps<LabelF
   const { errors, isDirty, isSubmitted, isSubmitting } = formState;
   const values = { ...defaultValues, ...useWatch({ control }) };
   const { failure, save, remove } = useOwnFoodActions(own, isDirty);
-  const problem = Object.keys(errors).length > 0 ? 'Not saved yet. Check the marked fields.' : failure;
+  const problem = Object.keys(errors).length > 0 ? 'Not saved yet. Check what is in red.' : failure;
 
   function change(field: keyof LabelForm, value: string) {
     setValue(field, value, { shouldDirty: true });
@@ -90,8 +89,8 @@ export function LabelEditor({ own, name, units, takenNames }: EditorProps<LabelF
           fields={values}
           errors={perNutrient((nutrient) => errors[nutrient]?.message)}
           onChange={change}
-          onEnergyUnit={(unit) => {
-            change('kcal', energyIn(values, unit));
+          onEnergyUnit={(unit, text) => {
+            change('kcal', text);
             change('energyUnit', unit);
           }}
         />

@@ -123,7 +123,7 @@ export function RecipeEditor({ own, name, units, takenNames }: EditorProps<Recip
                 />
               </View>
               <Text variant="caption">
-                Give either or both. Without a cooked weight, it weighs what its ingredients do.
+                Give either or both. With the weight of the finished dish, you can log it by weight too.
               </Text>
             </>
           )}

@@ -10,7 +10,7 @@ import { Text } from '@/components/Text';
 import { useIsTextLarge } from '@/components/useIsTextLarge';
 import { MEAL_TYPE_NAMES, formatFigure, formatMealTime } from '@/format/meals';
 import { formatNumber } from '@/format/numbers';
-import { useToday } from '@/stores/clock.store';
+import { usePhoneDate } from '@/stores/clock.store';
 import { MacroBars } from '../components/MacroBars';
 import { MealPhoto } from '../components/MealPhoto';
 import { changeItems, useTotals, type ItemsStore } from '../items/itemsStore';
@@ -68,7 +68,7 @@ export function MealSummary({ identity, meal }: { identity: MealIdentity; meal: 
   const [mealType, time] = useWatch({ control: meal.form.control, name: ['mealType', 'time'] });
   const name = useMealName(meal);
   const totals = useTotals(meal.store);
-  const today = useToday();
+  const today = usePhoneDate();
   return (
     <Card>
       <View className="flex-row flex-wrap items-center gap-x-4 gap-y-3">

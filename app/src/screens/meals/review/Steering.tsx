@@ -9,7 +9,7 @@ import { Icon } from '@/components/Icon';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { describeBasis, quoted } from '@/format/meals';
-import { useToday } from '@/stores/clock.store';
+import { usePhoneDate } from '@/stores/clock.store';
 import type { UsersCatalogue } from '@/stores/ownFoods.store';
 import { TONES, type Tone } from '@/theme/colors';
 import { NoteField } from './NoteField';
@@ -37,7 +37,7 @@ interface SteeringProps {
 /** What made the estimate differ from the photo's own: earlier meals, and the note. */
 export function Steering({ meal, foods, isNoteLive }: SteeringProps) {
   const { estimate, isPlain, isNoteWaiting, choose } = meal.estimate;
-  const today = useToday();
+  const today = usePhoneDate();
   if (!estimate) return null;
   const basis = estimate.basis && describeBasis(estimate.basis, today);
   return (
