@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import { diskCatalogue } from '@health-trends/core/foods/disk';
 import { messageOf } from '../src/apiError';
 import { readConfig } from '../src/config/config';
-import { catalogueFood, toLexicon } from '../src/models/meals/embedded/lexicon';
+import { catalogueFood, textsOf, toLexicon } from '../src/models/meals/embedded/lexicon';
 import { MODEL_NAME } from '../src/models/meals/embedded/siglip/towers';
 import { pack, unpack } from '../src/models/meals/embedded/vectors';
 import { principalAxes } from './algebra';
@@ -71,7 +71,7 @@ async function main(photosFolder = DEFAULT_PHOTOS_FOLDER, diaryFolder = DEFAULT_
   };
 
   console.log(`Embedding ${photos.length} photos`);
-  const see = await loadPhotoEncoder(hub);
+  const see = await loadPhotoEncoder(hub, textsOf(lexicon));
   const plates: Plate[] = [];
   for (const { path, file, ingredients, ...truth } of photos) {
     plates.push({ sight: await see(path), truth, foods: visibleFoods(ingredients), day: dayOf(file) });

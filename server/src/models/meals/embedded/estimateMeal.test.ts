@@ -6,8 +6,9 @@ import { estimateMeal } from './estimateMeal';
 import { FAMILY_NAMES } from './families';
 import { fitServings } from './fitServings';
 import { loadKnowledge } from './knowledge';
+import { textsOf } from './lexicon';
 import { regression } from './trained/portionModel.json';
-import { cosine, dot, pack, unpack, weightedSum } from './vectors';
+import { coordinatesOf, cosine, dot, pack, unpack, weightedSum } from './vectors';
 
 const knowledge = loadKnowledge();
 const { lexicon, calibration } = knowledge;
@@ -26,7 +27,8 @@ function estimate(whole, { corner = whole, note = '' } = {}) {
     regression.centres,
     (centre, at) => centre + Math.sin(at * at) / 30 / regression.scales[at],
   );
-  return estimateMeal({ whole, regions, features }, note, knowledge);
+  const scores = [whole, ...regions].map((view) => coordinatesOf(view, textsOf(lexicon)));
+  return estimateMeal({ whole, regions, features, scores }, note, knowledge);
 }
 const namesOf = ({ items }) => items.map(({ name }) => name);
 const totalOf = ({ items }) => sum(items.map(({ kcal }) => kcal));

@@ -1,11 +1,12 @@
 import type { EmbeddedMealModelOptions, MealModel, Photo } from '../mealModel.types';
 import { estimateMeal, showsFood } from './estimateMeal';
 import { loadKnowledge } from './knowledge';
+import { textsOf } from './lexicon';
 import { loadVisionEncoder, toSight } from './siglip/visionEncoder';
 
 export async function loadEmbeddedMealModel(options: EmbeddedMealModelOptions): Promise<MealModel> {
   const knowledge = loadKnowledge();
-  const encode = await loadVisionEncoder(options);
+  const encode = await loadVisionEncoder(options, textsOf(knowledge.lexicon));
 
   async function see(photo: Photo, signal: AbortSignal) {
     signal.throwIfAborted();

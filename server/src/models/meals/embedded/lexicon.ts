@@ -64,3 +64,10 @@ export const toLexicon = (text: TextVectors, habits: Record<string, Habit>) => (
 });
 
 export type Lexicon = ReturnType<typeof toLexicon>;
+
+/** What a photo's views are scored against. A food's place is its place here too. */
+export const textsOf = ({ foods, meals, notFood }: Lexicon): Float32Array[] => [
+  ...foods.map(({ vector }) => vector),
+  ...meals,
+  ...notFood,
+];

@@ -1,14 +1,9 @@
 import { sum } from '@health-trends/core/numbers';
 
 export function dot(a: Float32Array, b: Float32Array): number {
-  // Two running sums let the processor overlap its additions, which nearly halves the time.
-  let even = 0;
-  let odd = 0;
-  for (let at = 1; at < a.length; at += 2) {
-    even += (a[at - 1] ?? 0) * (b[at - 1] ?? 0);
-    odd += (a[at] ?? 0) * (b[at] ?? 0);
-  }
-  return even + odd + (a.length % 2 === 1 ? (a.at(-1) ?? 0) * (b.at(-1) ?? 0) : 0);
+  let total = 0;
+  for (let at = 0; at < a.length; at++) total += (a[at] ?? 0) * (b[at] ?? 0);
+  return total;
 }
 
 export function weightedSum(

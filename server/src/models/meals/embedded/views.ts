@@ -15,8 +15,13 @@ export interface View {
   scores: number[];
 }
 
-const bestOf = (vectors: readonly Float32Array[], embedding: Float32Array) =>
-  Math.max(...vectors.map((vector) => dot(vector, embedding)));
+/** A view's best score for anything that is food, and for anything that is not. */
+function bestOf(scores: Float32Array, { notFood }: Lexicon) {
+  return {
+    food: Math.max(...scores.subarray(0, -notFood.length)),
+    other: Math.max(...scores.subarray(-notFood.length)),
+  };
+}
 
 function belowBest(scores: readonly number[]): number[] {
   const best = Math.max(...scores);
@@ -24,22 +29,25 @@ function belowBest(scores: readonly number[]): number[] {
 }
 
 /** How much better the photo fits food than anything else. */
-export function foodMargin({ whole }: Sight, lexicon: Lexicon): number {
-  const foods = [...lexicon.meals, ...lexicon.foods.map(({ vector }) => vector)];
-  return bestOf(foods, whole) - bestOf(lexicon.notFood, whole) + dot(lexicon.foodness, whole);
+export function foodMargin(
+  { whole, scores: [ofWhole = new Float32Array()] }: Sight,
+  lexicon: Lexicon,
+): number {
+  const { food, other } = bestOf(ofWhole, lexicon);
+  return food - other + dot(lexicon.foodness, whole);
 }
 
 /** Scores every food in every view. The whole photo comes first. A hint is in log odds. */
 export function viewsOf(sight: Sight, lexicon: Lexicon, hintOf: (known: KnownFood) => number): View[] {
   const priors = lexicon.foods.map((known) => known.habit.prior + hintOf(known));
-  const scoresOf = (embedding: Float32Array) =>
-    lexicon.foods.map(({ vector }, at) => dot(vector, embedding) + (priors[at] ?? 0));
+  const withPriors = (scores: Float32Array) => priors.map((prior, at) => prior + (scores[at] ?? 0));
+  const [ofWhole = new Float32Array(), ...ofRegions] = sight.scores;
 
-  const whole = belowBest(scoresOf(sight.whole));
-  const regions = sight.regions.map((embedding) => {
-    const scores = scoresOf(embedding);
+  const whole = belowBest(withPriors(ofWhole));
+  const regions = ofRegions.map((ofRegion) => {
+    const scores = withPriors(ofRegion);
     return {
-      foodChance: 1 / (1 + Math.exp(bestOf(lexicon.notFood, embedding) - Math.max(...scores))),
+      foodChance: 1 / (1 + Math.exp(bestOf(ofRegion, lexicon).other - Math.max(...scores))),
       scores: belowBest(scores.map((score, at) => score + CONTEXT * (whole[at] ?? 0))),
     };
   });

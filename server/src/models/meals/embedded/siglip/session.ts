@@ -1,10 +1,7 @@
-import { availableParallelism } from 'node:os';
 import { isFloat32Array, isUint8Array } from 'node:util/types';
 import { InferenceSession, Tensor } from 'onnxruntime-node';
 import { OnnxGraph } from './onnxGraph';
 import { openTensors } from './safetensors';
-
-const MAX_THREADS = 2;
 
 export type RunGraph = (data: Uint8Array | Int32Array, sizes: number[]) => Promise<Float32Array>;
 
@@ -12,10 +9,8 @@ export type RunGraph = (data: Uint8Array | Int32Array, sizes: number[]) => Promi
 export async function startSession(path: string, describe: (graph: OnnxGraph) => void): Promise<RunGraph> {
   const graph = new OnnxGraph(await openTensors(path));
   describe(graph);
-  const session = await InferenceSession.create(graph.encode(), {
-    intraOpNumThreads: Math.min(MAX_THREADS, availableParallelism()),
-    extra: { session: { intra_op: { allow_spinning: '0' } } },
-  });
+  // A second thread would add a third to the CPU time, and take a core from the rest of the server.
+  const session = await InferenceSession.create(graph.encode(), { intraOpNumThreads: 1 });
   return async (data, sizes) => {
     const input = isUint8Array(data) ? new Tensor('uint8', data, sizes) : new Tensor('int32', data, sizes);
     const { output } = await session.run({ input });

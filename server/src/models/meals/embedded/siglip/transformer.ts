@@ -2,7 +2,7 @@ import type { OnnxGraph } from './onnxGraph';
 
 export const WIDTH = 768;
 export const LAYERS = 12;
-const HEADS = 12;
+export const HEADS = 12;
 
 export type Linear = (graph: OnnxGraph, input: string, name: string) => string;
 
@@ -19,17 +19,11 @@ export function feedForward(graph: OnnxGraph, input: string, name: string, linea
   return linear(graph, active, `${name}.fc2`);
 }
 
-/** Multi-head attention over [tokens, WIDTH] matrices. A `bias` of [1, 1, queries, keys] is added to the scores. */
-export function attention(
-  graph: OnnxGraph,
-  { query, key, value, bias }: { query: string; key: string; value: string; bias?: string },
-): string {
-  const batches = [query, key, value].map((matrix) =>
-    graph.op('Reshape', [matrix, graph.ints(1, -1, WIDTH)]),
-  );
-  const inputs = bias ? [...batches, '', '', bias] : batches;
+/** Multi-head attention over [tokens, WIDTH] matrices of queries, keys and values. */
+function attention(graph: OnnxGraph, matrices: string[]): string {
+  const batches = matrices.map((matrix) => graph.op('Reshape', [matrix, graph.ints(1, -1, WIDTH)]));
   return graph.op('Reshape', [
-    graph.op('MultiHeadAttention', inputs, { num_heads: HEADS }),
+    graph.op('MultiHeadAttention', batches, { num_heads: HEADS }),
     graph.ints(-1, WIDTH),
   ]);
 }
@@ -37,7 +31,7 @@ export function attention(
 export function encoderLayer(graph: OnnxGraph, tokens: string, name: string, linear: Linear): string {
   const normed = layerNorm(graph, tokens, `${name}.layer_norm1`);
   const project = (kind: string) => linear(graph, normed, `${name}.self_attn.${kind}_proj`);
-  const mixed = attention(graph, { query: project('q'), key: project('k'), value: project('v') });
+  const mixed = attention(graph, ['q', 'k', 'v'].map(project));
   const attended = graph.op('Add', [tokens, linear(graph, mixed, `${name}.self_attn.out_proj`)]);
   const renormed = layerNorm(graph, attended, `${name}.layer_norm2`);
   return graph.op('Add', [attended, feedForward(graph, renormed, `${name}.mlp`, linear)]);

@@ -5,6 +5,11 @@ import { eightBitLinear } from './eightBitLinear';
 import { startSession } from './session';
 import { INPUT_SIZES, describeVisionTower } from './visionTower';
 
+export interface VisionSetup {
+  weightsPath: string;
+  texts: readonly Float32Array[];
+}
+
 export interface VisionRequest {
   pixels: Uint8Array;
   port: MessagePort;
@@ -12,7 +17,9 @@ export interface VisionRequest {
 
 export type VisionReply = { output: Float32Array } | { error: string };
 
-void startSession(String(workerData), (graph) => describeVisionTower(graph, eightBitLinear)).then((run) => {
+const { weightsPath, texts } = workerData as VisionSetup;
+
+void startSession(weightsPath, (graph) => describeVisionTower(graph, eightBitLinear, texts)).then((run) => {
   parentPort?.on('message', ({ pixels, port }: VisionRequest) => {
     void run(pixels, INPUT_SIZES)
       .then(

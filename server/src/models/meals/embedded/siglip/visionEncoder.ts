@@ -3,7 +3,7 @@ import type { EmbeddedMealModelOptions, Photo } from '../../mealModel.types';
 import { TOWERS } from './towers';
 import { WIDTH } from './transformer';
 import { startVisionThread } from './visionThread';
-import { REGIONS, SIDE_PX } from './visionTower';
+import { SIDE_PX, TEXTURE_LAYERS, VIEWS } from './visionTower';
 import { findWeights } from './weights';
 
 /** Gives the numbers that `toSight` lays out. */
@@ -15,17 +15,28 @@ export interface Sight {
   regions: Float32Array[];
   /** The whole photo's embedding, followed by its textures. */
   features: Float32Array;
+  /** For the whole photo and then each region, its dot product with each of the encoder's texts. */
+  scores: Float32Array[];
 }
 
 export function toSight(encoded: Float32Array): Sight {
-  const row = (at: number) => encoded.subarray(at * WIDTH, (at + 1) * WIDTH);
-  const regions = Array.from({ length: REGIONS }, (_, at) => row(at + 1));
-  const textures = encoded.subarray((regions.length + 1) * WIDTH);
-  return { whole: row(0), regions, features: Float32Array.from([...row(0), ...textures]) };
+  const split = (values: Float32Array) => {
+    const size = values.length / VIEWS;
+    return Array.from({ length: VIEWS }, (_, at) => values.subarray(at * size, (at + 1) * size));
+  };
+  const [whole = new Float32Array(), ...regions] = split(encoded.subarray(0, VIEWS * WIDTH));
+  const scoresStart = (VIEWS + TEXTURE_LAYERS.length) * WIDTH;
+  const features = Float32Array.from([...whole, ...encoded.subarray(VIEWS * WIDTH, scoresStart)]);
+  return { whole, regions, features, scores: split(encoded.subarray(scoresStart)) };
 }
 
-export async function loadVisionEncoder(options: EmbeddedMealModelOptions): Promise<EncodePhoto> {
-  const run = await startVisionThread(await findWeights(TOWERS.vision, options), options.onLost);
+/** The graph also scores `texts`, in a twentieth of the time that JavaScript would take. */
+export async function loadVisionEncoder(
+  options: EmbeddedMealModelOptions,
+  texts: readonly Float32Array[] = [],
+): Promise<EncodePhoto> {
+  const weightsPath = await findWeights(TOWERS.vision, options);
+  const run = await startVisionThread({ weightsPath, texts }, options.onLost);
   return async ({ pixels, width, height }) =>
     run(
       await sharp(pixels, { raw: { width, height, channels: 3 } })

@@ -3,19 +3,19 @@ import { MessageChannel, Worker } from 'node:worker_threads';
 import { ApiError } from '../../../../apiError';
 import { hostEntry } from '../../../hostEntry';
 import type { OnLost } from '../../../modelSlot';
-import type { VisionReply, VisionRequest } from './vision.host';
+import type { VisionReply, VisionRequest, VisionSetup } from './vision.host';
 
 const RELOAD_SECONDS = 5;
 
 /** Runs the vision tower on a file of weights. An idle thread does not keep the process alive. */
 export async function startVisionThread(
-  weightsPath: string,
+  setup: VisionSetup,
   onLost?: OnLost,
 ): Promise<(pixels: Uint8Array) => Promise<Float32Array>> {
   // The runtime otherwise keeps a device ID and reports its use to Microsoft. A worker's `env` would not reach it.
   process.env.ORT_DISABLE_TELEMETRY = '1';
   const { path, execArgv } = hostEntry(__dirname, 'vision');
-  const worker = new Worker(path, { execArgv, workerData: weightsPath });
+  const worker = new Worker(path, { execArgv, workerData: setup });
   await once(worker, 'message');
   worker.unref();
 

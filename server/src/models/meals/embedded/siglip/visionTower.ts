@@ -1,9 +1,9 @@
 import { ELEMENT, type OnnxGraph } from './onnxGraph';
 import { TOWERS } from './towers';
 import {
+  HEADS,
   LAYERS,
   WIDTH,
-  attention,
   encoderLayer,
   exactLinear,
   feedForward,
@@ -18,9 +18,9 @@ const GRID = SIDE_PX / PATCH_PX;
 export const INPUT_SIZES = [1, SIDE_PX, SIDE_PX, 3];
 const REGION_SIDE = 4;
 const REGION_STARTS = [1, 4, 6, 9];
-const TEXTURE_LAYERS = [6, 8, 10, 12];
+export const TEXTURE_LAYERS = [6, 8, 10, 12];
 const MASKED = -1e4;
-export const REGIONS = REGION_STARTS.length ** 2;
+export const VIEWS = 1 + REGION_STARTS.length ** 2;
 
 function patchTokens(graph: OnnxGraph): string {
   const bytes = graph.op('Cast', [graph.input('uint8', INPUT_SIZES)], { to: ELEMENT.float32 });
@@ -51,23 +51,42 @@ function viewMasks(): number[][] {
   return [patches.map(() => 0), ...regions];
 }
 
+/**
+ * The pooling head's attention, for each view. Its one query is fixed, so the keys' weights are applied to
+ * that, and the values' weights to the pooled tokens: far fewer products than projecting every token.
+ */
+function attendByView(graph: OnnxGraph, tokens: string, head: string): string {
+  const [query, key, value] = [0, 1, 2];
+  const part = (kind: string, at: number) => graph.weight(`${head}.attention.in_proj_${kind}`, at, 3);
+  const reshape = (input: string, ...sizes: number[]) => graph.op('Reshape', [input, graph.ints(...sizes)]);
+  const byHead = (at: number) => reshape(part('weight', at), HEADS, -1, WIDTH);
+
+  const probe = reshape(graph.weight(`${head}.probe`), 1, WIDTH);
+  const queries = graph.op('Gemm', [probe, part('weight', query), part('bias', query)], { transB: 1 });
+  const scaled = graph.op('Mul', [reshape(queries, HEADS, 1, -1), graph.floats([Math.sqrt(HEADS / WIDTH)])]);
+  // The keys' bias adds the same to every token's score, so it is left out.
+  const scores = graph.op('MatMul', [
+    graph.op('MatMul', [scaled, byHead(key)]),
+    graph.op('Transpose', [tokens]),
+  ]);
+  const masks = viewMasks();
+  const shares = graph.op('Softmax', [
+    graph.op('Add', [scores, graph.floats(masks.flat(), [masks.length, GRID * GRID])]),
+  ]);
+  const values = graph.op('MatMul', [
+    graph.op('MatMul', [shares, tokens]),
+    graph.op('Transpose', [byHead(value)], { perm: [0, 2, 1] }),
+  ]);
+  return graph.op('Add', [
+    reshape(graph.op('Transpose', [values], { perm: [1, 0, 2] }), -1, WIDTH),
+    part('bias', value),
+  ]);
+}
+
 /** SigLIP's pooling head, run once for each view. Regions so cost almost nothing beyond the one pass. */
 function pooledViews(graph: OnnxGraph, tokens: string): string {
   const head = `${prefix}.head`;
-  const project = (input: string, part: number) => {
-    const weights = ['weight', 'bias'].map((kind) =>
-      graph.weight(`${head}.attention.in_proj_${kind}`, part, 3),
-    );
-    return graph.op('Gemm', [input, ...weights], { transB: 1 });
-  };
-  const masks = viewMasks();
-  const probe = graph.op('Reshape', [graph.weight(`${head}.probe`), graph.ints(1, WIDTH)]);
-  const mixed = attention(graph, {
-    query: graph.op('Expand', [project(probe, 0), graph.ints(masks.length, WIDTH)]),
-    key: project(tokens, 1),
-    value: project(tokens, 2),
-    bias: graph.floats(masks.flat(), [1, 1, masks.length, GRID * GRID]),
-  });
+  const mixed = attendByView(graph, tokens, head);
   const pooled = exactLinear(graph, mixed, `${head}.attention.out_proj`);
   const refined = feedForward(
     graph,
@@ -84,7 +103,12 @@ function texture(graph: OnnxGraph, tokens: string): string {
   return graph.op('ReduceMean', [graph.op('LayerNormalization', [tokens, scale]), graph.ints(0)]);
 }
 
-export function describeVisionTower(graph: OnnxGraph, linear: Linear): void {
+/** Gives the views' embeddings, the textures, and each view's dot product with each of `texts`, end to end. */
+export function describeVisionTower(
+  graph: OnnxGraph,
+  linear: Linear,
+  texts: readonly Float32Array[] = [],
+): void {
   let tokens = patchTokens(graph);
   const textures = [];
   for (let layer = 0; layer < LAYERS; layer++) {
@@ -92,5 +116,12 @@ export function describeVisionTower(graph: OnnxGraph, linear: Linear): void {
     if (TEXTURE_LAYERS.includes(layer + 1)) textures.push(texture(graph, tokens));
   }
   const views = pooledViews(graph, layerNorm(graph, tokens, `${prefix}.post_layernorm`));
-  graph.output(graph.op('Concat', [views, ...textures], { axis: 0 }));
+  const matrix = new Float32Array(texts.length * WIDTH);
+  texts.forEach((text, at) => matrix.set(text, at * WIDTH));
+  const scores =
+    texts.length > 0
+      ? [graph.op('Gemm', [views, graph.floats(matrix, [texts.length, WIDTH])], { transB: 1 })]
+      : [];
+  const flat = [views, ...textures, ...scores].map((part) => graph.op('Reshape', [part, graph.ints(-1)]));
+  graph.output(graph.op('Concat', flat, { axis: 0 }));
 }

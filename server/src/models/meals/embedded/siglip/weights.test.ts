@@ -63,13 +63,13 @@ test('checks the weights in a named folder, and says what is wrong', async () =>
 });
 
 test("the thread's failure to load is an error, and not a hang", async () => {
-  await expect(startVisionThread(await download())).rejects.toMatchObject({
+  await expect(startVisionThread({ weightsPath: await download(), texts: [] })).rejects.toMatchObject({
     message: expect.stringContaining('no tensor vision_model'),
   });
 });
 
 test('the runtime sets up no telemetry, which would leave a device ID in the home folder', async () => {
-  const script = `require('./visionThread').startVisionThread('none').catch(async () => {
+  const script = `require('./visionThread').startVisionThread({ weightsPath: 'none' }).catch(async () => {
     await require('onnxruntime-node').InferenceSession.create(Uint8Array.of(0)).catch(({ message }) => console.log(message));
   })`;
   const { stdout } = spawnSync(process.execPath, ['--require', 'tsx/cjs', '--eval', script], {
