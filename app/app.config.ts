@@ -56,7 +56,7 @@ const config: ExpoConfig = {
       '@kingstinct/react-native-healthkit',
       {
         NSHealthShareUsageDescription:
-          'Health Trends reads your activity, heart, sleep and nutrition data to work out your trends and scores on this iPhone. If you ask for a report, and agree first, daily figures are uploaded to our server to write it.',
+          'Health Trends reads your activity, heart, sleep, mindfulness and nutrition data to work out your trends and scores on this iPhone. If you ask for a report, and agree first, daily figures are uploaded to our server to write it.',
         NSHealthUpdateUsageDescription:
           'Health Trends saves the calories, protein, carbs and fat of meals that you choose to send to Health.',
         background: false,
