@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import { control, openOnboarded, sharedData, test } from './support/app';
 import { audit } from './support/audit';
 import { chooseFromLibrary, logFood, mealPhoto } from './support/meals';
-import { setNow } from './support/preview';
+import { loadSample, setNow } from './support/preview';
 
 const PIZZA = sharedData('meal-photos/dishes/pizza_11297.jpg');
 const HAVE_ENOUGH_DATA = 4;
@@ -202,4 +202,25 @@ test('meals of several days keep their dates and times through a flight', async 
   await control(page, 'Log again: Banana').click();
   await expect(page.getByText('Health sync failed')).toBeVisible();
   await audit(page, 'Log');
+});
+
+test('another app’s food is switched off, and unsaved changes outlast a reload', async ({ page }) => {
+  await openOnboarded(page);
+  await loadSample(page, 'watch', '2026-05-12');
+  await control(page, 'Log').click();
+  await control(page, 'Add a meal').click();
+  await control(page, /^Banana, /).click();
+  await control(page, 'Double the meal').click();
+  // Changes are stored at a pause in typing.
+  await page.waitForTimeout(1000);
+  await page.reload();
+  await control(page, 'Log').click();
+  await control(page, /^Options for /)
+    .first()
+    .click();
+  await control(page, 'Switch off').click();
+  await expect(page.getByText(/^Switched off/).first()).toBeVisible();
+  await audit(page, 'Log, other apps');
+  await control(page, /Not saved yet/).click();
+  await expect(page.getByLabel('Amount of Banana')).toHaveValue('2');
 });

@@ -10,6 +10,7 @@ import {
   type ItemForm,
 } from '@health-trends/core/meals';
 import { NUTRIENTS } from '@health-trends/core/model';
+import { cn } from 'heroui-native/utils';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
@@ -39,7 +40,13 @@ const useFoodOf = ({ foodId, name }: ItemForm, catalogue: Catalogue | null): Foo
     [catalogue, foodId, name],
   );
 
-export function ItemCard({ item, store, catalogue, canKeep }: ItemListProps & { item: ItemForm }) {
+export function ItemCard({
+  item,
+  store,
+  catalogue,
+  canKeep,
+  className,
+}: ItemListProps & { item: ItemForm; className?: string }) {
   const isOpen = useStore(store, (state) => state.openKey === item.key);
   const wasSubmitted = useStore(store, (state) => state.wasSubmitted);
   const { units } = store.getState();
@@ -56,7 +63,7 @@ export function ItemCard({ item, store, catalogue, canKeep }: ItemListProps & { 
   const change = (changed: ItemForm) => changed !== item && changeItem(store, changed);
 
   return (
-    <Card className="gap-2 py-3">
+    <Card className={cn('gap-2 py-3', className)}>
       <View className="-mr-3 flex-row flex-wrap items-start justify-end">
         <Tappable
           aria-label={`${name}, ${formatKcal(kcal)}, ${facts}`}

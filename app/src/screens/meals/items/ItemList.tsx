@@ -1,6 +1,7 @@
 import type { Catalogue } from '@health-trends/core/foods';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { Button } from '@/components/Button';
@@ -15,9 +16,19 @@ export interface ItemListProps {
   canKeep: boolean;
 }
 
+/** In a long meal, a browser would otherwise lay out and paint the cards out of sight on each key. */
+const FAR_DOWN = {
+  index: 8,
+  classes: 'web:[contain-intrinsic-size:auto_150px] web:[content-visibility:auto]',
+};
+
 const ItemSlot = memo(function ItemSlot({ index, ...list }: ItemListProps & { index: number }) {
   const item = useStore(list.store, (state) => state.items[index]);
-  return item && <ItemCard item={item} {...list} />;
+  return (
+    item && (
+      <ItemCard item={item} className={index >= FAR_DOWN.index ? FAR_DOWN.classes : undefined} {...list} />
+    )
+  );
 });
 
 export const ItemList = memo(function ItemList({ addLabel, ...list }: ItemListProps & { addLabel: string }) {
@@ -38,9 +49,13 @@ export const ItemList = memo(function ItemList({ addLabel, ...list }: ItemListPr
           onDismiss={() => store.setState({ unplaced: unplaced.filter((other) => other !== text) })}
         />
       ))}
-      {keys.map((key, index) => (
-        <ItemSlot key={key} index={index} {...list} />
-      ))}
+      {keys.length > 0 && (
+        <View className="gap-4">
+          {keys.map((key, index) => (
+            <ItemSlot key={key} index={index} {...list} />
+          ))}
+        </View>
+      )}
       <Button
         label={addLabel}
         icon={Plus}
