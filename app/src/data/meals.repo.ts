@@ -27,6 +27,9 @@ const DECIDED = [
 /** Part of every change to a row, so that no change is ever stored without its intent. */
 export const WITH_INTENT = `isHealthPending = 1, healthVersion = healthVersion + 1, healthSync = 'local'`;
 
+/** So that a row whose date is damaged is still found, and reported. */
+const AFTER_ANY_TEXT = '\uffff';
+
 const mealFrom = (row: unknown): LoggedMeal | UnreadableMeal =>
   mealRowSchema.safeParse(row).data ?? unreadableMealRowSchema.parse(row);
 
@@ -70,7 +73,7 @@ export async function purgeMeals(sql: Sql, deletedBefore: Instant): Promise<stri
 export async function mealsSince(
   sql: Sql,
   first: LocalDate,
-  last: LocalDate = '9999-12-31',
+  last: LocalDate = AFTER_ANY_TEXT,
 ): Promise<(LoggedMeal | UnreadableMeal)[]> {
   const rows = await sql.getAllAsync(
     `SELECT * FROM meals WHERE deletedAt IS NULL AND date BETWEEN ? AND ?

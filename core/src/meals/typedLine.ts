@@ -51,14 +51,18 @@ export function readTypedLine(catalogue: Catalogue, ownFoods: readonly OwnFood[]
   return { items, unplaced, hasAmount };
 }
 
+/** Worked out once, since every key looks through all of them. */
+const stemsByItem = new WeakMap<FoodItem, string[]>();
+
 /** Earlier foods that search would not find, since they were typed by hand or logged before foods had IDs. */
 export function eatenMatches(eaten: readonly EatenFood[], query: string): FoodItem[] {
   const typed = stemsOf(query);
   if (typed.length === 0) return [];
   return eaten
     .map(({ item }) => item)
-    .filter(({ foodId, name }) => {
-      const words = foodId ? [] : stemsOf(name);
+    .filter((item) => {
+      const words = stemsByItem.get(item) ?? (item.foodId ? [] : stemsOf(item.name));
+      stemsByItem.set(item, words);
       return typed.every((start) => words.some((word) => word.startsWith(start)));
     });
 }

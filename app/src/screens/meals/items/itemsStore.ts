@@ -36,16 +36,16 @@ interface ItemsState {
 /** One form's foods. Each card follows its own item, so a keystroke costs the same in a list of any length. */
 export type ItemsStore = StoreApi<ItemsState>;
 
-export const createItemsStore = (units: Units, items: ItemForm[], unplaced: string[] = []): ItemsStore =>
+export const createItemsStore = (
+  start: Pick<ItemsState, 'units' | 'items' | 'search'> & { unplaced?: string[] },
+): ItemsStore =>
   createStore<ItemsState>(() => ({
-    units,
-    items,
-    unplaced,
+    unplaced: [],
     favourite: null,
     openKey: null,
-    search: items.length === 0 ? {} : null,
     removed: [],
     wasSubmitted: false,
+    ...start,
   }));
 
 const NONE_REMOVED: ItemsState['removed'] = [];

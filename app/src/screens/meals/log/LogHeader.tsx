@@ -14,6 +14,11 @@ import { HealthNotices, ReadingNotices } from './LogNotices';
 import { TodayCard } from './TodayCard';
 import { UnsavedMeals } from './UnsavedMeals';
 
+const WAYS_IN = [
+  { label: 'Add a meal', icon: Plus, route: 'Review' },
+  { label: 'My foods', icon: BookMarked, route: 'MyFoods' },
+] as const;
+
 export function LogHeader() {
   const navigation = useRootNavigation();
   const isScanning = useSettings((settings) => settings.autoScan);
@@ -24,20 +29,15 @@ export function LogHeader() {
       <ReadingNotices />
       <TodayCard />
       <View className="flex-row flex-wrap gap-2">
-        <Button
-          label="Add a meal"
-          icon={Plus}
-          variant="tertiary"
-          className="grow"
-          onPress={() => navigation.navigate('Review')}
-        />
-        <Button
-          label="My foods"
-          icon={BookMarked}
-          variant="tertiary"
-          className="grow"
-          onPress={() => navigation.navigate('MyFoods')}
-        />
+        {WAYS_IN.map(({ route, ...button }) => (
+          <Button
+            key={route}
+            {...button}
+            variant="tertiary"
+            className="grow"
+            onPress={() => navigation.navigate(route)}
+          />
+        ))}
       </View>
       <HealthNotices />
       {(waiting > 0 || hasAutoScan) && (

@@ -1,5 +1,4 @@
 import {
-  WEIGHT_UNITS,
   labelFormSchema,
   perNutrient,
   weightText,
@@ -11,14 +10,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { NUMBER_PAD } from '@/components/Field';
 import { FooterError } from '@/components/FooterError';
 import { Pills } from '@/components/Pills';
 import { Text } from '@/components/Text';
 import { Sheet } from '@/layouts/Sheet.layout';
 import { useRootNavigation } from '@/routes';
 import { FigureInputs } from '../components/FigureInputs';
-import { FormField } from './FormField';
+import { FormField, weightInput } from './FormField';
 import { useOwnFoodActions, type EditorProps } from './useOwnFoodActions';
 
 const BASES = [
@@ -71,11 +69,10 @@ export function LabelEditor({ own, name, units, takenNames }: EditorProps<LabelF
           autoFocus={!name}
         />
         <FormField
-          {...NUMBER_PAD}
+          {...weightInput(units)}
           control={control}
           name="servingWeight"
           label="One serving (optional)"
-          unit={WEIGHT_UNITS[units].name}
         />
       </Card>
       <Card>

@@ -1,5 +1,4 @@
 import {
-  WEIGHT_UNITS,
   asShown,
   itemFormsOf,
   perNutrient,
@@ -31,7 +30,7 @@ import { ItemList } from '../items/ItemList';
 import { ItemsFooter, submitItems } from '../items/ItemsFooter';
 import { createItemsStore, useTotals, type ItemsStore } from '../items/itemsStore';
 import { WithFoodSearch } from '../items/WithFoodSearch';
-import { FormField } from './FormField';
+import { FormField, weightInput } from './FormField';
 import { useOwnFoodActions, type EditorProps } from './useOwnFoodActions';
 
 function Totals({ store, servings }: { store: ItemsStore; servings?: number }) {
@@ -65,7 +64,7 @@ export function RecipeEditor({ own, name, units, takenNames }: EditorProps<Recip
     resolver: zodResolver(recipeFormSchema(units, takenNames, isRecipe)),
   });
   const [firstItems] = useState(() => itemFormsOf(own?.items ?? [], units));
-  const [store] = useState(() => createItemsStore(units, firstItems));
+  const [store] = useState(() => createItemsStore({ units, items: firstItems, search: own ? null : {} }));
   const haveItemsChanged = useStore(store, (state) => state.items !== firstItems);
   const { failure, save, remove } = useOwnFoodActions(own, formState.isDirty || haveItemsChanged);
   const servings = servingsIn(useWatch({ control, name: 'servings' }));
@@ -113,11 +112,10 @@ export function RecipeEditor({ own, name, units, takenNames }: EditorProps<Recip
                   className={half}
                 />
                 <FormField
-                  {...NUMBER_PAD}
+                  {...weightInput(units)}
                   control={control}
                   name="cookedWeight"
                   label="Cooked weight"
-                  unit={WEIGHT_UNITS[units].name}
                   onBlur={() => formState.isSubmitted && void trigger()}
                   className={half}
                 />

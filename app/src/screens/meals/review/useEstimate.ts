@@ -36,5 +36,3 @@ export function useEstimate(
   const isNoteWaiting = !!estimate && !choices.catalogue && choices.note.trim() !== '';
   return { ...followed, estimate, isPlain: choices.isPlain, isNoteWaiting, choose };
 }
-
-export type EstimateState = ReturnType<typeof useEstimate>;

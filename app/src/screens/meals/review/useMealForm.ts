@@ -33,7 +33,16 @@ export function useMealForm(start: ReviewStart, catalogue: Catalogue | null) {
     return zodResolver(mealFormSchema(latest))(values, context, options);
   };
   const form = useForm({ defaultValues: edit.details, resolver, mode: 'onChange' });
-  const [store] = useState(() => createItemsStore(start.units, edit.items, edit.unplaced));
+  const [store] = useState(() => {
+    // A note can leave an estimate without foods, and must then be in view.
+    const isBlank = edit.items.length === 0 && !start.estimateWith && !start.isRestored;
+    return createItemsStore({
+      units: start.units,
+      items: edit.items,
+      unplaced: edit.unplaced,
+      search: isBlank ? {} : null,
+    });
+  });
   const estimate = useEstimate(start, store, catalogue);
   const { estimated, isPlain } = estimate;
   const named = useStore(store, (state) => state.favourite) ?? estimate.named;
