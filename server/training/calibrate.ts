@@ -19,7 +19,7 @@ import { fitRegression, type Plate, type TextHints } from './fitRegression';
 const FOLDS = 5;
 const SLIGHT_PENALTY = 0.01;
 /** The shares of weighed plates that fall below each threshold. */
-const BELOW = { familiar: 0.95, unfamiliar: 0.99, foodMargin: 0.007 };
+const BELOW = { familiar: 0.95, unfamiliar: 0.99, foodMargin: 0.01 };
 
 /** Weighs each plate with a regression that saw nothing from that plate's day: a plate was photographed as it grew. */
 function weighUnseen(plates: readonly Plate[], hints: TextHints) {

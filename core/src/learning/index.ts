@@ -1,4 +1,4 @@
 export { encodeFingerprint } from './fingerprint';
 export { keptEstimateOf, keptEstimateSchema, type KeptEstimate, type RememberedMeal } from './memory';
-export { personalise, type Basis, type PersonalEstimate } from './personalise';
+export { personalise, recall, type Basis } from './recall';
 export { rangeAfter } from './range';

@@ -10,6 +10,8 @@ export const keptEstimateSchema = z.object({
   plain: keptItemsSchema,
   /** What the user was shown before any note or edit. */
   offered: keptItemsSchema,
+  /** What earlier meals made of its energy, whether or not that was offered. */
+  proposedKcal: z.number().optional(),
 });
 export type KeptEstimate = z.infer<typeof keptEstimateSchema>;
 type KeptItem = KeptEstimate['plain'][number];
@@ -22,9 +24,14 @@ export interface RememberedMeal extends Pick<MealEntry, 'id' | 'name' | 'note' |
 
 const keep = (items: readonly FoodItem[]) => items.map(({ name, grams, kcal }) => ({ name, grams, kcal }));
 
-export const keptEstimateOf = (plain: readonly FoodItem[], offered: readonly FoodItem[]): KeptEstimate => ({
+export const keptEstimateOf = (
+  plain: readonly FoodItem[],
+  offered: readonly FoodItem[],
+  proposedKcal?: number,
+): KeptEstimate => ({
   plain: keep(plain),
   offered: keep(offered),
+  ...(proposedKcal !== undefined && { proposedKcal }),
 });
 
 export const kcalOf = (items: readonly KeptItem[]): number => sum(items.map(({ kcal }) => kcal));

@@ -1,10 +1,8 @@
 import type { EstimatedItem } from '../contract';
 import { mean, median, sum } from '../numbers';
-import { isCorrected, namesake, type RememberedMeal } from './memory';
+import { namesake, type RememberedMeal } from './memory';
 import { resized } from './resize';
 
-/** Habits change, and each meal that is looked at has to be read from storage. */
-const RECENT_MEALS = 100;
 const HELPINGS = { min: 2, max: 8 };
 /** Added to the sum of squares of a food's log weights: two equal helpings do not prove a habit. */
 const PRIOR_SPREAD = 0.03;
@@ -30,11 +28,8 @@ function usualFactor(item: EstimatedItem, corrected: readonly RememberedMeal[]):
   return (Math.exp(usual) / item.grams) ** (say < FULL_SAY ? say ** 2 : 1);
 }
 
-export function withUsualPortions(
+/** `corrected` is newest first. */
+export const withUsualPortions = (
   items: readonly EstimatedItem[],
-  history: readonly RememberedMeal[],
-  isUsable: (meal: RememberedMeal) => boolean,
-): EstimatedItem[] {
-  const corrected = history.slice(0, RECENT_MEALS).filter((meal) => isUsable(meal) && isCorrected(meal));
-  return items.map((item) => resized(item, usualFactor(item, corrected)));
-}
+  corrected: readonly RememberedMeal[],
+): EstimatedItem[] => items.map((item) => resized(item, usualFactor(item, corrected)));

@@ -5,7 +5,7 @@ import type { Weighing } from './portionModel';
 
 /**
  * All three readings run low on real meals: diaries leave food out, and the weighed plates are small.
- * Chosen on half of the restaurant photos, as the factor that removes their bias.
+ * Chosen on half of the restaurant photos, to err a little high there: undercounting is the worse error.
  */
 const UNDERCOUNT = 1.35;
 /** A group of foods that fills this share of a photo is about two thirds of a portion. */
