@@ -6,6 +6,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { Icon } from '@/components/Icon';
+import { useIsLater } from '@/components/Later';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { formatDate } from '@/format/dates';
@@ -55,6 +56,8 @@ function describe({ date, recovery, tags = [], isLocked }: DayDialProps): string
 /** A date inside the ring of its Recovery. A dot marks a tagged day. */
 export const DayDial = memo(function DayDial(props: DayDialProps) {
   const { date, recovery, tags, weekday, isSelected, isLocked, onSelect } = props;
+  // The arcs follow the first frame, which launch waits for.
+  const isLater = useIsLater();
   return (
     <Tappable
       aria-label={describe(props)}
@@ -78,7 +81,7 @@ export const DayDial = memo(function DayDial(props: DayDialProps) {
           recovery === null && !isLocked && 'border border-dashed border-separator',
         )}
       >
-        {recovery !== null && !isLocked && <Arc recovery={recovery} />}
+        {isLater && recovery !== null && !isLocked && <Arc recovery={recovery} />}
         <Text
           variant="secondary"
           allowFontScaling={false}
