@@ -51,7 +51,6 @@ export type FoodState = (typeof FOOD_STATES)[number];
 export interface Food {
   /** Stable across releases: `plain:white-rice`, `fndds:11100000`, `sr28:09522`, `cofid:13-145`. */
   id: string;
-  code?: number;
   name: string;
   /** Set where the name leaves it open and the figures depend on it. */
   state?: FoodState;
@@ -88,14 +87,3 @@ export interface Catalogue {
 export interface OfferedItem extends FoodItem {
   alternatives: FoodItem[];
 }
-
-export type PortionRow = [label: string, grams: number];
-
-/** A food as the generated catalogue stores it. */
-export type FoodRow = [
-  name: string,
-  aliases: string[],
-  code: number,
-  per100g: [kcal: number, protein: number, carbs: number, fat: number],
-  portions: [PortionRow, ...PortionRow[]],
-];

@@ -1,9 +1,6 @@
 export { parseAmount } from './amounts/parseAmount';
 export { formatAmount, unitNameFor, unitsOf, usualAmount, type Amount, type Unit } from './amounts/units';
 export { creditOf } from './credit';
-export { FOODS } from './first/catalogue';
-export { matchFood } from './first/matchFood';
-export { searchFoods } from './first/search';
 export type { Catalogue, Food, FoodGroup, FoodSource, OfferedItem, Portion, UserFoods } from './food.types';
 export { itemOf, withoutState } from './itemOf';
 export { applyNote, type NotedMeal } from './note/applyNote';

@@ -20,11 +20,9 @@ test('the tables are read once, and again after a read that failed', async () =>
 test("on the iPhone, the asset's local file is read", async () => {
   const file = new File(Paths.cache, 'ExponentAsset-0f3c.txt');
   file.write('the tables');
-  const fromModule = jest
-    .spyOn(Asset, 'fromModule')
-    .mockReturnValue({
-      downloadAsync: async () => ({ localUri: file.uri, uri: 'http://localhost:8081/foods.txt' }),
-    });
+  const fromModule = jest.spyOn(Asset, 'fromModule').mockReturnValue({
+    downloadAsync: async () => ({ localUri: file.uri, uri: 'http://localhost:8081/foods.txt' }),
+  });
 
   // Other tests get the tables from the disk, through a mapping that this path passes by.
   expect(await require('@/device/foods/readTables').readTables()).toBe('the tables');

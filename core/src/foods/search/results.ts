@@ -1,4 +1,5 @@
 import { NUTRIENTS } from '../../model';
+import type { Food } from '../food.types';
 import { stemSet } from '../words/stem';
 import { bitsOf, type QueryWord } from './query';
 import type { Hit, Ranking } from './rank';
@@ -39,15 +40,14 @@ export function fitting(
 const NEAR = { kcal: 8, protein: 2, carbs: 2, fat: 2 };
 /** Another table's "Bananas" is the same food, even where its figures differ more than a variety's may. */
 const NEAR_SHARE = { variety: 0.12, namesake: 0.3 };
-const MAX_UNSAID_OF_NAMESAKE = -0.7;
+const MAX_UNSAID_OF_NAMESAKE = -0.5;
+
+const isEntryOf = ({ source }: Food, id: string) =>
+  source.kind === 'table' && id === `${source.table}:${source.code}`;
 
 function isDuplicateOf({ food: shown, kind, found, unsaid }: Hit, hit: Hit): boolean {
   const { id, name, per100g } = hit.food;
-  if (
-    name === shown.name ||
-    (shown.source.kind === 'table' && id === `${shown.source.table}:${shown.source.code}`)
-  )
-    return true;
+  if (name === shown.name || isEntryOf(shown, id)) return true;
   const share = hit.unsaid <= MAX_UNSAID_OF_NAMESAKE ? NEAR_SHARE.namesake : NEAR_SHARE.variety;
   return (
     (kind === hit.kind || (unsaid <= MAX_UNSAID_OF_NAMESAKE && shown.group === hit.food.group)) &&
@@ -58,13 +58,22 @@ function isDuplicateOf({ food: shown, kind, found, unsaid }: Hit, hit: Hit): boo
   );
 }
 
-/** Leaves out a table's food where a better hit is of its kind and has nearly its figures. */
+const isTableRow = ({ food }: Hit) => isEntryOf(food, food.id);
+
+/**
+ * Leaves out a table's food where a better hit is of its kind and has nearly its figures.
+ * One that has a plain name gives its place to that.
+ */
 export function folded(hits: readonly Hit[], isKept: (hit: Hit) => boolean = () => false): Hit[] {
+  const plain = hits.filter((hit) => !isTableRow(hit));
   const shown: Hit[] = [];
   hits.forEach((hit) => {
-    const { id, source } = hit.food;
-    const isTableRow = source.kind === 'table' && id.startsWith(source.table);
-    if (!isTableRow || isKept(hit) || !shown.some((other) => isDuplicateOf(other, hit))) shown.push(hit);
+    const mayFold = isTableRow(hit) && !isKept(hit);
+    if (mayFold && shown.some((other) => isDuplicateOf(other, hit))) return;
+    const twin = mayFold
+      ? plain.find(({ food, found }) => found === hit.found && isEntryOf(food, hit.food.id))
+      : undefined;
+    if (!shown.includes(twin ?? hit)) shown.push(twin ?? hit);
   });
   return shown;
 }
