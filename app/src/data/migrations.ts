@@ -2,7 +2,7 @@ import { daysTablesV1, daysToCacheV2, daysV3 } from './schema/days.schema';
 import { eraseV3 } from './schema/erase.schema';
 import { mealsTablesV1, mealsV3 } from './schema/meals.schema';
 import { planTablesV1 } from './schema/plan.schema';
-import { reportsTablesV1, reportsV3 } from './schema/reports.schema';
+import { reportsTablesV1 } from './schema/reports.schema';
 import { scanTablesV1, scanV3 } from './schema/scan.schema';
 import { tagsV3 } from './schema/tags.schema';
 
@@ -10,5 +10,5 @@ import { tagsV3 } from './schema/tags.schema';
 export const MIGRATIONS: readonly string[] = [
   daysTablesV1 + mealsTablesV1 + planTablesV1 + reportsTablesV1 + scanTablesV1,
   daysToCacheV2,
-  daysV3 + eraseV3 + mealsV3 + reportsV3 + scanV3 + tagsV3,
+  daysV3 + eraseV3 + mealsV3 + scanV3 + tagsV3,
 ];

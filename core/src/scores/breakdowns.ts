@@ -18,7 +18,7 @@ function breakdown<Input extends string>(
 const both = (first: number | null, second: number | null) =>
   first === null || second === null ? null : first + second;
 
-export function recoveryOf(
+export function recoveryScoreOf(
   day: DailyMetrics,
   hrvZ: Comparison['z'],
   restingZ: Comparison['z'],
@@ -34,26 +34,26 @@ export function recoveryOf(
   return breakdown(RECOVERY.base, { hrv, restingHr, sleepEfficiency }, earned);
 }
 
-export function heartOf(hrvZ: Comparison['z'], restingZ: Comparison['z']): ScoredDay['heart'] {
+export function heartScoreOf(hrvZ: Comparison['z'], restingZ: Comparison['z']): ScoredDay['heart'] {
   const hrv = hrvZ === null ? null : HEART.hrvPoints * hrvZ;
   const restingHr = restingZ === null ? null : 0 - HEART.restingHrPoints * restingZ;
   return breakdown(HEART.base, { hrv, restingHr }, both(hrv, restingHr));
 }
 
-export function activityOf(day: DailyMetrics): ScoredDay['activity'] {
+export function activityScoreOf(day: DailyMetrics): ScoredDay['activity'] {
   const steps = day.steps === null ? null : (day.steps * ACTIVITY.stepsPoints) / ACTIVITY.steps;
   const workoutMinutes = (day.workoutMinutes * ACTIVITY.workoutPoints) / ACTIVITY.workoutMinutes;
   return breakdown(0, { steps, workoutMinutes }, both(steps, workoutMinutes));
 }
 
-export function sleepOf(day: DailyMetrics): ScoredDay['sleep'] {
+export function sleepScoreOf(day: DailyMetrics): ScoredDay['sleep'] {
   const sleepEfficiency = day.sleepEfficiency === null ? null : day.sleepEfficiency * SLEEP.efficiencyPoints;
   const sleepMinutes =
     day.sleepMinutes === null ? null : Math.min(day.sleepMinutes / SLEEP.minutes, 1) * SLEEP.durationPoints;
   return breakdown(0, { sleepEfficiency, sleepMinutes }, both(sleepEfficiency, sleepMinutes));
 }
 
-export function nutritionOf(
+export function nutritionScoreOf(
   day: DailyMetrics,
   { kcalTarget, proteinTarget }: Targets,
 ): ScoredDay['nutrition'] {

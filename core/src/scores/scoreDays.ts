@@ -1,7 +1,7 @@
 import { emptyDay, type DailyMetrics, targetsOn, type TargetHistory } from '../model';
 import { dateOfDayNumber, dayNumber, daysBetween, type DateRange, type LocalDate } from '../time';
 import { baselineTracker } from './baseline';
-import { activityOf, heartOf, nutritionOf, recoveryOf, sleepOf } from './breakdowns';
+import { activityScoreOf, heartScoreOf, nutritionScoreOf, recoveryScoreOf, sleepScoreOf } from './breakdowns';
 import { loadTracker, unfinishedLoad } from './load';
 import { stressTracker } from './stress';
 import type { ScoredDay } from './types';
@@ -48,11 +48,11 @@ export function scoreDays(days: readonly DailyMetrics[], options: ScoringOptions
     const targets = targetsOn(history, date);
     const hrv = nextHrv(metrics.hrvMs, metrics.hrvTracker, metrics.hrvTiming, isSick);
     const restingHr = nextRestingHr(metrics.restingHr, metrics.restingHrTracker, null, isSick);
-    const recovery = recoveryOf(metrics, hrv.z, restingHr.z);
-    const heart = heartOf(hrv.z, restingHr.z);
-    const activity = activityOf(metrics);
-    const sleep = sleepOf(metrics);
-    const nutrition = nutritionOf(metrics, targets);
+    const recovery = recoveryScoreOf(metrics, hrv.z, restingHr.z);
+    const heart = heartScoreOf(hrv.z, restingHr.z);
+    const activity = activityScoreOf(metrics);
+    const sleep = sleepScoreOf(metrics);
+    const nutrition = nutritionScoreOf(metrics, targets);
     const load = nextLoad(metrics);
     const stress = nextStress(hrv.z, restingHr.z);
     before = {

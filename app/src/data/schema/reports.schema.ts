@@ -11,5 +11,3 @@ CREATE TABLE reports (
   error TEXT
 );
 `;
-
-export const reportsV3 = ``;
