@@ -21,7 +21,7 @@ function backendUrl(): string {
 const config: ExpoConfig = {
   name: 'Health Trends',
   slug: 'health-trends',
-  version: '1.1.0',
+  version: '1.2.0',
   platforms: ['ios', 'web'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
