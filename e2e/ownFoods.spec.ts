@@ -7,7 +7,9 @@ test('a typed line becomes a meal in any units, and a double tap adds a food onc
   await page.evaluate('preview.change({ deniedWrites: ["kcal", "protein", "carbs", "fat"] })');
   await control(page, 'Log').click();
   await control(page, 'Add a meal').click();
-  await page.getByLabel('Search foods').fill('2 eggs, toast with butter, caesar salad, 200 ml oat milk, zzyzx');
+  await page
+    .getByLabel('Search foods')
+    .fill('2 eggs, toast with butter, caesar salad, 200 ml oat milk, zzyzx');
   await expect(page.getByText('Not understood: “zzyzx”')).toBeVisible();
   await audit(page, 'Food search, a line');
   await control(page, /^Add \d foods/).click();
@@ -19,7 +21,9 @@ test('a typed line becomes a meal in any units, and a double tap adds a food onc
 
   await control(page, 'Add a meal').click();
   await page.getByLabel('Search foods').fill('banana');
-  await control(page, /^Banana, /).first().dblclick();
+  await control(page, /^Banana, /)
+    .first()
+    .dblclick();
   await expect(page.getByLabel('Amount of Banana')).toHaveValue('1');
   await control(page, /^Save/).click();
   await page.evaluate('preview.change({ deniedWrites: [] })');

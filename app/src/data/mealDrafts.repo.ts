@@ -21,7 +21,10 @@ export async function setDraftNote(sql: Sql, id: string, note: string): Promise<
 }
 
 export async function setDraftAnalysis(sql: Sql, id: string, analysis: MealAnalysis): Promise<void> {
-  await sql.runAsync('UPDATE meal_drafts SET analysis = ?, isNoteInAnalysis = 0 WHERE id = ?', [JSON.stringify(analysis), id]);
+  await sql.runAsync('UPDATE meal_drafts SET analysis = ?, isNoteInAnalysis = 0 WHERE id = ?', [
+    JSON.stringify(analysis),
+    id,
+  ]);
 }
 
 /** Resolves to the draft as it was, or to null if there was none. */

@@ -4,10 +4,16 @@ import type { Sql } from './database';
 import { jsonColumn, ownFoodRowSchema, readableRows, storedItemSchema } from './mealRows';
 
 export const allOwnFoods = async (sql: Sql): Promise<OwnFood[]> =>
-  readableRows(ownFoodRowSchema, await sql.getAllAsync('SELECT * FROM own_foods ORDER BY name COLLATE NOCASE'));
+  readableRows(
+    ownFoodRowSchema,
+    await sql.getAllAsync('SELECT * FROM own_foods ORDER BY name COLLATE NOCASE'),
+  );
 
 /** Adds it, or replaces the one with its ID. */
-export async function putOwnFood(sql: Sql, { id, kind, name, updatedAt, ...details }: OwnFood): Promise<void> {
+export async function putOwnFood(
+  sql: Sql,
+  { id, kind, name, updatedAt, ...details }: OwnFood,
+): Promise<void> {
   await sql.runAsync(
     'INSERT OR REPLACE INTO own_foods (id, kind, name, details, updatedAt) VALUES (?, ?, ?, ?, ?)',
     [id, kind, name, JSON.stringify(details), updatedAt],

@@ -12,7 +12,10 @@ export const ROWS_PER_PHOTO = 40;
 const BUSY_MS = 50;
 
 /** Returns what to await after each step. The steps are synchronous on the iPhone, and would freeze the screen. */
-export function trackProgress({ signal, onProgress }: ArchiveTask, total: number): (amount: number) => Promise<void> {
+export function trackProgress(
+  { signal, onProgress }: ArchiveTask,
+  total: number,
+): (amount: number) => Promise<void> {
   let done = 0;
   let shownAt = performance.now();
   return async (amount) => {

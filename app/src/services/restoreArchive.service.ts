@@ -1,4 +1,10 @@
-import { ArchiveError, openArchive, type ArchiveReader, type Manifest, type Row } from '@health-trends/core/archive';
+import {
+  ArchiveError,
+  openArchive,
+  type ArchiveReader,
+  type Manifest,
+  type Row,
+} from '@health-trends/core/archive';
 import { sum } from '@health-trends/core/numbers';
 import { mergeRecords, newRecords } from '@/data/archive/merge.repo';
 import { photosInUse } from '@/data/archive/records.repo';
@@ -21,7 +27,8 @@ async function readRecords(archive: ArchiveReader, step: Step): Promise<Records>
   const records = emptyRecords();
   for (const table of TABLE_NAMES) {
     await archive.readRows(table, async (rows) => {
-      if (!rows.every((row) => SAVED_TABLES[table].schema.safeParse(row).success)) throw new ArchiveError('damaged');
+      if (!rows.every((row) => SAVED_TABLES[table].schema.safeParse(row).success))
+        throw new ArchiveError('damaged');
       records[table].push(...rows);
       await step(rows.length);
     });
@@ -39,7 +46,11 @@ function withoutPhotos(records: Records, missing: ReadonlySet<unknown>): Records
   };
 }
 
-async function restore({ db, devices: { files, health } }: Context, archive: ArchiveReader, task: ArchiveTask): Promise<RestoredArchive> {
+async function restore(
+  { db, devices: { files, health } }: Context,
+  archive: ArchiveReader,
+  task: ArchiveTask,
+): Promise<RestoredArchive> {
   const { rows, savedAt, settings } = archive.manifest;
   const step = trackProgress(task, sum(Object.values(rows)) + archive.photoCount * ROWS_PER_PHOTO);
   const saved = await readRecords(archive, step);
@@ -61,7 +72,9 @@ async function restore({ db, devices: { files, health } }: Context, archive: Arc
     const idsInHealth = await health.savedEntryIds().catch(() => new Set<string>());
     await step(0);
     task.onProgress(1);
-    const added = await db.write((sql) => mergeRecords(sql, withoutPhotos(saved, missing), savedAt, idsInHealth));
+    const added = await db.write((sql) =>
+      mergeRecords(sql, withoutPhotos(saved, missing), savedAt, idsInHealth),
+    );
     return {
       savedAt,
       settings,

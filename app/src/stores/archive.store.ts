@@ -36,7 +36,10 @@ export const cancelArchiveJob = (): void => useArchive.getState().running?.stop.
 
 export const forgetArchiveOutcome = (): void => useArchive.setState({ ended: null });
 
-async function run(job: ArchiveJob, work: (task: ArchiveTask) => Promise<ArchiveOutcome | null>): Promise<void> {
+async function run(
+  job: ArchiveJob,
+  work: (task: ArchiveTask) => Promise<ArchiveOutcome | null>,
+): Promise<void> {
   if (useArchive.getState().running) return;
   const stop = new AbortController();
   // An erase forgets the job.
@@ -44,8 +47,11 @@ async function run(job: ArchiveJob, work: (task: ArchiveTask) => Promise<Archive
   const onProgress = (share: number) => isCurrent() && useArchive.setState({ running: { job, share, stop } });
 
   useArchive.setState({ running: { job, share: null, stop }, ended: null });
-  const outcome = await work({ signal: stop.signal, onProgress }).catch((error: unknown): ArchiveOutcome | null =>
-    stop.signal.aborted ? null : { kind: 'failed', refusal: error instanceof ArchiveError ? error.message : null },
+  const outcome = await work({ signal: stop.signal, onProgress }).catch(
+    (error: unknown): ArchiveOutcome | null =>
+      stop.signal.aborted
+        ? null
+        : { kind: 'failed', refusal: error instanceof ArchiveError ? error.message : null },
   );
   if (isCurrent()) useArchive.setState({ running: null, ended: outcome && { job, outcome } });
 }
@@ -58,7 +64,14 @@ export const saveData = (): Promise<void> =>
 
 /** Each store shows its own failure, and the restore is stored whatever happens here. */
 async function showRestored(): Promise<void> {
-  await Promise.allSettled([loadTravel().then(tick), loadTags(), loadChoices(), loadMeals(), loadReports(), reloadLoggedMeals()]);
+  await Promise.allSettled([
+    loadTravel().then(tick),
+    loadTags(),
+    loadChoices(),
+    loadMeals(),
+    loadReports(),
+    reloadLoggedMeals(),
+  ]);
   // Restored journeys can cut past days anew.
   void Promise.allSettled([syncMeals(), rereadHealth()]);
 }

@@ -15,7 +15,8 @@ type PhoneSetting =
 
 export type SavedSettings = Omit<Settings, PhoneSetting>;
 
-const target = (name: keyof typeof TARGET_LIMITS) => z.int().min(TARGET_LIMITS[name].min).max(TARGET_LIMITS[name].max);
+const target = (name: keyof typeof TARGET_LIMITS) =>
+  z.int().min(TARGET_LIMITS[name].min).max(TARGET_LIMITS[name].max);
 const targets = { kcalTarget: target('kcalTarget'), proteinTarget: target('proteinTarget') };
 
 /** Parsing drops the rest. A new setting does not compile until it is here or in `PhoneSetting`. */
@@ -32,7 +33,10 @@ export function mergeSettings(own: SavedSettings, saved: SavedSettings): SavedSe
   const withOwnTargets = { ...saved, kcalTarget, proteinTarget, pastTargets };
   const [first, ...later] = pastTargets;
   const start = first ?? own;
-  if (start.kcalTarget !== DEFAULT_TARGETS.kcalTarget || start.proteinTarget !== DEFAULT_TARGETS.proteinTarget)
+  if (
+    start.kcalTarget !== DEFAULT_TARGETS.kcalTarget ||
+    start.proteinTarget !== DEFAULT_TARGETS.proteinTarget
+  )
     return withOwnTargets;
   if (!first) return saved;
   const last = targetsOn(targetHistoryOf(saved), addDays(first.until, -1));

@@ -34,14 +34,18 @@ const MEAL_COLUMNS: Columns<Meal> = {
   'Protein (g)': (meal) => meal.protein,
   'Carbs (g)': (meal) => meal.carbs,
   'Fat (g)': (meal) => meal.fat,
-  Foods: (meal) => meal.items.map(({ name, grams }) => (grams > 0 ? `${name} (${roundTo(grams, 1)} g)` : name)).join('; '),
+  Foods: (meal) =>
+    meal.items.map(({ name, grams }) => (grams > 0 ? `${name} (${roundTo(grams, 1)} g)` : name)).join('; '),
   Note: (meal) => meal.note,
   Photo: (meal) => meal.photoUri,
 };
 
 /** Oldest first. */
 export const mealsCsv = (meals: readonly Meal[]): string =>
-  csvOf(MEAL_COLUMNS, [...meals].sort((a, b) => a.takenAt - b.takenAt));
+  csvOf(
+    MEAL_COLUMNS,
+    [...meals].sort((a, b) => a.takenAt - b.takenAt),
+  );
 
 const DAY_COLUMNS: Columns<ScoredDay> = {
   Recovery: ({ derived }) => derived.recovery,

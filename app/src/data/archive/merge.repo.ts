@@ -12,20 +12,31 @@ const ROW_BY_ROW = TABLE_NAMES.filter((table) => table !== 'zone_stays');
 export async function newRecords(sql: Sql, saved: Records): Promise<Records> {
   const records = emptyRecords();
   for (const table of ROW_BY_ROW) records[table] = await newRows(sql, table, saved[table]);
-  const mealIds = new Set((await sql.getAllAsync<{ id: unknown }>('SELECT id FROM meals')).map(({ id }) => id));
+  const mealIds = new Set(
+    (await sql.getAllAsync<{ id: unknown }>('SELECT id FROM meals')).map(({ id }) => id),
+  );
   return { ...records, meal_drafts: records.meal_drafts.filter(({ id }) => !mealIds.has(id)) };
 }
 
 async function selectHealthTraces(sql: Sql): Promise<Map<string, HealthTrace>> {
-  const rows = await sql.getAllAsync<HealthTrace & { id: string }>('SELECT id, healthVersion, healthNutrients FROM meals');
+  const rows = await sql.getAllAsync<HealthTrace & { id: string }>(
+    'SELECT id, healthVersion, healthNutrients FROM meals',
+  );
   return new Map(rows.map((row) => [row.id, row]));
 }
 
 /** Returns the rows that were stored. Nothing of the phone's is lost to an older row. */
-export async function mergeRecords(sql: Sql, saved: Records, savedAt: Instant, idsInHealth: ReadonlySet<string>): Promise<Records> {
+export async function mergeRecords(
+  sql: Sql,
+  saved: Records,
+  savedAt: Instant,
+  idsInHealth: ReadonlySet<string>,
+): Promise<Records> {
   const records = await newRecords(sql, saved);
   const traces = await selectHealthTraces(sql);
-  records.meals = records.meals.map((meal) => restoredMeal(meal, idsInHealth.has(String(meal.id)), traces.get(String(meal.id))));
+  records.meals = records.meals.map((meal) =>
+    restoredMeal(meal, idsInHealth.has(String(meal.id)), traces.get(String(meal.id))),
+  );
   for (const table of ROW_BY_ROW) await putRows(sql, table, records[table]);
   await sql.execAsync('DELETE FROM meal_drafts WHERE id IN (SELECT id FROM meals)');
 

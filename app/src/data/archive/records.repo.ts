@@ -1,6 +1,13 @@
 import { inParts, type Row } from '@health-trends/core/archive';
 import type { Sql } from '../database';
-import { SAVED_TABLES, TABLE_NAMES, emptyRecords, photosOf, type Records, type TableName } from './savedTables';
+import {
+  SAVED_TABLES,
+  TABLE_NAMES,
+  emptyRecords,
+  photosOf,
+  type Records,
+  type TableName,
+} from './savedTables';
 
 const selectFrom = (sql: Sql, table: TableName, columns: string) =>
   sql.getAllAsync<Row>(`SELECT ${columns} FROM ${table} WHERE ${SAVED_TABLES[table].where ?? 'true'}`);
@@ -42,4 +49,6 @@ export async function putRows(sql: Sql, table: TableName, rows: readonly Row[]):
 
 /** Deleted meals' too, since their files stay until they are purged. */
 export const photosInUse = async (sql: Sql): Promise<Set<string>> =>
-  new Set(photosOf(await sql.getAllAsync<Row>('SELECT photoUri FROM meals UNION SELECT photoUri FROM meal_drafts')));
+  new Set(
+    photosOf(await sql.getAllAsync<Row>('SELECT photoUri FROM meals UNION SELECT photoUri FROM meal_drafts')),
+  );

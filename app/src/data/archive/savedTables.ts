@@ -23,7 +23,12 @@ const TABLES = {
     key: ['id'],
     where: 'deletedAt IS NULL',
     version: 'updatedAt',
-    schema: mealRowSchema.extend({ photoUri: photoNameSchema.nullable(), deletedAt: z.null(), healthVersion: z.int().min(0), healthNutrients: text }),
+    schema: mealRowSchema.extend({
+      photoUri: photoNameSchema.nullable(),
+      deletedAt: z.null(),
+      healthVersion: z.int().min(0),
+      healthNutrients: text,
+    }),
   },
   meal_drafts: { key: ['id'], schema: draftRowSchema.extend({ photoUri: photoNameSchema }) },
   meal_memories: {
@@ -65,7 +70,8 @@ export const UNSAVED_TABLES = [
   'erase_order',
 ];
 
-export const emptyRecords = (): Records => Object.fromEntries(TABLE_NAMES.map((name): [string, Row[]] => [name, []])) as Records;
+export const emptyRecords = (): Records =>
+  Object.fromEntries(TABLE_NAMES.map((name): [string, Row[]] => [name, []])) as Records;
 
 /** The photos that these rows show, in the rows' order. */
 export const photosOf = (rows: readonly Row[]): string[] => [

@@ -28,7 +28,11 @@ export const createIphoneArchives = (): Archives => ({
         handle.close();
         return shareAsync(file.uri);
       },
-      release: () => tidy(() => handle.close(), () => folder.delete()),
+      release: () =>
+        tidy(
+          () => handle.close(),
+          () => folder.delete(),
+        ),
     };
   },
 
@@ -44,7 +48,11 @@ export const createIphoneArchives = (): Archives => ({
         handle.offset = start;
         return handle.readBytes(length);
       },
-      release: () => tidy(() => handle.close(), () => file.delete()),
+      release: () =>
+        tidy(
+          () => handle.close(),
+          () => file.delete(),
+        ),
     };
   },
 });

@@ -36,7 +36,11 @@ export function createLocalArchives(): LocalArchives {
     async pick() {
       const bytes = picks.shift();
       if (!bytes) return null;
-      return { size: bytes.length, read: async (start, length) => bytes.slice(start, start + length), release: () => undefined };
+      return {
+        size: bytes.length,
+        read: async (start, length) => bytes.slice(start, start + length),
+        release: () => undefined,
+      };
     },
     lastShared: () => shared,
     pickNext: (bytes) => void picks.push(bytes),

@@ -27,7 +27,8 @@ export function YourDataScreen() {
         onStart={restoreData}
       />
       <Text variant="caption" className="px-2">
-        The file has no password and holds health figures, so keep it somewhere private. Your subscription and what you have agreed to upload are not in it.
+        The file has no password and holds health figures, so keep it somewhere private. Your subscription and
+        what you have agreed to upload are not in it.
       </Text>
     </Page>
   );

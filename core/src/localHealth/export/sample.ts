@@ -1,4 +1,4 @@
-import { decode, type Attributes } from 'saxen';
+import { decode } from 'saxen';
 import type { SourceKind } from '../../model';
 import { DAY_MS, MINUTE_MS, type Instant } from '../../time';
 import type { LocalSample } from '../sampleSet';

@@ -17,7 +17,15 @@ function Progress({ label, share }: { label: string; share: number }) {
   const percent = Math.floor(share * 100);
   return (
     <View>
-      <View role="progressbar" aria-label={label} aria-valuenow={percent} aria-valuemin={0} aria-valuemax={100} accessible className="h-2 overflow-hidden rounded-full bg-default">
+      <View
+        role="progressbar"
+        aria-label={label}
+        aria-valuenow={percent}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        accessible
+        className="h-2 overflow-hidden rounded-full bg-default"
+      >
         <View className="h-2 rounded-full bg-accent" style={{ width: `${percent}%` }} />
       </View>
       <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
@@ -60,7 +68,13 @@ export function JobCard({ job, icon, title, text, action, onStart }: JobCardProp
       </View>
       <Text variant="secondary">{text}</Text>
       {share === null ? (
-        <Button label={action} variant={job === 'save' ? 'primary' : 'tertiary'} isBusy={running?.job === job} isDisabled={running !== null} onPress={() => void onStart()} />
+        <Button
+          label={action}
+          variant={job === 'save' ? 'primary' : 'tertiary'}
+          isBusy={running?.job === job}
+          isDisabled={running !== null}
+          onPress={() => void onStart()}
+        />
       ) : (
         <Progress label={DOING[job]} share={share} />
       )}
