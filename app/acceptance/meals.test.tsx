@@ -125,7 +125,7 @@ describe('Capture', () => {
     await tap(/Not analysed yet/);
     await tap('Log by hand');
     await type('Search foods', 'bananna');
-    await tap(/^Banana, /);
+    await tap(/^Banana, \d/);
     await tap(/^Save/);
     const [photoUri] = await phone.devices.files.names();
     expect(meals()).toMatchObject([

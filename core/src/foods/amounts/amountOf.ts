@@ -85,9 +85,11 @@ function inInches(food: Food, inches: number, count: number): Amount | null {
 export const weighedAmount = ({ value, unit, size, isVolume }: Measured, food: Food | null): Amount =>
   amountIn({ name: unit, grams: size * (isVolume && food ? densityOf(food) : 1) }, value);
 
-/** With no number, a portion may still be named: "footlong sub". */
-function unnumbered({ food, terms }: Asked): Amount {
+/** With no number, a portion may still be named: "footlong sub". "Whole pizza" is one, but "whole almonds" are not. */
+function unnumbered(asked: Asked): Amount | null {
+  const { food, terms, quantity } = asked;
   const names = stemsOf([food.name, ...food.aliases].join(' '));
+  if (terms.includes('whole') && !names.includes('whole') && !quantity.isPlural) return counted(asked);
   const named = portionUnitsOf(food).find(({ name }) => terms.includes(name) && !names.includes(name));
   return named ? amountIn({ name: named.name, grams: named.grams }, 1) : usualAmount(food);
 }

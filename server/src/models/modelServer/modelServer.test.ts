@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { gzipSync } from 'node:zlib';
-import { itemOf, matchFood } from '@health-trends/core/foods';
+import { itemOf } from '@health-trends/core/foods';
+import { diskCatalogue } from '@health-trends/core/foods/disk';
 import { startServer } from '../..';
 import { completion, raw, startFakeModelServer } from '../../../testing/fakeModelServer';
 import { afterTest, refusalOf, until } from '../../../testing/helpers';
@@ -46,7 +47,7 @@ const mealFrom = async (answer, note = undefined) =>
 
 test("a food in the catalogue gets the catalogue's figures, whatever the model says", async () => {
   const { items } = await mealFrom(sighting(item('banana', 120)));
-  const { name, grams, kcal, protein, carbs, fat } = itemOf(matchFood('banana'), 120);
+  const { name, grams, kcal, protein, carbs, fat } = itemOf(diskCatalogue().byId('plain:banana'), 120);
   expect(items).toMatchObject([{ name, grams, kcal, protein, carbs, fat }]);
 });
 
