@@ -206,7 +206,7 @@ test('meals of several days keep their dates and times through a flight', async 
 
 test('another app’s food is switched off, and unsaved changes outlast a reload', async ({ page }) => {
   await openOnboarded(page);
-  await loadSample(page, 'watch', '2026-05-12');
+  await loadSample(page, 'watch', '2026-05-12T20:00');
   await control(page, 'Log').click();
   await control(page, 'Add a meal').click();
   await control(page, /^Banana, /).click();
