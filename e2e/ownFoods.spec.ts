@@ -26,6 +26,7 @@ test('a typed line becomes a meal in any units, and a double tap adds a food onc
     .dblclick();
   await expect(page.getByLabel('Amount of Banana')).toHaveValue('1');
   await control(page, /^Save/).click();
+  await expect(control(page, /^Banana, .*Local$/)).toBeVisible();
   await page.evaluate('preview.change({ deniedWrites: [] })');
   await page.reload();
   await control(page, 'Log').click();

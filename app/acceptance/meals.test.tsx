@@ -27,6 +27,7 @@ test('check 7: a photo’s estimate, with edited grams, is saved to the log and 
   expectText(/^Likely 430 to 720 kcal · AI confidence 82%/);
   expect(screen.getByRole('switch', { name: 'Also save to Health' })).toBeChecked();
   await type('Grams of Salmon', '300');
+  expect(screen.queryByText(/^Likely /)).toBeNull();
   await tap('Save · 860 kcal');
 
   expect(button('Salmon with rice, Breakfast · 08:10, 860 kcal, Saved to Health')).toBeOnTheScreen();

@@ -19,10 +19,17 @@ import { useMealName } from './useMealName';
 
 const SCALES = { Halve: 0.5, Double: 2 };
 
-function Confidence({ confidence, range }: { confidence: number; range?: Estimate['kcalRange'] }) {
+interface ConfidenceProps {
+  confidence: number;
+  kcal: number;
+  range?: Estimate['kcalRange'];
+}
+
+/** The range is the photo's, so it is dropped once the user's corrections have left it. */
+function Confidence({ confidence, kcal, range }: ConfidenceProps) {
   return (
     <Text variant="secondary">
-      {range && (
+      {range && range.low <= kcal && kcal <= range.high && (
         <Text variant="secondary" className="font-semibold text-foreground">
           {`Likely ${formatNumber(range.low)} to ${formatNumber(range.high)}\u00a0kcal · `}
         </Text>
@@ -85,7 +92,7 @@ export function MealSummary({ identity, meal }: { identity: MealIdentity; meal: 
         </View>
       </View>
       {aiConfidence !== null && (
-        <Confidence confidence={aiConfidence} range={meal.estimate.estimate?.kcalRange} />
+        <Confidence confidence={aiConfidence} kcal={totals.kcal} range={meal.estimate.estimate?.kcalRange} />
       )}
       <MacroBars nutrition={totals} />
       <Scales store={meal.store} />
