@@ -74,6 +74,16 @@ test.describe('beside the phone', () => {
     await expect(section(page, 'Airplane mode')).toBeVisible();
   });
 
+  test('a reload in the middle of a refresh opens the app', async ({ page }) => {
+    await openOnboarded(page);
+    await loadWatchSample(page);
+    for (const zone of ['Asia/Tokyo', 'Asia/Dubai', 'Europe/London', 'America/Chicago']) {
+      await page.evaluate(`void preview.change({ zone: '${zone}' })`);
+      await page.reload();
+      await expect(control(page, 'Capture a meal')).toBeVisible();
+    }
+  });
+
   test('a flight leaves the past as it was', async ({ page }) => {
     await openOnboarded(page);
     await page.evaluate(`preview.change({ zone: 'Europe/Prague' })`);

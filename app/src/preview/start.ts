@@ -4,7 +4,7 @@ import { previewApi } from './api';
 import { devices, restoreDevices } from './devices';
 import { restoreLibrary } from './library';
 import { loadExportInAddress } from './loadSamples';
-import { finishReinstall } from './storage';
+import { finishReinstall, whenFilesAreFree } from './storage';
 
 /** Long enough for the page before a reload to have let go. */
 const OTHER_TAB_AFTER_MS = 1000;
@@ -49,6 +49,7 @@ async function runInOneTab(run: () => Promise<void>): Promise<void> {
 export function startPreview(): void {
   window.preview = previewApi;
   runInOneTab(async () => {
+    await whenFilesAreFree();
     await finishReinstall();
     restoreDevices();
     await restoreLibrary();

@@ -19,6 +19,15 @@ export const storedHealth = <Key extends keyof StoredHealth>(key: Key) =>
 export const storeHealth = <Key extends keyof StoredHealth>(key: Key, value: StoredHealth[Key]) =>
   set(key, value, healthStore);
 
+/** After a reload, the last page's SQLite worker can hold its files for a moment longer. */
+export async function whenFilesAreFree(): Promise<void> {
+  const [navigation] = performance.getEntriesByType('navigation') as PerformanceNavigationTiming[];
+  if (navigation?.type !== 'reload') return;
+  const worker = new Worker(new URL('./freeFiles.worker', window.location.href));
+  await new Promise((resolve) => (worker.onmessage = worker.onerror = resolve));
+  worker.terminate();
+}
+
 /** The database's files are in use while the app runs, so they are removed after a reload. */
 export function reinstall(): void {
   sessionStorage.setItem(REINSTALL_FLAG, 'yes');
