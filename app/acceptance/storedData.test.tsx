@@ -10,21 +10,27 @@ import {
 } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { encodeFingerprint, keptEstimateOf } from '@health-trends/core/learning';
 import { sampleHistory } from '@health-trends/core/localHealth';
 import { SICK } from '@health-trends/core/tags';
 import { DAY_MS, HOUR_MS } from '@health-trends/core/time';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, userEvent } from '@testing-library/react-native';
 import * as database from '@/data/database';
+import { putMemory } from '@/data/mealMemories.repo';
 import { MIGRATIONS } from '@/data/migrations';
 import * as planSection from '@/screens/settings/components/PlanSection';
+import { readEarlierMeals } from '@/services/meals.service';
+import { readUsersFoods } from '@/services/ownFoods.service';
 import { useHealthAccess } from '@/stores/access.store';
 import { setFoodAppMuted, setWorkoutLeftOut, useChoices } from '@/stores/choices.store';
 import { useClock } from '@/stores/clock.store';
 import { useHealth } from '@/stores/health.store';
 import { useMeals } from '@/stores/meals.store';
+import { addFavourite } from '@/stores/ownFoods.store';
+import { context } from '@/stores/runtime';
 import { resetSettings, updateSettings, useSettings } from '@/stores/settings.store';
-import { setTag, useTags } from '@/stores/tags.store';
+import { setNote, setTag, useTags } from '@/stores/tags.store';
 import { HEALTH_VERSIONS, createTestHealth } from '../testing/healthKit';
 import { createPhone, expectText, tap } from '../testing/phone';
 import { databaseFile, replaceDatabaseFile } from '../testing/sqlite';
@@ -176,8 +182,25 @@ async function saveAsRelease(release: string) {
   writeFileSync(join(folder, 'asyncStorage.json'), `${JSON.stringify(storage, null, 2)}\n`);
 }
 
+const FINGERPRINT = { model: 'test', code: encodeFingerprint(Array.from({ length: 128 }, (_, at) => at)) };
+
+const firstWorkout = () => useHealth.getState().days.flatMap(({ metrics }) => metrics.workouts)[0];
+
+async function expectAllOfFormat3() {
+  expect(useChoices.getState()).toEqual({ leftOutWorkouts: [firstWorkout().id], mutedFoodApps: ['Yazio'] });
+  expect([...useTags.getState().sickDates]).toEqual(['2026-05-01']);
+  expect([...useTags.getState().notes]).toEqual([['2026-05-01', 'Sore throat']]);
+  expect(useClock.getState().calendar.startOf('2026-05-01')).toBe(Date.parse('2026-05-01T00:00+01:00'));
+  expect((await readUsersFoods(context())).ownFoods).toMatchObject([{ name: 'Salmon with rice' }]);
+  const [remembered] = await readEarlierMeals(context());
+  expect(remembered.fingerprint).toEqual(FINGERPRINT);
+  expect(remembered.estimate.plain).toMatchObject([{ name: 'Salmon' }, { name: 'White rice' }]);
+  await tap('Trends');
+  expect(screen.getByRole('radio', { name: '90 days' })).toBeChecked();
+}
+
 // With SAVE_RELEASE=x.y.z this also writes that release's folder.
-test('travel, choices, tags and the window outlive a restart', async () => {
+test('travel, choices, tags, own foods, remembered meals and the window outlive a restart', async () => {
   const phone = await releasedPhone({}, '1.1.0');
   const { clock } = phone.devices;
   // Every release's files were last synced at this time.
@@ -185,12 +208,17 @@ test('travel, choices, tags and the window outlive a restart', async () => {
   addThreeWeeks(phone);
   clock.travelTo('Europe/London');
   await phone.launch();
-  const [workout] = useHealth.getState().days.flatMap(({ metrics }) => metrics.workouts);
+  const [, salmon] = useMeals.getState().days.flatMap(({ meals }) => meals);
   await act(async () => {
     await Promise.all([
-      setWorkoutLeftOut(workout.id, true),
+      setWorkoutLeftOut(firstWorkout().id, true),
       setFoodAppMuted('Yazio', true),
       setTag('2026-05-01', SICK, true),
+      setNote('2026-05-01', 'Sore throat'),
+      addFavourite(salmon),
+      context().db.write((sql) =>
+        putMemory(sql, salmon.id, FINGERPRINT, keptEstimateOf(salmon.items, salmon.items)),
+      ),
     ]);
     updateSettings({ windowDays: 90 });
   });
@@ -198,12 +226,13 @@ test('travel, choices, tags and the window outlive a restart', async () => {
   await phone.foreground();
 
   await phone.restart();
-  expect(useChoices.getState()).toEqual({ leftOutWorkouts: [workout.id], mutedFoodApps: ['Yazio'] });
-  expect([...useTags.getState().sickDates]).toEqual(['2026-05-01']);
-  expect(useClock.getState().calendar.startOf('2026-05-01')).toBe(Date.parse('2026-05-01T00:00+01:00'));
-  await tap('Trends');
-  expect(screen.getByRole('radio', { name: '90 days' })).toBeChecked();
+  await expectAllOfFormat3();
   if (process.env.SAVE_RELEASE) await saveAsRelease(process.env.SAVE_RELEASE);
+});
+
+test('those of release 1.2.0 open too', async () => {
+  await (await releasedPhone({}, '1.2.0')).launch();
+  await expectAllOfFormat3();
 });
 
 test('a migration that fails halfway changes nothing, and the app says so', async () => {
