@@ -39,7 +39,10 @@ function weighUnseen(plates: readonly Plate[], hints: TextHints) {
 const levelOf = (values: number[], shareBelow: number) => tidy(quantile(values, shareBelow) ?? 0);
 
 function fitHalfWidth(outcomes: readonly { kcal: number; truth: number }[]): Calibration['halfWidth'] {
-  const errors = outcomes.map(({ kcal, truth }) => rootErrorOf(Math.abs(Math.log(truth / kcal)), kcal));
+  // A morsel can be estimated at 0 kcal, which has no logarithm.
+  const errors = outcomes.map(({ kcal, truth }) =>
+    rootErrorOf(Math.abs(Math.log1p(truth) - Math.log1p(kcal)), kcal),
+  );
   const roots = outcomes.map(({ kcal }) => Math.sqrt(kcal));
   const {
     bias,
