@@ -4,6 +4,7 @@ import {
   METRICS,
   RECOVERY,
   SLEEP,
+  breakdownsOf,
   wholePoints,
   type Breakdown,
   type ScoreId,
@@ -53,6 +54,7 @@ function whyMissing({ metrics }: ScoredDay, metric: SourceMetricId): string {
 /** Each input of a score on a day, with what it is held against and the points that it added or took. */
 export function scoreInputs(id: ScoreId, day: ScoredDay): ScoreInput[] {
   const { targets } = day;
+  const { recovery, heartScore, activityScore, sleepScore, nutritionScore } = breakdownsOf(day);
   function input(metric: SourceMetricId, note: string, points: number | null = null): ScoreInput {
     const value = METRICS[metric].read(day);
     return { metric, value, points, note: value === null ? whyMissing(day, metric) : note };
@@ -67,32 +69,28 @@ export function scoreInputs(id: ScoreId, day: ScoredDay): ScoreInput[] {
   switch (id) {
     case 'recovery':
       return [
-        scored(day.recovery, 'hrv', hrvNote),
-        scored(day.recovery, 'restingHr', restingNote),
-        scored(
-          day.recovery,
-          'sleepEfficiency',
-          aim('sleepEfficiency', 'neutral', RECOVERY.neutralEfficiency),
-        ),
+        scored(recovery, 'hrv', hrvNote),
+        scored(recovery, 'restingHr', restingNote),
+        scored(recovery, 'sleepEfficiency', aim('sleepEfficiency', 'neutral', RECOVERY.neutralEfficiency)),
       ];
     case 'heartScore':
-      return [scored(day.heart, 'hrv', hrvNote), scored(day.heart, 'restingHr', restingNote)];
+      return [scored(heartScore, 'hrv', hrvNote), scored(heartScore, 'restingHr', restingNote)];
     case 'stressIndex':
       return [input('restingHr', restingNote), input('hrv', hrvNote)];
     case 'activityScore':
       return [
-        scored(day.activity, 'steps', aim('steps', 'of', ACTIVITY.steps)),
-        scored(day.activity, 'workoutMinutes', aim('workoutMinutes', 'of', ACTIVITY.workoutMinutes)),
+        scored(activityScore, 'steps', aim('steps', 'of', ACTIVITY.steps)),
+        scored(activityScore, 'workoutMinutes', aim('workoutMinutes', 'of', ACTIVITY.workoutMinutes)),
       ];
     case 'sleepScore':
       return [
-        scored(day.sleep, 'sleepMinutes', aim('sleepMinutes', 'of', SLEEP.minutes)),
-        scored(day.sleep, 'sleepEfficiency', 'of time in bed'),
+        scored(sleepScore, 'sleepMinutes', aim('sleepMinutes', 'of', SLEEP.minutes)),
+        scored(sleepScore, 'sleepEfficiency', 'of time in bed'),
       ];
     case 'nutritionScore':
       return [
-        scored(day.nutrition, 'dietKcal', aim('dietKcal', 'target', targets.kcalTarget)),
-        scored(day.nutrition, 'protein', aim('protein', 'target', targets.proteinTarget)),
+        scored(nutritionScore, 'dietKcal', aim('dietKcal', 'target', targets.kcalTarget)),
+        scored(nutritionScore, 'protein', aim('protein', 'target', targets.proteinTarget)),
       ];
     case 'loadRatio':
       return loadInputs(day, input);

@@ -3,60 +3,53 @@ import { clamp, roundTo, sum } from '../numbers';
 import { ACTIVITY, HEART, MAX_SCORE, NUTRITION, RECOVERY, SLEEP } from './formulas';
 import type { Breakdown, Comparison, ScoredDay } from './types';
 
-/** `earned` is the sum of the points, or null where the score lacks an input that it needs. */
-function breakdown<Input extends string>(
-  base: number,
-  points: Record<Input, number | null>,
-  earned: number | null,
-): Breakdown<Input> {
-  if (earned === null) return { score: null, unclamped: null, base, points, isCapped: false };
-  const total = base + earned;
-  const isCapped = total < 0 || total > MAX_SCORE;
-  return { score: isCapped ? clamp(total, 0, MAX_SCORE) : total, unclamped: total, base, points, isCapped };
-}
+type Points<Input extends string> = Breakdown<Input>['points'];
 
-const both = (first: number | null, second: number | null) =>
-  first === null || second === null ? null : first + second;
+/** A score's points, and their sum with its base: null where the score lacks an input that it needs. */
+type Sum<Input extends string> = Points<Input> & { total: number | null };
 
-export function recoveryScoreOf(
+const both = (base: number, first: number | null, second: number | null) =>
+  first === null || second === null ? null : base + (first + second);
+
+export function recoverySumOf(
   day: DailyMetrics,
   hrvZ: Comparison['z'],
   restingZ: Comparison['z'],
-): ScoredDay['recovery'] {
+): Sum<'hrv' | 'restingHr' | 'sleepEfficiency'> {
   const hrv = hrvZ === null ? null : RECOVERY.hrvPoints * hrvZ;
   const restingHr = restingZ === null ? null : 0 - RECOVERY.restingHrPoints * restingZ;
   const sleepEfficiency =
     day.sleepEfficiency === null
       ? null
       : (RECOVERY.sleepPoints * (day.sleepEfficiency - RECOVERY.neutralEfficiency)) / RECOVERY.efficiencyStep;
-  const earned =
-    hrv === null && restingHr === null ? null : (hrv ?? 0) + (restingHr ?? 0) + (sleepEfficiency ?? 0);
-  return breakdown(RECOVERY.base, { hrv, restingHr, sleepEfficiency }, earned);
+  const earned = (hrv ?? 0) + (restingHr ?? 0) + (sleepEfficiency ?? 0);
+  const total = hrv === null && restingHr === null ? null : RECOVERY.base + earned;
+  return { total, hrv, restingHr, sleepEfficiency };
 }
 
-export function heartScoreOf(hrvZ: Comparison['z'], restingZ: Comparison['z']): ScoredDay['heart'] {
+export function heartSumOf(hrvZ: Comparison['z'], restingZ: Comparison['z']): Sum<'hrv' | 'restingHr'> {
   const hrv = hrvZ === null ? null : HEART.hrvPoints * hrvZ;
   const restingHr = restingZ === null ? null : 0 - HEART.restingHrPoints * restingZ;
-  return breakdown(HEART.base, { hrv, restingHr }, both(hrv, restingHr));
+  return { total: both(HEART.base, hrv, restingHr), hrv, restingHr };
 }
 
-export function activityScoreOf(day: DailyMetrics): ScoredDay['activity'] {
+export function activitySumOf(day: DailyMetrics): Sum<'steps' | 'workoutMinutes'> {
   const steps = day.steps === null ? null : (day.steps * ACTIVITY.stepsPoints) / ACTIVITY.steps;
   const workoutMinutes = (day.workoutMinutes * ACTIVITY.workoutPoints) / ACTIVITY.workoutMinutes;
-  return breakdown(0, { steps, workoutMinutes }, both(steps, workoutMinutes));
+  return { total: both(0, steps, workoutMinutes), steps, workoutMinutes };
 }
 
-export function sleepScoreOf(day: DailyMetrics): ScoredDay['sleep'] {
+export function sleepSumOf(day: DailyMetrics): Sum<'sleepEfficiency' | 'sleepMinutes'> {
   const sleepEfficiency = day.sleepEfficiency === null ? null : day.sleepEfficiency * SLEEP.efficiencyPoints;
   const sleepMinutes =
     day.sleepMinutes === null ? null : Math.min(day.sleepMinutes / SLEEP.minutes, 1) * SLEEP.durationPoints;
-  return breakdown(0, { sleepEfficiency, sleepMinutes }, both(sleepEfficiency, sleepMinutes));
+  return { total: both(0, sleepEfficiency, sleepMinutes), sleepEfficiency, sleepMinutes };
 }
 
-export function nutritionScoreOf(
+export function nutritionSumOf(
   day: DailyMetrics,
   { kcalTarget, proteinTarget }: Targets,
-): ScoredDay['nutrition'] {
+): Sum<'dietKcal' | 'protein'> {
   const dietKcal =
     day.dietKcal === null
       ? null
@@ -65,8 +58,25 @@ export function nutritionScoreOf(
     day.protein === null
       ? null
       : 0 - (Math.max(0, proteinTarget - day.protein) / proteinTarget) * NUTRITION.proteinPoints;
-  return breakdown(NUTRITION.base, { dietKcal, protein }, both(dietKcal, protein));
+  return { total: both(NUTRITION.base, dietKcal, protein), dietKcal, protein };
 }
+
+export const toScore = (total: number | null): number | null =>
+  total !== null && (total < 0 || total > MAX_SCORE) ? clamp(total, 0, MAX_SCORE) : total;
+
+function toBreakdown<Whole extends Sum<never>>({ total, ...points }: Whole, base = 0) {
+  const score = toScore(total);
+  return { score, unclamped: total, base, points, isCapped: score !== total };
+}
+
+/** How each of a day's scores came about. Few days are ever explained, so this is not kept with them. */
+export const breakdownsOf = ({ metrics, hrv, restingHr, targets }: ScoredDay) => ({
+  recovery: toBreakdown(recoverySumOf(metrics, hrv.z, restingHr.z), RECOVERY.base),
+  heartScore: toBreakdown(heartSumOf(hrv.z, restingHr.z), HEART.base),
+  activityScore: toBreakdown(activitySumOf(metrics)),
+  sleepScore: toBreakdown(sleepSumOf(metrics)),
+  nutritionScore: toBreakdown(nutritionSumOf(metrics, targets), NUTRITION.base),
+});
 
 /** An input's points as a whole number, rounded so that the shown points add up to the shown score. */
 export function wholePoints<Input extends string>(

@@ -1,4 +1,4 @@
-export { isShortNight, wholePoints } from './breakdowns';
+export { breakdownsOf, isShortNight, wholePoints } from './breakdowns';
 export * from './counting';
 export * from './formulas';
 export { dayLoadOf, loadLabelOf, ratioWithExtraLoad, unfinishedLoad } from './load';

@@ -1,7 +1,7 @@
 import type { DailyMetrics, LoadLabel } from '../model';
 import { roundTo } from '../numbers';
 import { LOAD } from './formulas';
-import { RunningMeans, type KnownMean } from './runningMeans';
+import { movingMean, type KnownMean } from './movingMean';
 import type { DayLoad, LoadDetail, ScoredDay } from './types';
 
 type Activity = Pick<DailyMetrics, 'steps' | 'activeKcal' | 'workoutMinutes'>;
@@ -32,18 +32,19 @@ export function loadLabelOf(ratio: number): LoadLabel {
   return ratio <= LOAD.highUpTo ? 'high' : 'very high';
 }
 
-/** Returns a function to call once for each of `length` consecutive days. */
-export function loadTracker(length: number): (day: DailyMetrics) => LoadDetail {
-  const totals = new RunningMeans(length);
-  const estimates = new RunningMeans(length);
+/** Returns a function to call once for each consecutive day. */
+export function loadTracker(): (day: DailyMetrics) => LoadDetail {
+  const acute = movingMean(LOAD.acuteDays);
+  const chronic = movingMean(LOAD.chronicDays);
+  const estimates = movingMean(LOAD.acuteDays);
 
   return (metrics) => {
     const day = dayLoadOf(metrics);
-    totals.push(day && day.total);
-    estimates.push(day?.isEstimated ? day.total : null);
+    const total = day && day.total;
+    acute.push(total);
+    chronic.push(total);
+    estimates.push(day?.isEstimated ? total : null);
 
-    const acute = totals.over(LOAD.acuteDays);
-    const chronic = totals.over(LOAD.chronicDays);
     const ratio = ratioOf(acute, chronic);
     return {
       date: metrics.date,
@@ -54,7 +55,7 @@ export function loadTracker(length: number): (day: DailyMetrics) => LoadDetail {
       day,
       acuteDays: acute.count,
       chronicDays: chronic.count,
-      estimatedDays: estimates.over(LOAD.acuteDays).count,
+      estimatedDays: estimates.count,
     };
   };
 }

@@ -1,5 +1,6 @@
 import { isKnown } from '../numbers';
 import { addDays, rangeEnding, type LocalDate } from '../time';
+import { recoverySumOf } from './breakdowns';
 import { BASELINE, RECOVERY } from './formulas';
 import { dayOn, daysIn } from './scoreDays';
 import type { ScoredDay } from './types';
@@ -20,11 +21,14 @@ export interface RecoveryStanding {
   lowerThan: number;
 }
 
+const unclampedOf = (day: ScoredDay | undefined) =>
+  day && recoverySumOf(day.metrics, day.hrv.z, day.restingHr.z).total;
+
 /** Among the 28 mornings before, by the unclamped value, so that 0 and 100 still mean something. Null under 7. */
 export function recoveryStandingOf(days: readonly ScoredDay[], date: LocalDate): RecoveryStanding | null {
-  const own = dayOn(days, date)?.recovery.unclamped;
+  const own = unclampedOf(dayOn(days, date));
   const earlier = daysIn(days, rangeEnding(addDays(date, -1), BASELINE.windowDays))
-    .map((day) => day?.recovery.unclamped)
+    .map(unclampedOf)
     .filter(isKnown);
   if (!isKnown(own) || earlier.length < BASELINE.minDays) return null;
   return {

@@ -4,6 +4,7 @@ import { emptyDay } from '../model';
 import { clamp, isKnown, mean, median, roundTo, standardDeviation, sum } from '../numbers';
 import { addDays, datesIn, rangeEnding, zoneCalendar } from '../time';
 import {
+  breakdownsOf,
   dayOn,
   isShortNight,
   loadLabelOf,
@@ -115,13 +116,7 @@ test('every score matches the plain statement of the rules', () => {
 test('the shown points add up to the shown score', () => {
   fc.assert(
     fc.property(histories, (rows) => {
-      const breakdowns = score(rows).flatMap((day) => [
-        day.recovery,
-        day.heart,
-        day.activity,
-        day.sleep,
-        day.nutrition,
-      ]);
+      const breakdowns = score(rows).flatMap((day) => Object.values(breakdownsOf(day)));
       for (const breakdown of breakdowns.filter((one) => one.score !== null && !one.isCapped)) {
         const shown = Object.keys(breakdown.points).map((input) => wholePoints(breakdown, input) ?? 0);
         expect(breakdown.base + sum(shown)).toBe(Math.round(breakdown.score));

@@ -1,7 +1,7 @@
 import { emptyDay, type DailyMetrics, targetsOn, type TargetHistory } from '../model';
 import { dateOfDayNumber, dayNumber, daysBetween, type DateRange, type LocalDate } from '../time';
 import { baselineTracker } from './baseline';
-import { activityScoreOf, heartScoreOf, nutritionScoreOf, recoveryScoreOf, sleepScoreOf } from './breakdowns';
+import { activitySumOf, heartSumOf, nutritionSumOf, recoverySumOf, sleepSumOf, toScore } from './breakdowns';
 import { loadTracker, unfinishedLoad } from './load';
 import { stressTracker } from './stress';
 import type { ScoredDay } from './types';
@@ -35,8 +35,8 @@ export function scoreDays(days: readonly DailyMetrics[], options: ScoringOptions
   const run = consecutive(days, through);
   const nextHrv = baselineTracker('hrv');
   const nextRestingHr = baselineTracker('restingHr');
-  const nextLoad = loadTracker(run.length);
-  const nextStress = stressTracker(run.length);
+  const nextLoad = loadTracker();
+  const nextStress = stressTracker();
   let before: ScoredDay | undefined;
 
   return run.map((metrics) => {
@@ -48,11 +48,6 @@ export function scoreDays(days: readonly DailyMetrics[], options: ScoringOptions
     const targets = targetsOn(history, date);
     const hrv = nextHrv(metrics.hrvMs, metrics.hrvTracker, metrics.hrvTiming, isSick);
     const restingHr = nextRestingHr(metrics.restingHr, metrics.restingHrTracker, null, isSick);
-    const recovery = recoveryScoreOf(metrics, hrv.z, restingHr.z);
-    const heart = heartScoreOf(hrv.z, restingHr.z);
-    const activity = activityScoreOf(metrics);
-    const sleep = sleepScoreOf(metrics);
-    const nutrition = nutritionScoreOf(metrics, targets);
     const load = nextLoad(metrics);
     const stress = nextStress(hrv.z, restingHr.z);
     before = {
@@ -60,27 +55,22 @@ export function scoreDays(days: readonly DailyMetrics[], options: ScoringOptions
       metrics,
       derived: {
         date,
-        recovery: recovery.score,
+        recovery: toScore(recoverySumOf(metrics, hrv.z, restingHr.z).total),
         acuteLoad: load.acute,
         chronicLoad: load.chronic,
         loadRatio: load.ratio,
         loadLabel: load.label,
         stressIndex: stress.index,
         stressTrend: stress.trend,
-        activityScore: activity.score,
-        heartScore: heart.score,
-        sleepScore: sleep.score,
-        nutritionScore: nutrition.score,
+        activityScore: toScore(activitySumOf(metrics).total),
+        heartScore: toScore(heartSumOf(hrv.z, restingHr.z).total),
+        sleepScore: toScore(sleepSumOf(metrics).total),
+        nutritionScore: toScore(nutritionSumOf(metrics, targets).total),
       },
       isUnfinished,
       targets,
       hrv,
       restingHr,
-      recovery,
-      heart,
-      activity,
-      sleep,
-      nutrition,
       load,
       shownLoad: isUnfinished ? unfinishedLoad(load, before?.shownLoad) : load,
       stress: stress.detail,

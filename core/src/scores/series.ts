@@ -10,7 +10,7 @@ import {
 } from './counting';
 import { CARDIO_CAPACITY_DAYS } from './formulas';
 import { METRICS, type MetricId } from './metrics';
-import { RunningMeans } from './runningMeans';
+import { movingMean } from './movingMean';
 import { daysIn } from './scoreDays';
 import type { ScoredDay } from './types';
 
@@ -65,8 +65,11 @@ export function seriesOf(days: readonly ScoredDay[], id: MetricId, range: DateRa
   const leftOutOn = countingRule(days, id, range);
   const lead = AVERAGE_DAYS - 1;
   const span = daysIn(days, { first: addDays(range.first, -lead), last: range.last });
-  const counted = new RunningMeans(span.length);
-  for (const day of span) counted.push(day && !leftOutOn(day) ? read(day) : null);
+  const counted = movingMean(AVERAGE_DAYS);
+  const averages = span.map((day) => {
+    counted.push(day && !leftOutOn(day) ? read(day) : null);
+    return counted.mean;
+  });
 
   const points = datesIn(range).map((date, index): SeriesPoint => {
     const day = span[lead + index];
@@ -74,7 +77,7 @@ export function seriesOf(days: readonly ScoredDay[], id: MetricId, range: DateRa
     return {
       date,
       value,
-      average: counted.over(AVERAGE_DAYS, span.length - 1 - lead - index).mean,
+      average: averages[lead + index] ?? null,
       leftOut: day && value !== null ? leftOutOn(day) : null,
     };
   });

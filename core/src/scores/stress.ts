@@ -1,7 +1,7 @@
 import type { StressTrend } from '../model';
 import { roundTo } from '../numbers';
 import { BASELINE, STRESS } from './formulas';
-import { RunningMeans } from './runningMeans';
+import { movingMean } from './movingMean';
 import type { StressDetail } from './types';
 
 interface Stress {
@@ -26,29 +26,27 @@ export function stressLevelOf(index: number): StressLevel {
   return steps < 2 ? 'below' : 'wellBelow';
 }
 
-/** Returns a function to call once for each of `length` consecutive days, with that day's z values. */
-export function stressTracker(length: number): (hrvZ: number | null, restingZ: number | null) => Stress {
+/** Returns a function to call once for each consecutive day, with that day's z values. */
+export function stressTracker(): (hrvZ: number | null, restingZ: number | null) => Stress {
   const { smoothingDays, recentDays, priorDays, minValuesPerSide, swingFactor } = STRESS;
   const { windowDays, minDays } = BASELINE;
-  const dayValues = new RunningMeans(length);
-  const indexes = new RunningMeans(length);
-  const squaredChanges = new RunningMeans(length);
+  const smoothed = movingMean(smoothingDays);
+  const recent = movingMean(recentDays);
+  const prior = movingMean(priorDays);
+  const squaredChanges = movingMean(windowDays);
 
   return (hrvZ, restingZ) => {
     const dayValue = hrvZ === null || restingZ === null ? null : restingZ - hrvZ;
-    dayValues.push(dayValue);
-    const index = dayValue === null ? null : dayValues.over(smoothingDays).mean;
-    indexes.push(index);
+    smoothed.push(dayValue);
+    const index = dayValue === null ? null : smoothed.mean;
+    prior.push(recent.push(index));
 
-    const recent = indexes.over(recentDays);
-    const prior = indexes.over(priorDays, recentDays);
     const hasEnough = recent.count >= minValuesPerSide && prior.count >= minValuesPerSide;
     const change =
       hasEnough && recent.mean !== null && prior.mean !== null ? roundTo(recent.mean - prior.mean, 2) : null;
 
-    const earlier = squaredChanges.over(windowDays);
-    const usualSwing =
-      earlier.mean === null || earlier.count < minDays ? null : swingFactor * Math.sqrt(earlier.mean);
+    const { mean, count } = squaredChanges;
+    const usualSwing = mean === null || count < minDays ? null : swingFactor * Math.sqrt(mean);
     squaredChanges.push(change === null ? null : change * change);
 
     return {

@@ -80,11 +80,6 @@ export interface ScoredDay {
   targets: Targets;
   hrv: Comparison;
   restingHr: Comparison;
-  recovery: Breakdown<'hrv' | 'restingHr' | 'sleepEfficiency'>;
-  heart: Breakdown<'hrv' | 'restingHr'>;
-  activity: Breakdown<'steps' | 'workoutMinutes'>;
-  sleep: Breakdown<'sleepEfficiency' | 'sleepMinutes'>;
-  nutrition: Breakdown<'dietKcal' | 'protein'>;
   load: LoadDetail;
   /** The load that screens show. For an unfinished day it can be an earlier date's. */
   shownLoad: LoadDetail;

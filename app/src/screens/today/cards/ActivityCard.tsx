@@ -15,7 +15,7 @@ const WEEK = 7;
 
 export function ActivityCard({ day, isToday, isTile = false }: DayCardProps & { isTile?: boolean }) {
   const { steps, activeKcal } = day.metrics;
-  const { score } = day.activity;
+  const score = day.derived.activityScore;
   const days = useHealth((state) => state.days);
   const silent = useSilentInputs(day.date, ['steps']);
   const { points, summary: week } = seriesOf(days, 'steps', rangeEnding(day.date, WEEK));

@@ -15,7 +15,7 @@ const CARD = { score: 'recovery', title: 'Recovery' } as const;
 export function RecoveryCard({ day, isToday }: DayCardProps) {
   const days = useHealth((state) => state.days);
   const silent = useSilentInputs(day.date, ['hrv', 'restingHr', 'sleep']);
-  const { score } = day.recovery;
+  const score = day.derived.recovery;
 
   function scored(value: number) {
     const { word, color } = RECOVERY_BANDS[recoveryBandOf(value)];

@@ -1,5 +1,6 @@
 import {
   BASELINE,
+  breakdownsOf,
   isShortNight,
   restsOnFewReadings,
   type RecoveryStanding,
@@ -63,7 +64,8 @@ function describeHeartInput(days: readonly ScoredDay[], day: ScoredDay, input: H
 
 /** What a score leaves out or cannot see. Empty where there is nothing to say. */
 export function describeCaveats(days: readonly ScoredDay[], day: ScoredDay): string {
-  const { recovery, metrics } = day;
+  const { metrics } = day;
+  const { recovery } = breakdownsOf(day);
   const missing = [
     ...HEART_INPUTS.filter((input) => recovery.points[input] === null).map(nameOfInput),
     ...(recovery.points.sleepEfficiency === null ? ['sleep efficiency'] : []),

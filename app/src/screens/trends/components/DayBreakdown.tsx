@@ -1,4 +1,10 @@
-import { dayOn, type Breakdown, type ScoreId, type ScoredDay } from '@health-trends/core/scores';
+import {
+  breakdownsOf,
+  dayOn,
+  type Breakdown,
+  type ScoreId,
+  type ScoredDay,
+} from '@health-trends/core/scores';
 import type { LocalDate } from '@health-trends/core/time';
 import { memo } from 'react';
 import { Card, CardHeading } from '@/components/Card';
@@ -13,13 +19,7 @@ import { LoadWindows } from './LoadWindows';
 import { StressWindows } from './StressWindows';
 
 function sumOf(score: ScoreId, day: ScoredDay): string | null {
-  const breakdowns: Partial<Record<ScoreId, Breakdown<string>>> = {
-    recovery: day.recovery,
-    heartScore: day.heart,
-    activityScore: day.activity,
-    sleepScore: day.sleep,
-    nutritionScore: day.nutrition,
-  };
+  const breakdowns: Partial<Record<ScoreId, Breakdown<string>>> = breakdownsOf(day);
   const breakdown = breakdowns[score];
   return breakdown ? describeSum(breakdown) : null;
 }
