@@ -1,11 +1,13 @@
 import {
   isClinicalName,
   readExport,
+  setInflater,
   type ExportFile,
   type HealthExport,
 } from '@health-trends/core/localHealth/export';
 import { open, readdir, stat, type FileHandle } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
+import { LargePieceInflater } from './largePieceInflater';
 import { UsageError } from './usageError';
 
 const UNZIPPED_FOLDER = 'apple_health_export';
@@ -55,6 +57,7 @@ export async function findExport(typedPath: string): Promise<string> {
 }
 
 export async function readExportAt(typedPath: string): Promise<HealthExport> {
+  setInflater(LargePieceInflater);
   const path = await findExport(typedPath);
   const handle = await open(path).catch(refuse(path));
   try {

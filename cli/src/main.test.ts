@@ -1,4 +1,5 @@
 import { buildSync } from 'esbuild';
+import { strToU8, zipSync } from 'fflate';
 import { spawnSync } from 'node:child_process';
 import { mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -18,11 +19,14 @@ beforeAll(() => {
     bundle: true,
     platform: 'node',
     outfile: program,
-    external: ['@health-trends/server'],
+    external: ['@health-trends/server', '@health-trends/core/foods.txt'],
   });
   writeFileSync(join(folder, 'empty.xml'), '');
   writeFileSync(join(folder, 'cut.xml'), STEPS.slice(0, 2000));
   writeFileSync(join(folder, 'one-bad.xml'), STEPS.replace(/value="\d+"/, 'value="many"'));
+  writeFileSync(join(folder, 'zeroed.zip'), readFileSync(LIFE).fill(0, 20_000, 20_100));
+  const largerForeignFile = strToU8(`<gpx>${'<trkpt/>'.repeat(500_000)}</gpx>`);
+  writeFileSync(join(folder, 'two.zip'), zipSync({ 'a.xml': largerForeignFile, 'b.xml': strToU8(STEPS) }));
   mkdirSync(join(folder, UNZIPPED, 'workout-routes'), { recursive: true });
   writeFileSync(join(folder, UNZIPPED, 'экспорт.xml'), STEPS);
   writeFileSync(join(folder, UNZIPPED, '._экспорт.xml'), '');
@@ -62,7 +66,7 @@ test('a bad record is counted on standard error, in a file named from where the 
   expect(JSON.parse(stdout)).toHaveLength(9);
 });
 
-test.each(['export', UNZIPPED])('the unzipped folder %s reads as its main file', (path) => {
+test.each(['export', UNZIPPED, 'two.zip'])('%s reads as its main file', (path) => {
   expect(scores([path])).toMatchObject({
     status: 0,
     stdout: scores([join(FIXTURES, 'cases/ten-days-of-steps.xml')]).stdout,
@@ -84,6 +88,7 @@ test.each([
 test.each([
   [['empty.xml'], /^The file is empty\.\n$/],
   [['cut.xml', '--json'], /^The export stops before its end.*\n$/],
+  [['zeroed.zip'], /damaged.*\n$/],
   [['missing.zip'], /^There is no file at .*missing\.zip\.\n$/],
   [['.'], /holds several XML files.*\n$/],
   [[`${UNZIPPED}/workout-routes`], /holds no export\.xml.*\n$/],

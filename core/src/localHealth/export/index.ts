@@ -2,3 +2,4 @@
 export { ExportError } from './errors';
 export { isClinicalName, type ExportFile } from './exportFile';
 export { readExport, type HealthExport } from './readExport';
+export { setInflater } from './zip';

@@ -55,7 +55,7 @@ export function sampleOf(element: ExportElement | null, head: ExportHead): Local
   const { name, attributes, wasUserEntered } = element;
   const { isCommaLocale } = head;
   const start = parseStamp(attributes.startDate);
-  const end = parseStamp(attributes.endDate);
+  const end = attributes.endDate === attributes.startDate ? start : parseStamp(attributes.endDate);
   if (start === null || end === null || end < start || end - start > MAX_SPAN) {
     return unreadable(element, 'startDate', 'endDate');
   }

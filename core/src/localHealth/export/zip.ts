@@ -1,4 +1,4 @@
-import { Reader, ZipReader, type FileEntry } from '@zip.js/zip.js';
+import { Reader, ZipReader, configure, type Configuration, type FileEntry } from '@zip.js/zip.js';
 import { ExportError } from './errors';
 import { isClinicalName, readBytes, type ExportFile, type XmlSource } from './exportFile';
 
@@ -15,6 +15,10 @@ class FileSlices extends Reader<ExportFile> {
     return readBytes(this.file, start, length);
   }
 }
+
+/** Takes the place of the platform's `DecompressionStream`. */
+export const setInflater = (DecompressionStream: Configuration['DecompressionStream']): void =>
+  configure({ DecompressionStream });
 
 export async function isZip(file: ExportFile): Promise<boolean> {
   return String.fromCharCode(...(await readBytes(file, 0, 2))) === 'PK';
