@@ -41,6 +41,8 @@ export async function launch(devices: Devices): Promise<void> {
     // The days come after what their scores depend on, so that they are scored once.
     await Promise.all([loadTags(), loadChoices(), loadRecentDays(), loadPlan()]);
     useLaunch.setState({ phase: 'ready' }, true);
+    // A timer alone can fire before Today's first frame.
+    await new Promise(requestAnimationFrame);
     await letScreenUpdate();
     await Promise.all([loadOlderDays(), loadMeals(), loadReports(), loadScan()]);
   } catch (error) {
