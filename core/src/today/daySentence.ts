@@ -59,11 +59,13 @@ function opening(day: ScoredDay, isToday: boolean, formats: FigureFormats): stri
 /** One sentence that joins a day's Recovery, sleep, load and stress. It describes, and says nothing of what is unknown. */
 export function daySentence(day: ScoredDay, isToday: boolean, formats: FigureFormats): string {
   const { label } = day.shownLoad;
-  const { stressIndex } = day.derived;
+  const { recovery, stressIndex } = day.derived;
   const lead = opening(day, isToday, formats);
   const week = label && WEEKS[label];
   const stress = stressIndex === null ? undefined : STRESSED[stressLevelOf(stressIndex)];
-  const sentence = [lead, week && (lead ? `in ${week}` : week), stress && `with ${stress}`]
+  // The index spans three days, so it can still be high on the first good morning.
+  const link = recovery !== null && recoveryBandOf(recovery) === 'high' ? 'despite recent' : 'with';
+  const sentence = [lead, week && (lead ? `in ${week}` : week), stress && `${link} ${stress}`]
     .filter(Boolean)
     .join(', ');
   if (sentence === '') return `No Recovery or Training Load ${isToday ? 'yet today' : 'for this day'}.`;

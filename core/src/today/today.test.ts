@@ -46,6 +46,11 @@ test.each([
   [{}, 'A typical week.'],
 ])('the sentence for %j', (today, sentence) => expect(sentenceOf(today)).toBe(sentence));
 
+test('the first good morning after a cold does not contradict itself', () =>
+  expect(sentenceOf(heart(58, 60), (age) => ({ ...ordinary(age), ...(age < 3 && heart(30, 70)) }))).toBe(
+    'Well recovered, in a typical week, despite recent stress well above your usual.',
+  ));
+
 test('with nothing known, the sentence says so', () =>
   expect(sentenceOf({}, () => ({}))).toBe('No Recovery or Training Load yet today.'));
 

@@ -26,6 +26,9 @@ interface Row {
   workout: DayWorkout;
 }
 
+/** Otherwise newest first. A copy often starts a minute after its original. */
+const copiesLast = (a: DayWorkout, b: DayWorkout) => Number(a.isCopy) - Number(b.isCopy) || b.start - a.start;
+
 export function WorkoutsScreen() {
   const days = useHealth((state) => state.days);
   const [first, today] = [useFirstOpenDate(), useToday()];
@@ -33,10 +36,11 @@ export function WorkoutsScreen() {
   const { rows, minutes } = useMemo(() => {
     const open = daysIn(days, { first, last: today }).filter(isKnown);
     return {
-      rows: open
-        .flatMap(({ date, metrics }) => metrics.workouts.map((workout): Row => ({ date, workout })))
-        // Stable, so a copy stays below its original.
-        .sort((a, b) => b.workout.start - a.workout.start),
+      rows: [...open]
+        .reverse()
+        .flatMap(({ date, metrics }) =>
+          [...metrics.workouts].sort(copiesLast).map((workout): Row => ({ date, workout })),
+        ),
       minutes: sum(open.map(({ metrics }) => metrics.workoutMinutes)),
     };
   }, [days, first, today]);
