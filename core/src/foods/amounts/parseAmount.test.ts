@@ -55,3 +55,12 @@ test('any amount in any unit of any plain food reads back as it is shown', () =>
     { seed: 1, numRuns: 1000 },
   );
 });
+
+test('no unit of a plain food has a name that cannot be read', () => {
+  const unread = catalogue.plainFoods().flatMap((any) =>
+    unitsOf(any)
+      .map((unit) => formatAmount({ count: 2, unit }))
+      .filter((text) => !parseAmount(text, any)),
+  );
+  expect(unread).toEqual([]);
+});

@@ -18,7 +18,7 @@ function numberIn(text: string): number | null {
 /** What `formatAmount` writes reads back, whatever words the unit's name holds. */
 function amountInListed(text: string, unit: Unit): Amount | null {
   const name = [1, 2]
-    .map((count) => ` ${unitNameFor(unit, count).toLowerCase()}`)
+    .map((count) => ` ${normalised(unitNameFor(unit, count)).trim().toLowerCase()}`)
     .find((ending) => text.endsWith(ending));
   const count =
     name && /^[\d.,/ ]+$/.test(text.slice(0, -name.length)) ? numberIn(text.slice(0, -name.length)) : null;

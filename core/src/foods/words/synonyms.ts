@@ -91,7 +91,7 @@ const KINDS: Record<string, string> = {
   semiskimmed: 'semi skimmed,semi skim',
   lowfat: 'low fat',
   reducedfat: 'reduced fat,half fat,less fat,lower fat',
-  whole: 'full fat,full cream',
+  whole: 'full fat,full cream,entire',
   light: 'lite,lighter',
   diet: 'zero,zero sugar,low calorie,reduced calorie,slimline',
   lowsalt: 'low sodium,reduced sodium,lower sodium,less sodium,low salt,reduced salt',
