@@ -11,7 +11,7 @@ const SLOPE = { assumed: 0.5, firmness: 3 };
 /** Neighbours have their say where estimates miss by this squared root (200 kcal on 500), and at most twice that. */
 const MISS = { usual: 20, maxFactor: 2 };
 /** Each proposal must save this much error to be worth showing. The credit carries the first few that do not. */
-const RECORD = { costKcal: 10, creditKcal: 300 };
+const RECORD = { costKcal: 10, creditKcal: 100 };
 
 // Energies are compared by their square roots, in which small and large meals err about alike.
 const rootsOf = ({ items, estimate }: RememberedMeal) => ({
