@@ -1,6 +1,6 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { attachCacheSql, despiteDamagedCache, recoverCache, upgradeCache } from './healthCache';
-import { inTurn } from './inTurn';
+import { runInQueue } from './runInQueue';
 import { MIGRATIONS } from './migrations';
 
 export type Sql = Pick<SQLiteDatabase, 'execAsync' | 'runAsync' | 'getAllAsync' | 'getFirstAsync'>;
@@ -51,7 +51,7 @@ export async function openDatabase(migrations = MIGRATIONS): Promise<Database> {
   await despiteDamagedCache(connection, () => migrate(connection, migrations));
   await upgradeCache(connection);
   const enqueue = <Result>(work: () => Promise<Result>) =>
-    inTurn(connection, () => despiteDamagedCache(connection, work));
+    runInQueue(connection, () => despiteDamagedCache(connection, work));
   return {
     read: (work) => enqueue(() => work(connection)),
     write: (work) => enqueue(() => inTransaction(connection, work)),

@@ -1,7 +1,7 @@
 import { datesOf, type HistoryKind, type SampleSet } from '@health-trends/core/localHealth';
 import { proxy, wrap, type Remote } from 'comlink';
 import { clearDays } from '@/data/days.repo';
-import { inTurn } from '@/data/inTurn';
+import { runInQueue } from '@/data/runInQueue';
 import { replaceStays } from '@/data/travel.repo';
 import { tick } from '@/stores/clock.store';
 import { loadRecentDays } from '@/stores/health.store';
@@ -50,7 +50,7 @@ async function install({ samples, ...changes }: Loaded): Promise<void> {
 
 /** Loads take turns. One that fails shows why, and leaves the earlier data in place. */
 function load(label: string, job: (work: Remote<SampleWork>) => Promise<Loaded>): Promise<void> {
-  return inTurn(devices, async () => {
+  return runInQueue(devices, async () => {
     usePanel.setState({ loading: { label, share: null }, error: null });
     try {
       await install(await inWorker(job));

@@ -1,6 +1,6 @@
 import { nutritionOf } from '@health-trends/core/meals';
 import { NUTRIENTS, type Nutrient } from '@health-trends/core/model';
-import { inTurn } from '@/data/inTurn';
+import { runInQueue } from '@/data/runInQueue';
 import {
   beginAttempt,
   endAttempt,
@@ -63,7 +63,7 @@ async function replay(
 /** Makes Health match every meal with a stored intent, and tells whether it now does. Safe to stop at any step. */
 export const writeBack = (context: Context): Promise<boolean> =>
   // Two replays of one meal must not interleave, or one's write could follow the other's delete.
-  inTurn(context.db, async () => {
+  runInQueue(context.db, async () => {
     await context.db.write((sql) => reopenPartialMeals(sql, context.devices.health.writableNutrients()));
     let isInStep = true;
     for (const id of await context.db.read(pendingMealIds)) {
@@ -77,4 +77,4 @@ export const writeBack = (context: Context): Promise<boolean> =>
 
 /** Waits for the replays under way, and tells whether Health still differs from this meal. */
 export const isLeftPending = ({ db }: Context, id: string): Promise<boolean> =>
-  inTurn(db, () => db.read((sql) => isHealthPending(sql, id)));
+  runInQueue(db, () => db.read((sql) => isHealthPending(sql, id)));
