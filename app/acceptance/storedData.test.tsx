@@ -15,11 +15,9 @@ import { sampleHistory } from '@health-trends/core/localHealth';
 import { SICK } from '@health-trends/core/tags';
 import { DAY_MS, HOUR_MS } from '@health-trends/core/time';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, userEvent } from '@testing-library/react-native';
-import * as database from '@/data/database';
+import { act, screen } from '@testing-library/react-native';
 import { putMemory } from '@/data/mealMemories.repo';
 import { MIGRATIONS } from '@/data/migrations';
-import * as planSection from '@/screens/settings/components/PlanSection';
 import { readEarlierMeals } from '@/services/meals.service';
 import { readUsersFoods } from '@/services/ownFoods.service';
 import { useHealthAccess } from '@/stores/access.store';
@@ -29,11 +27,12 @@ import { useHealth } from '@/stores/health.store';
 import { useMeals } from '@/stores/meals.store';
 import { addFavourite } from '@/stores/ownFoods.store';
 import { context } from '@/stores/runtime';
-import { resetSettings, updateSettings, useSettings } from '@/stores/settings.store';
+import { updateSettings, useSettings } from '@/stores/settings.store';
 import { setNote, setTag, useTags } from '@/stores/tags.store';
 import { HEALTH_VERSIONS, createTestHealth } from '../testing/healthKit';
-import { createPhone, expectText, tap } from '../testing/phone';
-import { databaseFile, replaceDatabaseFile } from '../testing/sqlite';
+import { expectText, tap } from '../testing/phone';
+import { RELEASES, SETTINGS, expectMealsInLog, pragma, releasedPhone } from '../testing/releasedPhone';
+import { databaseFile } from '../testing/sqlite';
 
 jest.setTimeout(60_000);
 
@@ -42,44 +41,19 @@ jest.mock('@/device/files/cachePath', () => ({ cachePathOf: () => mockCache }));
 const caches = mkdtempSync(join(tmpdir(), 'caches-'));
 afterAll(() => rmSync(caches, { recursive: true }));
 
-// Each release wrote its folder's files, and they never change: a later one adds a folder of its own.
-const RELEASES = join(__dirname, '../testing/releases');
-const storageOf = (release: string) =>
-  JSON.parse(readFileSync(join(RELEASES, release, 'asyncStorage.json'), 'utf8'));
-const STORAGE = storageOf('1.0.0');
-const SETTINGS = JSON.parse(STORAGE.settings);
-
-/** A phone that holds what the release stored, and nothing in memory. */
-async function releasedPhone(storage = {}, release = '1.0.0') {
-  const phone = createPhone({ now: '2026-05-12T14:00' });
-  resetSettings();
-  replaceDatabaseFile(readFileSync(join(RELEASES, release, 'health-trends.db')));
+/** With the release's Health cache too, where it had one. */
+async function phoneOf(release) {
   const cache = join(RELEASES, release, 'health-days.db');
+  const phone = await releasedPhone({}, release);
   mockCache = existsSync(cache) ? join(caches, release) : ':memory:';
   if (existsSync(cache)) copyFileSync(cache, mockCache);
-  await AsyncStorage.multiSet(Object.entries({ ...storageOf(release), ...storage }));
-  // With Health locked, the days can come from nowhere but the file.
-  phone.devices.health.set({ isLocked: true });
   return phone;
-}
-
-const pragma = (name: string) => databaseFile().pragma(name, { simple: true });
-const storedMeals = () => databaseFile().prepare('SELECT * FROM meals ORDER BY rowid').all();
-
-async function expectMealsInLog() {
-  await tap('Log');
-  for (const name of [
-    'Salmon with rice, Breakfast · 08:10, 560 kcal, Saved to Health',
-    'Banana, Lunch · 13:00, 122 kcal, Saved to Health',
-  ]) {
-    expect(screen.getByRole('button', { name })).toBeOnTheScreen();
-  }
 }
 
 test.each(readdirSync(RELEASES))(
   'the days, meals, report, usage, plan and settings of release %s all open',
   async (release) => {
-    const phone = await releasedPhone({}, release);
+    const phone = await phoneOf(release);
     await phone.launch();
     expect(pragma('user_version')).toBe(MIGRATIONS.length);
     expect(useSettings.getState()).toMatchObject(SETTINGS.state);
@@ -141,7 +115,7 @@ const fortnightUntil = (now) =>
 test.each(HEALTH_VERSIONS)(
   'after an upgrade from 1.1.0, the %s store shows every score though mindful sessions are not asked for',
   async (version) => {
-    const phone = await releasedPhone({}, '1.1.0');
+    const phone = await phoneOf('1.1.0');
     const health = createTestHealth(version, phone.devices.clock);
     Object.assign(phone.devices, { health: health.device });
     await health.device.requestAccess();
@@ -165,7 +139,7 @@ function addThreeWeeks({ devices: { clock, health } }) {
 }
 
 test('with a page of the cache zeroed, the meals open and the days come back from Health', async () => {
-  const phone = await releasedPhone({}, '1.1.0');
+  const phone = await phoneOf('1.1.0');
   writeFileSync(mockCache, readFileSync(mockCache).fill(0, 4096, 8192));
   addThreeWeeks(phone);
   await phone.launch();
@@ -201,7 +175,7 @@ async function expectAllOfFormat3() {
 
 // With SAVE_RELEASE=x.y.z this also writes that release's folder.
 test('travel, choices, tags, own foods, remembered meals and the window outlive a restart', async () => {
-  const phone = await releasedPhone({}, '1.1.0');
+  const phone = await phoneOf('1.1.0');
   const { clock } = phone.devices;
   // Every release's files were last synced at this time.
   phone.setNow('2026-05-12T13:00');
@@ -231,99 +205,6 @@ test('travel, choices, tags, own foods, remembered meals and the window outlive 
 });
 
 test('those of release 1.2.0 open too', async () => {
-  await (await releasedPhone({}, '1.2.0')).launch();
+  await (await phoneOf('1.2.0')).launch();
   await expectAllOfFormat3();
-});
-
-test('a migration that fails halfway changes nothing, and the app says so', async () => {
-  const phone = await releasedPhone();
-  const before = [pragma('user_version'), storedMeals()];
-  const { openDatabase } = database;
-  const opening = jest
-    .spyOn(database, 'openDatabase')
-    .mockImplementationOnce(() =>
-      openDatabase([...MIGRATIONS, 'DELETE FROM meals; ALTER TABLE missing ADD COLUMN name TEXT;']),
-    );
-  await phone.launch();
-  opening.mockRestore();
-  expectText('Your data could not be opened');
-  expectText(/^Nothing has been deleted\./);
-  expectText(/no such table: missing/);
-  expect([pragma('user_version'), storedMeals()]).toEqual(before);
-
-  await tap('Try again');
-  await expectMealsInLog();
-});
-
-test('a full disk fails a save, keeps the earlier meals, and saves once there is room', async () => {
-  const phone = await releasedPhone();
-  await phone.launch();
-  await tap('Log');
-  databaseFile().exec('VACUUM');
-  const roomy = pragma('max_page_count');
-  pragma(`max_page_count = ${pragma('page_count')}`);
-
-  // The pages that the file already has still take a few meals.
-  let before = storedMeals();
-  for (let count = 0; count < 20 && !screen.queryByText(/could not be saved/); count++) {
-    before = storedMeals();
-    phone.devices.photos.pickNext({ uri: 'file:///lunch.heic' });
-    await tap('Capture a meal');
-    await tap('Library');
-    await tap('Analyse');
-    await tap(/^Save/);
-  }
-  expectText(/could not be saved/);
-  expect(storedMeals()).toEqual(before);
-  expect(pragma('integrity_check')).toBe('ok');
-
-  pragma(`max_page_count = ${roomy}`);
-  await tap(/^Save/);
-  expect(storedMeals()).toHaveLength(before.length + 1);
-  await phone.restart();
-  await expectMealsInLog();
-});
-
-test('a corrupt settings value falls back alone, and the meals stay', async () => {
-  const state = { ...SETTINGS.state, kcalTarget: 'plenty' };
-  const phone = await releasedPhone({ settings: JSON.stringify({ ...SETTINGS, state }) });
-  await phone.launch();
-  await expectMealsInLog();
-  await tap('Settings');
-  expectText('2,000 kcal, 130 g of protein');
-  expect(useSettings.getState()).toMatchObject({ ...SETTINGS.state, kcalTarget: 2000 });
-});
-
-test('settings that are not JSON lead through onboarding again, to the same meals and plan', async () => {
-  const phone = await releasedPhone({ settings: STORAGE.settings.slice(0, 40) });
-  await phone.launch();
-  phone.devices.health.set({ isLocked: false });
-  await tap('Accept and continue');
-  await userEvent.press(await screen.findByLabelText('Continue'));
-  await tap('Continue to Health');
-  await expectMealsInLog();
-  await tap('Settings');
-  expectText(/Active until 12 May 2027/);
-});
-
-test('a crash stays in its screen, which offers a way back and another try', async () => {
-  const phone = await releasedPhone();
-  await phone.launch();
-  // React logs each error that a boundary catches.
-  const log = jest.spyOn(console, 'error').mockImplementation(() => undefined);
-  const crash = jest.spyOn(planSection, 'PlanSection').mockImplementation(() => {
-    throw new Error('The section cannot be drawn.');
-  });
-  try {
-    await tap('Settings');
-    expectText('This screen ran into a problem');
-    await tap('Go back');
-    await expectMealsInLog();
-    await tap('Settings');
-  } finally {
-    crash.mockRestore();
-    log.mockRestore();
-  }
-  await tap('Try again');
-  expectText('2,400 kcal, 130 g of protein');
 });
