@@ -85,18 +85,16 @@ function inInches(food: Food, inches: number, count: number): Amount | null {
 export const weighedAmount = ({ value, unit, size, isVolume }: Measured, food: Food | null): Amount =>
   amountIn({ name: unit, grams: size * (isVolume && food ? densityOf(food) : 1) }, value);
 
-/** With no number, a portion may still be named: "footlong sub". "Whole pizza" is one, but "whole almonds" are not. */
-function unnumbered(asked: Asked): Amount | null {
-  const { food, terms, quantity } = asked;
+/** With no number, a portion may still be named: "footlong sub". */
+function unnumbered({ food, terms }: Asked): Amount {
   const names = stemsOf([food.name, ...food.aliases].join(' '));
-  if (terms.includes('whole') && !names.includes('whole') && !quantity.isPlural) return counted(asked);
   const named = portionUnitsOf(food).find(({ name }) => terms.includes(name) && !names.includes(name));
   return named ? amountIn({ name: named.name, grams: named.grams }, 1) : usualAmount(food);
 }
 
 /** How much of a food a quantity is, or null where that cannot be told. `terms` are those of the whole phrase. */
 export function amountOf(quantity: Quantity, food: Food, terms: readonly string[]): Amount | null {
-  const { measured, unit, count, inches, size, isPlural, isMultiple } = quantity;
+  const { measured, unit, count, inches, size, isPlural, isMultiple, isWhole } = quantity;
   const asked = { food, quantity, terms };
   if (quantity.isAbsurd) return null;
   if (measured) return weighedAmount(measured, food);
@@ -105,7 +103,8 @@ export function amountOf(quantity: Quantity, food: Food, terms: readonly string[
     return usualAmount(food);
   if (unit) return inUnit(unit, asked);
   if (inches) return inInches(food, inches, count ?? 1) ?? counted(asked);
-  if (count === null) return size ? counted(asked) : unnumbered(asked);
+  // "Whole pizza" is one, but "whole almonds" are not.
+  if (count === null) return size || (isWhole && !isPlural) ? counted(asked) : unnumbered(asked);
   if (count > 2 && !isPlural && VARIETIES.has(quantity.counted ?? '') && DISHES.includes(food.group))
     return null;
   if (count >= MIN_BARE_GRAMS && quantity.counted === null) return amountIn(GRAM, count);

@@ -105,7 +105,7 @@ export function countedPortion(asked: Asked): PortionUnit | undefined {
     isSaid(portion) ||
     portion.terms.some((term) => nouns.includes(term) && (!portion.measure || term === portion.measure));
   const isWhole = ({ terms: own, measure }: PortionUnit) => !measure && own.some((term) => WHOLE.has(term));
-  const mayBeHuge = count < 1 || terms.includes('whole') || size !== null || inches !== null;
+  const mayBeHuge = count < 1 || quantity.isWhole || size !== null || inches !== null;
   const isPlainDish = isPlain && DISHES.includes(food.group);
   const isHuge = ({ grams }: PortionUnit) =>
     (grams * food.per100g.kcal) / 100 > MAX_OF_ONE.kcal ||

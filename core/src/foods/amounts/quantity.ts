@@ -125,6 +125,8 @@ export interface Quantity {
   isOfOne: boolean;
   /** "Twice", "x2". */
   isMultiple: boolean;
+  /** "Whole pizza", but neither "whole milk" nor "full fat", which shares its term. */
+  isWhole: boolean;
   unit: string | null;
   size: string | null;
   inches: number | null;
@@ -191,6 +193,7 @@ export function quantityOf(parts: readonly Part[], isName: (word: Word) => boole
     isStated: Boolean(measured ?? unit ?? multiple ?? (count && !count.isArticle)),
     isOfOne: count?.isOfOne ?? false,
     isMultiple: multiple !== undefined || terms.some((term) => TIMES.has(term)),
+    isWhole: words.some((word) => /^(whole|entire)$/.test(word.text) && !isName(word)),
     unit,
     size: terms.find((term) => SIZES.has(term)) ?? null,
     inches: inches?.kind === 'inches' ? inches.value : null,

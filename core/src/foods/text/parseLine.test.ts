@@ -64,6 +64,8 @@ test.each([
   ['whole avocado', 'Avocado 150'],
   ['whole almonds', 'Almonds 28'],
   ['whole milk', 'Whole milk 244'],
+  ['full fat ice cream', 'Ice cream 135'],
+  ['a full fat quiche', 'Quiche 113'],
   ['latte with skim milk', 'Skim latte 360'],
   ['an almond croissant', 'Almond croissant 95'],
   ['12 inch pizza', 'Cheese pizza 690'],
