@@ -66,7 +66,7 @@ export const toScore = (total: number | null): number | null =>
 
 function toBreakdown<Whole extends Sum<never>>({ total, ...points }: Whole, base = 0) {
   const score = toScore(total);
-  return { score, unclamped: total, base, points, isCapped: score !== total };
+  return { score, base, points, isCapped: score !== total };
 }
 
 /** How each of a day's scores came about. Few days are ever explained, so this is not kept with them. */

@@ -21,8 +21,6 @@ export type Comparison = {
 /** How a score came about: `base` plus the points, held within 0 to 100. A missing input's points are null. */
 export interface Breakdown<Input extends string> {
   score: number | null;
-  /** The sum before it is held within 0 to 100. */
-  unclamped: number | null;
   base: number;
   points: Record<Input, number | null>;
   /** The sum lay outside 0 to 100. */
