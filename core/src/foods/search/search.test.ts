@@ -58,7 +58,8 @@ test.each([
 });
 
 test('near-duplicates fold into one row, and show when they are asked for', () => {
-  expect(names('banan').filter((name) => /^bananas?(, raw)?$/i.test(name))).toEqual(['Banana']);
+  for (const query of ['banana', 'banan'])
+    expect(names(query).filter((name) => /^bananas?(, raw)?$/i.test(name))).toEqual(['Banana']);
   expect(names('apple').filter((name) => /gala/i.test(name))).toEqual([]);
   expect(names('gala apple')[0]).toMatch(/gala/);
 });
